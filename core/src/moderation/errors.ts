@@ -1,0 +1,3 @@
+import type { ErrorCatalog } from '../contract/errorCatalog';
+
+export const moderationErrors = {} satisfies ErrorCatalog;

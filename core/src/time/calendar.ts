@@ -1,0 +1,14 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the calendar date (YYYY-MM-DD) of `instant` at `utcOffsetMin`. */
+export function getDateAtOffset(instant: Date, utcOffsetMin: number): string {
+  return new Date(instant.getTime() + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+/** Adds `dayCount` days to a calendar date (YYYY-MM-DD). */
+export function addDays(date: string, dayCount: number): string {
+  return getDateAtOffset(new Date(Date.parse(date) + dayCount * DAY_MS), 0);
+}

@@ -1,0 +1,6 @@
+import type { ServerContext } from '../lib/context';
+import type { JobHandler } from '../lib/jobQueue';
+
+export function createMediaJobs(_context: ServerContext): JobHandler[] {
+  return [];
+}

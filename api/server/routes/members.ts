@@ -1,0 +1,6 @@
+import type { ServerContext } from '../lib/context';
+import type { Route } from '../lib/route';
+
+export function createMemberRoutes(_context: ServerContext): Route[] {
+  return [];
+}

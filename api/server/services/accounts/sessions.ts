@@ -1,0 +1,124 @@
+import type { Session } from '@sumbi/core/accounts/user';
+import { ApiError } from '@sumbi/core/contract/errors';
+import { DAY_MS, SECOND_MS } from '@sumbi/core/time/calendar';
+import jwt from 'jsonwebtoken';
+import { createHmac, randomBytes } from 'node:crypto';
+import type { ServerContext } from '../../lib/context';
+import type { Database } from '../../lib/database';
+import { computeSha256 } from '../../lib/digest';
+import type { Viewer } from '../../lib/viewer';
+import { publishSessionEnd } from '../realtime/publishEvent';
+import { getUser } from './users';
+
+const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
+// Many divers take one trip a year.
+const SESSION_IDLE_LIFETIME_MS = 400 * DAY_MS;
+
+function getEpochSeconds({ clock }: ServerContext): number {
+  return Math.floor(clock.now().getTime() / SECOND_MS);
+}
+
+function getIdleCutoff({ clock }: ServerContext): string {
+  return new Date(clock.now().getTime() - SESSION_IDLE_LIFETIME_MS).toISOString();
+}
+
+async function buildSession(
+  context: ServerContext,
+  row: { id: string; userId: string },
+  refreshToken: string,
+): Promise<Session> {
+  const accessToken = jwt.sign({ sid: row.id, iat: getEpochSeconds(context) }, context.authKey, {
+    expiresIn: ACCESS_TOKEN_LIFETIME_SEC,
+  });
+  return { accessToken, refreshToken, user: await getUser(context.db, row.userId) };
+}
+
+export async function createSession(context: ServerContext, userId: string): Promise<Session> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const row = await context.db
+    .insertInto('sessions')
+    .values({
+      userId,
+      refreshTokenHash: computeSha256(refreshToken),
+      refreshedAt: context.clock.now(),
+    })
+    .returning(['id', 'userId'])
+    .executeTakeFirstOrThrow();
+  return buildSession(context, row, refreshToken);
+}
+
+/**
+ * The next token is derived from `refreshToken`, so a repeat after a lost response returns the same
+ * one. `refreshToken` stops working once its successor has been used.
+ */
+export async function refreshSession(
+  context: ServerContext,
+  refreshToken: string,
+): Promise<Session> {
+  const tokenHash = computeSha256(refreshToken);
+  const nextToken = createHmac('sha256', context.authKey)
+    .update(`refresh:${refreshToken}`)
+    .digest('base64url');
+  const row = await context.db
+    .updateTable('sessions')
+    .set({
+      refreshTokenHash: computeSha256(nextToken),
+      previousTokenHash: tokenHash,
+      refreshedAt: context.clock.now(),
+    })
+    .where((eb) => eb('refreshTokenHash', '=', tokenHash).or('previousTokenHash', '=', tokenHash))
+    .where('refreshedAt', '>', getIdleCutoff(context))
+    .returning(['id', 'userId'])
+    .executeTakeFirst();
+  if (!row) throw new ApiError('unauthorized', { message: 'refreshToken is expired or revoked.' });
+  return buildSession(context, row, nextToken);
+}
+
+function readSessionId(context: ServerContext, accessToken: string): string {
+  try {
+    const claims = jwt.verify(accessToken, context.authKey, {
+      algorithms: ['HS256'],
+      clockTimestamp: getEpochSeconds(context),
+    });
+    return (claims as { sid: string }).sid;
+  } catch {
+    throw new ApiError('unauthorized');
+  }
+}
+
+/** Reads the session row on every call, so that an ended session stops working at once. */
+export async function authenticateAccessToken(
+  context: ServerContext,
+  accessToken: string,
+): Promise<Viewer> {
+  const { rows } = await context.pool.query<Viewer>({
+    name: 'authenticate_session',
+    text: `SELECT users.id, sessions.id AS "sessionId", users.is_moderator AS "isModerator"
+      FROM sessions JOIN users ON users.id = sessions.user_id
+      WHERE sessions.id = $1 AND users.deleted_requested_at IS NULL`,
+    values: [readSessionId(context, accessToken)],
+  });
+  if (!rows[0]) throw new ApiError('unauthorized');
+  return rows[0];
+}
+
+/** Ends the member's sessions, all of them unless `filter` narrows it, and closes their sockets. */
+export async function endSessions(
+  db: Database,
+  userId: string,
+  filter: { onlySessionId?: string; exceptSessionId?: string } = {},
+): Promise<void> {
+  let query = db.deleteFrom('sessions').where('userId', '=', userId);
+  if (filter.onlySessionId) query = query.where('id', '=', filter.onlySessionId);
+  if (filter.exceptSessionId) query = query.where('id', '!=', filter.exceptSessionId);
+  for (const session of await query.returning('id').execute()) {
+    await publishSessionEnd(db, userId, session.id);
+  }
+}
+
+export async function deleteIdleSessions(context: ServerContext): Promise<void> {
+  await context.db
+    .deleteFrom('sessions')
+    .where('refreshedAt', '<=', getIdleCutoff(context))
+    .execute();
+}

@@ -1,0 +1,3 @@
+import type { Database } from '../../lib/database';
+
+export async function loadStarterSpecies(_db: Database): Promise<void> {}

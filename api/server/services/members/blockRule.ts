@@ -1,0 +1,27 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Database } from '../../lib/database';
+
+/** A member's id as a value or as an SQL expression. Null is a guest. */
+export type MemberIdOperand = string | null | Expression<unknown>;
+
+/** An SQL condition that holds when either member has blocked the other. */
+export function buildBlockCondition(
+  firstId: MemberIdOperand,
+  secondId: MemberIdOperand,
+): RawBuilder<boolean> {
+  return sql`${secondId}::uuid IN (
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${firstId}
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = ${firstId})`;
+}
+
+export async function isBlockedBetween(
+  db: Database,
+  firstId: string,
+  secondId: string,
+): Promise<boolean> {
+  const { blocked } = await db
+    .selectNoFrom(buildBlockCondition(firstId, secondId).as('blocked'))
+    .executeTakeFirstOrThrow();
+  return blocked;
+}

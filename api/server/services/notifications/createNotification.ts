@@ -1,0 +1,41 @@
+import {
+  NOTIFICATION_KIND_CATEGORIES,
+  type NotificationKind,
+} from '@sumbi/core/notifications/kinds';
+import { sql } from 'kysely';
+import type { Database } from '../../lib/database';
+import { buildBlockCondition } from '../members/blockRule';
+import { publishEvent } from '../realtime/publishEvent';
+
+export interface NewNotification {
+  userId: string;
+  /** The member who caused it. Null when a resort, a moderator or the system acts. */
+  actorId: string | null;
+  kind: NotificationKind;
+  refId: string;
+  /** The name of the resort, site or course that the wording mentions. */
+  subjectName?: string;
+}
+
+/**
+ * Stores and publishes a notification, unless the recipient is the actor, has muted its category,
+ * awaits deletion or is in a block with the actor. Returns whether it was created.
+ */
+export async function createNotification(
+  db: Database,
+  { userId, actorId, kind, refId, subjectName }: NewNotification,
+): Promise<boolean> {
+  if (userId === actorId) return false;
+  const { rows } = await sql<{ id: string }>`
+    INSERT INTO notifications (user_id, actor_id, kind, ref_id, subject_name)
+    SELECT id, ${actorId}, ${kind}, ${refId}, ${subjectName ?? null} FROM users
+    WHERE id = ${userId}
+      AND deleted_requested_at IS NULL
+      AND (${NOTIFICATION_KIND_CATEGORIES[kind]} = ANY(muted_notifications)) IS NOT TRUE
+      AND NOT (${buildBlockCondition(actorId, userId)})
+    RETURNING id`.execute(db);
+  const [notification] = rows;
+  if (!notification) return false;
+  await publishEvent(db, [userId], { type: 'notification.new', notificationId: notification.id });
+  return true;
+}

@@ -1,0 +1,41 @@
+// Builds the web app of the Expo project in the working directory into its dist directory.
+import { execFileSync } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli.mjs';
+
+const OUTPUT_DIRECTORY = 'dist';
+const COMPRESSIBLE_FILE = /\.(js|css|json|ttf)$/;
+
+execFileSync(
+  process.execPath,
+  [EXPO_CLI_PATH, 'export', '--platform', 'web', ...process.argv.slice(2)],
+  {
+    env: EXPO_ENVIRONMENT,
+    stdio: 'inherit',
+  },
+);
+
+await generateSW({
+  globDirectory: OUTPUT_DIRECTORY,
+  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico}'],
+  // The default ignores node_modules, under which Expo exports the fonts.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+  swDest: join(OUTPUT_DIRECTORY, 'service-worker.js'),
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/api\//],
+  clientsClaim: true,
+  cleanupOutdatedCaches: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});
+
+for (const fileName of await readdir(OUTPUT_DIRECTORY, { recursive: true })) {
+  if (!COMPRESSIBLE_FILE.test(fileName)) continue;
+  const filePath = join(OUTPUT_DIRECTORY, fileName);
+  await writeFile(`${filePath}.gz`, gzipSync(await readFile(filePath), { level: 9 }));
+}

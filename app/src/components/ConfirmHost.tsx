@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+type PendingConfirmation = Confirmation & { resolve(confirmed: boolean): void };
+
+const useConfirmationStore = create<{ pending: PendingConfirmation | null }>(() => ({
+  pending: null,
+}));
+
+function answerConfirmation(confirmed: boolean): void {
+  useConfirmationStore.getState().pending?.resolve(confirmed);
+  useConfirmationStore.setState({ pending: null });
+}
+
+/** Asks the user a yes-or-no question. Closing the dialog answers no. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  answerConfirmation(false);
+  return new Promise((resolve) =>
+    useConfirmationStore.setState({ pending: { ...confirmation, resolve } }),
+  );
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const pending = useConfirmationStore((state) => state.pending);
+  if (!pending) return null;
+  return (
+    <Sheet visible title={pending.title} onClose={() => answerConfirmation(false)}>
+      <Text>{pending.message}</Text>
+      <View className="flex-row gap-3 pt-2">
+        <Button
+          variant="secondary"
+          label={pending.cancelLabel ?? t('actions.cancel')}
+          onPress={() => answerConfirmation(false)}
+          className="flex-1"
+        />
+        <Button
+          variant={pending.destructive ? 'danger' : 'primary'}
+          label={pending.confirmLabel}
+          onPress={() => answerConfirmation(true)}
+          className="flex-1"
+        />
+      </View>
+    </Sheet>
+  );
+}

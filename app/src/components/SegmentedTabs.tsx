@@ -1,0 +1,53 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Option } from './PillGroup';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedTabsProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  className?: string;
+}
+
+export function SegmentedTabs<Value extends string>(
+  props: SegmentedTabsProps<Value>,
+): ReactElement {
+  const { options, value, onChange, className } = props;
+  return (
+    <View
+      role="tablist"
+      className={clsx('flex-row rounded-2xl border border-border bg-card', className)}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-12 flex-1 p-1"
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-xl px-1',
+                isSelected ? 'bg-accent' : 'bg-card',
+              )}
+            >
+              <Text
+                variant="label"
+                color={isSelected ? 'onAccent' : 'body'}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

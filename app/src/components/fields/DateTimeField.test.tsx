@@ -1,0 +1,28 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { renderApp } from '../../../../test/phone/renderApp';
+import { DateTimeField } from './DateTimeField';
+
+async function pickOnIos(date) {
+  fireEvent.press(screen.getByLabelText('Entry'));
+  fireEvent(await screen.findByTestId('system-picker'), 'valueChange', {}, date);
+  fireEvent.press(screen.getByLabelText('Done'));
+}
+
+async function pickOnAndroid(date) {
+  jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+  fireEvent.press(screen.getByLabelText('Entry'));
+}
+
+test.each([
+  ['date', '2026-03-09'],
+  ['time', '23:30'],
+])("the system's %s picker reports wall time", async (mode, expected) => {
+  const onChange = jest.fn();
+  await renderApp(<DateTimeField label="Entry" mode={mode} value={null} onChange={onChange} />);
+  await Platform.select({ ios: pickOnIos, android: pickOnAndroid })(new Date(2026, 2, 9, 23, 30));
+  expect(onChange).toHaveBeenCalledWith(expected);
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, Ref } from 'react';
+import type { TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { layout, radii } from '../../config/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { Field, type FieldProps } from './Field';
+
+const MULTILINE_MIN_HEIGHT = 112;
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, keyof FieldProps | 'mode' | 'theme' | 'ref'> & {
+    ref?: Ref<NativeTextInput>;
+    /** A unit shown at the end of the field. */
+    suffix?: string;
+  };
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hint, error, className, suffix, ref, ...inputProps } = props;
+  const { colors } = useTheme();
+  const sizeStyle = inputProps.multiline
+    ? { minHeight: MULTILINE_MIN_HEIGHT }
+    : { height: layout.touchTarget };
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <TextInput
+        ref={ref as Ref<never>}
+        mode="outlined"
+        aria-label={label}
+        error={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
+        outlineStyle={{ borderRadius: radii.control }}
+        contentStyle={
+          inputProps.multiline ? { paddingTop: 12, paddingBottom: 12 } : { minWidth: 0 }
+        }
+        style={[{ backgroundColor: colors.card }, sizeStyle]}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

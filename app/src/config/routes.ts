@@ -1,0 +1,61 @@
+import type { Href } from 'expo-router';
+
+/** Every address that one area opens in another. */
+export const routes = {
+  home: '/',
+  feed: '/feed',
+  reels: '/reels',
+  map: '/map',
+  log: '/log',
+  guides: '/guides',
+  marineLife: '/marine-life',
+  bookings: '/bookings',
+  messages: '/messages',
+  profile: '/profile',
+
+  signIn: '/auth/sign-in',
+  settings: '/settings',
+  editProfile: '/settings/profile',
+  blockedMembers: '/settings/blocked',
+  deleteAccount: '/settings/delete-account',
+  membership: '/membership',
+  notifications: '/notifications',
+  moderation: '/moderation',
+  saved: '/saved',
+  stamps: '/stamps',
+  training: '/training',
+  newLicense: '/licenses/new',
+  importDives: '/dives/import',
+  exportDives: '/dives/export',
+  diveOffers: '/dives/offers',
+
+  search: (params: { q?: string } = {}): Href => ({ pathname: '/search', params }),
+  newDive: (params: { siteId?: string } = {}): Href => ({ pathname: '/dives/new', params }),
+  dive: (id: string): Href => `/dives/${id}`,
+  compose: (
+    params: { type?: string; diveId?: string; siteId?: string; resortId?: string } = {},
+  ): Href => ({ pathname: '/compose', params }),
+  post: (id: string): Href => `/posts/${id}`,
+  editPost: (id: string): Href => `/posts/${id}/edit`,
+  reel: (postId: string, params: { mediaKey?: string } = {}): Href => ({
+    pathname: `/clips/${postId}`,
+    params,
+  }),
+  member: (handle: string): Href => `/members/${handle}`,
+  site: (id: string): Href => `/sites/${id}`,
+  resort: (id: string): Href => `/resorts/${id}`,
+  bookResort: (id: string, params: { courseId?: string } = {}): Href => ({
+    pathname: `/resorts/${id}/book`,
+    params,
+  }),
+  resortDesk: (id: string): Href => `/resorts/${id}/desk`,
+  manageResort: (id: string): Href => `/resorts/${id}/manage`,
+  applyForResort: (params: { resortId?: string } = {}): Href => ({
+    pathname: '/resorts/apply',
+    params,
+  }),
+  booking: (id: string): Href => `/bookings/${id}`,
+  thread: (id: string): Href => `/threads/${id}`,
+  guide: (slug: string): Href => `/guides/${slug}`,
+  license: (id: string): Href => `/licenses/${id}`,
+} as const;

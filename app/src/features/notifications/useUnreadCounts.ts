@@ -1,0 +1,8 @@
+export interface UnreadCounts {
+  notifications: number;
+  messages: number;
+}
+
+export function useUnreadCounts(): UnreadCounts {
+  return { notifications: 0, messages: 0 };
+}

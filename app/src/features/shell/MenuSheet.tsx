@@ -1,0 +1,95 @@
+import { MENU_FEATURES } from '@sumbi/core/accounts/menu';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountBadge } from '../../components/CountBadge';
+import { IconTile } from '../../components/IconTile';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { DESTINATION_ICONS, type Destination } from '../../config/destinations';
+import { routes } from '../../config/routes';
+import { openTab } from '../../lib/navigation';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { useUnreadCounts } from '../notifications/useUnreadCounts';
+
+const PERSONAL_DESTINATIONS: Destination[] = [
+  'saved',
+  'stamps',
+  'training',
+  'membership',
+  'settings',
+];
+
+interface DestinationGridProps {
+  title: string;
+  destinations: readonly Destination[];
+  onSelect(href: Href): void;
+}
+
+function DestinationGrid({ title, destinations, onSelect }: DestinationGridProps): ReactElement {
+  const { t } = useTranslation();
+  const unreadCounts = useUnreadCounts();
+  return (
+    <View>
+      <Text variant="label" color="muted">
+        {title}
+      </Text>
+      <View className="-mx-2 flex-row flex-wrap">
+        {destinations.map((destination) => (
+          <Touchable
+            key={destination}
+            aria-label={t(`menu.${destination}`)}
+            onPress={() => onSelect(routes[destination])}
+            className="w-1/4 items-center gap-1.5 px-0.5 py-2.5"
+          >
+            <View>
+              <IconTile icon={DESTINATION_ICONS[destination]} size={50} />
+              {destination === 'messages' && (
+                <CountBadge count={unreadCounts.messages} className="absolute -right-1 -top-1" />
+              )}
+            </View>
+            <Text variant="micro" color="body" className="text-center">
+              {t(`menu.${destination}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Reaches every feature, including those that are not in the member's menu. */
+export function MenuSheet({
+  visible,
+  onClose,
+}: {
+  visible: boolean;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isModerator = useCurrentUser()?.roles.includes('moderator');
+  return (
+    <Sheet visible={visible} title={t('menu.title')} onClose={onClose}>
+      <DestinationGrid
+        title={t('menu.explore')}
+        destinations={MENU_FEATURES}
+        onSelect={(href) => {
+          onClose();
+          openTab(href);
+        }}
+      />
+      <DestinationGrid
+        title={t('menu.yours')}
+        destinations={
+          isModerator ? [...PERSONAL_DESTINATIONS, 'moderation'] : PERSONAL_DESTINATIONS
+        }
+        onSelect={(href) => {
+          onClose();
+          router.push(href);
+        }}
+      />
+    </Sheet>
+  );
+}

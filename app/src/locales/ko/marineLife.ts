@@ -1,0 +1,4 @@
+import type { marineLife as english } from '../en/marineLife';
+import type { Translation } from '../translation';
+
+export const marineLife: Translation<typeof english> = {};

@@ -1,0 +1,17 @@
+import axios from 'axios';
+import { clearSession, saveSession } from '../../stores/sessionStore';
+import { probeServer } from '../connectivity/connectivity';
+import { readCredentials } from '../storage/credentialStorage';
+import { createApiClient } from './apiClient';
+import { getApiUrl } from './serverOrigin';
+
+const http = axios.create();
+http.interceptors.request.use((config) => ({ ...config, baseURL: getApiUrl('') }));
+
+export const { callApi, sendAuthorized } = createApiClient({
+  http,
+  readCredentials,
+  onSessionRefreshed: saveSession,
+  onSessionEnded: () => clearSession('expired'),
+  onConnectionError: probeServer,
+});

@@ -1,0 +1,27 @@
+import { File, Paths } from 'expo-file-system';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+
+export interface OutputFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+/** Hands a UTF-8 text file to the user: the share sheet on a phone, a download on the web. */
+export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  await file.write(content);
+  await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Opens the system's print dialog, which can also save a PDF. */
+export async function printHtml(html: string): Promise<void> {
+  try {
+    await Print.printAsync({ html });
+  } catch (error) {
+    // iOS rejects when the dialog is closed without printing.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}

@@ -1,0 +1,23 @@
+import type { OutputFile } from './fileOutput';
+
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}
+
+// expo-print prints the current page on the web and ignores its `html` option.
+export async function printHtml(html: string): Promise<void> {
+  document.getElementById('print-frame')?.remove();
+  const frame = document.createElement('iframe');
+  frame.id = 'print-frame';
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  frame.srcdoc = html;
+  frame.onload = () => frame.contentWindow?.print();
+  document.body.append(frame);
+}

@@ -1,0 +1,33 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
+const MAX_PERSISTED_PAGES = 2;
+// Android cannot read an async-storage value above 2 MB, and a character takes up to 3 bytes.
+const MAX_PERSISTED_CHARACTERS = 650_000;
+
+function keepFirstPages(query: PersistedQuery): PersistedQuery {
+  const data = query.state.data as Partial<InfiniteData<unknown>> | null;
+  if (!data?.pages || !data.pageParams) return query;
+  const firstPages = {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGES),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGES),
+  };
+  return { ...query, state: { ...query.state, data: firstPages } };
+}
+
+/** Serializes the most recently fetched queries that fit the storage limit. */
+export function serializeQueryCache(client: PersistedClient): string {
+  let characterCount = 0;
+  const queries = client.clientState.queries
+    .map(keepFirstPages)
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (characterCount + length > MAX_PERSISTED_CHARACTERS) return false;
+      characterCount += length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}

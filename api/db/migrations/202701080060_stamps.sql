@@ -6,3 +6,4 @@ CREATE TABLE stamps (
   earned_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (user_id, kind, ref_id)
 );
+CREATE INDEX stamps_by_time ON stamps (user_id, earned_at DESC, id DESC);

@@ -1,6 +1,12 @@
+import { stampEndpoints } from '@sumbi/core/stamps/endpoints';
 import type { ServerContext } from '../lib/context';
-import type { Route } from '../lib/route';
+import { handleEndpoint, type Route } from '../lib/route';
+import { listStamps } from '../services/stamps/listStamps';
 
-export function createStampRoutes(_context: ServerContext): Route[] {
-  return [];
+export function createStampRoutes({ db }: ServerContext): Route[] {
+  return [
+    handleEndpoint(stampEndpoints.listStamps, ({ viewer, query }) =>
+      listStamps(db, viewer.id, query),
+    ),
+  ];
 }

@@ -11,10 +11,7 @@ import { bookingErrors } from '../bookings/errors';
 import { resortErrors } from '../resorts/errors';
 import { messageErrors } from '../messages/errors';
 import { notificationErrors } from '../notifications/errors';
-import { guideErrors } from '../guides/errors';
-import { marineLifeErrors } from '../marineLife/errors';
 import { trainingErrors } from '../training/errors';
-import { stampErrors } from '../stamps/errors';
 import { paymentErrors } from '../payments/errors';
 import { privacyErrors } from '../privacy/errors';
 import { commonErrors, type ErrorStatus } from './errorCatalog';
@@ -35,10 +32,7 @@ export const allErrors = {
   ...resortErrors,
   ...messageErrors,
   ...notificationErrors,
-  ...guideErrors,
-  ...marineLifeErrors,
   ...trainingErrors,
-  ...stampErrors,
   ...paymentErrors,
   ...privacyErrors,
 };

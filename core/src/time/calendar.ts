@@ -12,3 +12,10 @@ export function getDateAtOffset(instant: Date, utcOffsetMin: number): string {
 export function addDays(date: string, dayCount: number): string {
   return getDateAtOffset(new Date(Date.parse(date) + dayCount * DAY_MS), 0);
 }
+
+export const MAX_UTC_OFFSET_MIN = 14 * 60;
+
+/** Whether `date` has not begun at `utcOffsetMin`, which defaults to the latest offset on Earth. */
+export function isFutureDate(date: string, now: Date, utcOffsetMin: number | null = null): boolean {
+  return date > getDateAtOffset(now, utcOffsetMin ?? MAX_UTC_OFFSET_MIN);
+}

@@ -1,1 +1,28 @@
-export const bookings = {};
+export const bookings = {
+  errors: {
+    booking_state_changed: 'Someone has just changed this booking. Check its current status.',
+    booking_expired: 'This request expired because its start date has passed.',
+    booking_ended: 'This stay has already ended.',
+    booking_not_started: "This booking has not started yet in the resort's time zone.",
+    booking_not_due: 'This booking is still active.',
+    cancel_too_late: 'From the start date, only the resort can cancel. Send them a message.',
+    undo_too_late: 'A check-in can only be undone on the same day.',
+    change_not_pending: 'This change request was already answered, withdrawn or replaced.',
+    resort_full: 'There are not enough places left on those days.',
+    resort_closed: 'The resort is closed on one of those days.',
+    pass_not_found: 'No active booking at this resort has that code.',
+    pass_not_confirmed: 'Confirm this booking before checking it in.',
+    pass_already_used: 'This guest is already checked in.',
+    resort_not_bookable: 'This resort does not take bookings in Sumbi yet.',
+    start_date_in_past: 'The start date has already passed at the resort.',
+    course_unavailable: 'The resort no longer offers this course.',
+    license_unavailable: 'One of the selected licenses no longer exists.',
+    no_checked_in_members: 'Choose at least one member who checked in for that day.',
+  },
+  validation: {
+    end_before_start: 'The last day cannot be before the first day.',
+    stay_too_long: 'A booking can be up to 90 days long.',
+    party_exceeds_divers: 'You named more people than the number of divers.',
+    invalid_time_zone: 'Enter a time zone name such as Asia/Seoul.',
+  },
+};

@@ -1,0 +1,32 @@
+import { PASS_CODE_ALPHABET, PASS_CODE_LENGTH } from '@sumbi/core/bookings/pass';
+import { LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
+import { randomInt } from 'node:crypto';
+import type { Database } from '../../lib/database';
+
+export function generatePassCode(): string {
+  return Array.from({ length: PASS_CODE_LENGTH }, () =>
+    PASS_CODE_ALPHABET.charAt(randomInt(PASS_CODE_ALPHABET.length)),
+  ).join('');
+}
+
+export async function findLiveBookingId(
+  db: Database,
+  resortId: string,
+  code: string,
+): Promise<string | undefined> {
+  const booking = await db
+    .selectFrom('bookings')
+    .select('id')
+    .where('resortId', '=', resortId)
+    .where('code', '=', code)
+    .where('state', 'in', LIVE_STATES)
+    .executeTakeFirst();
+  return booking?.id;
+}
+
+/** Returns a code that no live booking of the resort has. The caller must hold the resort's lock. */
+export async function allocatePassCode(db: Database, resortId: string): Promise<string> {
+  let code = generatePassCode();
+  while (await findLiveBookingId(db, resortId, code)) code = generatePassCode();
+  return code;
+}

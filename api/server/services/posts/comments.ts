@@ -1,0 +1,137 @@
+import { ApiError } from '@sumbi/core/contract/errors';
+import type { Page, PageQuery } from '@sumbi/core/contract/paging';
+import type { NotificationKind } from '@sumbi/core/notifications/kinds';
+import type { NewComment, PostComment } from '@sumbi/core/posts/comment';
+import { extractMentions } from '@sumbi/core/posts/textTokens';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Schema } from '../../../db/schema';
+import type { ServerContext } from '../../lib/context';
+import type { Database } from '../../lib/database';
+import { buildPage, decodeCursor } from '../../lib/paging';
+import { selectMemberSummary } from '../accounts/users';
+import { createNotification } from '../notifications/createNotification';
+import { notifyMentions } from './mentions';
+import { buildPostVisibility, canViewPost, lockVisiblePost, type PostViewer } from './visibility';
+
+const commentKeySchema = z.tuple([z.int(), z.int()]);
+
+function selectVisibleComments(
+  db: Database,
+  viewerId: string | null,
+): SelectQueryBuilder<Schema, 'comments', PostComment> {
+  const author = sql<PostComment['author']>`(
+    SELECT ${selectMemberSummary('users')} FROM users WHERE users.id = comments.author_id)`;
+  return db
+    .selectFrom('comments')
+    .select(['id', 'postId', 'authorId', 'parentId', 'text', 'status', 'createdAt'])
+    .select(author.as('author'))
+    .where(buildPostVisibility('comments', viewerId));
+}
+
+export async function listComments(
+  db: Database,
+  viewer: PostViewer | null,
+  postId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<PostComment>> {
+  const key = decodeCursor(cursor, commentKeySchema);
+  if (!(await canViewPost(db, postId, viewer))) throw new ApiError('not_found');
+  let query = selectVisibleComments(db, viewer?.id ?? null)
+    .select(['threadNo', 'sequenceNo'])
+    .where('postId', '=', postId)
+    .orderBy('threadNo', 'desc')
+    .orderBy('sequenceNo')
+    .limit(limit + 1);
+  if (key) {
+    const [threadNo, sequenceNo] = key;
+    query = query
+      .where('threadNo', '<=', threadNo)
+      .where((eb) => eb('threadNo', '<', threadNo).or('sequenceNo', '>', sequenceNo));
+  }
+  const page = buildPage(await query.execute(), limit, (row) => [row.threadNo, row.sequenceNo]);
+  return { ...page, items: page.items.map(({ threadNo, sequenceNo, ...comment }) => comment) };
+}
+
+/** Sends each member one notification: a reply outranks a comment, which outranks a mention. */
+async function notifyOfComment(
+  db: Database,
+  { postId, authorId: actorId, text }: PostComment,
+  postAuthorId: string,
+  parentAuthorId: string | undefined,
+): Promise<void> {
+  const kindsByUserId = new Map<string, NotificationKind>([[postAuthorId, 'comment']]);
+  if (
+    parentAuthorId &&
+    (await canViewPost(db, postId, { id: parentAuthorId, isModerator: false }))
+  ) {
+    kindsByUserId.set(parentAuthorId, 'reply');
+  }
+  for (const [userId, kind] of kindsByUserId) {
+    await createNotification(db, { userId, actorId, kind, refId: postId });
+  }
+  const notifiedIds = [...kindsByUserId.keys()];
+  await notifyMentions(db, { postId, actorId, handles: extractMentions(text), notifiedIds });
+}
+
+/** A repeat with the same `id` changes nothing and returns the stored comment. */
+export function createComment(
+  { db, clock }: ServerContext,
+  authorId: string,
+  postId: string,
+  { id, text, parentId }: NewComment,
+): Promise<PostComment> {
+  return db.transaction().execute(async (transaction) => {
+    const post = await lockVisiblePost(transaction, postId, authorId);
+    if (post.status === 'hidden') throw new ApiError('post_under_review');
+    const postComments = selectVisibleComments(transaction, authorId).where('postId', '=', postId);
+    const parent = parentId
+      ? await postComments
+          .select('threadNo')
+          .where('id', '=', parentId)
+          .forKeyShare()
+          .executeTakeFirstOrThrow(() => new ApiError('not_found'))
+      : undefined;
+    const inserted = await transaction
+      .insertInto('comments')
+      .values({
+        id,
+        postId,
+        authorId,
+        text,
+        parentId: parent?.parentId ?? parentId,
+        threadNo: parent?.threadNo,
+        createdAt: clock.now(),
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    const comment = await postComments
+      .where((eb) => eb.and({ id, authorId }))
+      .executeTakeFirstOrThrow(() => new ApiError('id_taken'));
+    if (inserted) await notifyOfComment(transaction, comment, post.authorId, parent?.authorId);
+    return comment;
+  });
+}
+
+export function deleteComment(
+  db: Database,
+  viewerId: string,
+  commentId: string,
+): Promise<{ commentCount: number }> {
+  return db.transaction().execute(async (transaction) => {
+    const comment = await selectVisibleComments(transaction, viewerId)
+      .where('id', '=', commentId)
+      .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+    const post = await lockVisiblePost(transaction, comment.postId, viewerId);
+    if (viewerId !== comment.authorId && viewerId !== post.authorId) {
+      throw new ApiError('forbidden');
+    }
+    await transaction.deleteFrom('comments').where('id', '=', commentId).execute();
+    return transaction
+      .selectFrom('posts')
+      .select('commentCount')
+      .where('id', '=', comment.postId)
+      .executeTakeFirstOrThrow();
+  });
+}

@@ -9,6 +9,7 @@ import {
 import type { Stamp } from '@sumbi/core/stamps/stamp';
 import { sql } from 'kysely';
 import type { Database } from '../../lib/database';
+import { updateBuddyOffers, type DiveTransition } from '../diveOffers/buddyOffers';
 import { attachAvailableMedia } from '../media/attachments';
 import { awardDiveStamps } from './diveStamps';
 import { reserveChangeNumbers } from './logbookLock';
@@ -67,7 +68,15 @@ function affectsOrder({ write, stored }: AcceptedWrite): boolean {
   return ORDER_FIELD_NAMES.some((name) => write.fields[name] !== stored.fields?.[name]);
 }
 
-/** Stores accepted writes in a locked logbook, with the numbering and stamps that they cause. */
+function convertToTransition({ write, stored }: AcceptedWrite): DiveTransition {
+  return {
+    id: write.id,
+    before: stored?.deletedAt === null ? stored.fields : null,
+    after: write.deleted ? null : write.fields,
+  };
+}
+
+/** Stores accepted writes in a locked logbook, with the numbering, offers and stamps they cause. */
 export async function storeDives(
   transaction: Database,
   ownerId: string,
@@ -106,6 +115,7 @@ export async function storeDives(
     throw new Error('A dive id in the batch was inserted concurrently by another member.');
   }
   await storeProfiles(transaction, accepted);
+  await updateBuddyOffers(transaction, ownerId, accepted.map(convertToTransition), now);
 
   const diveCount = accepted.some(affectsOrder) ? await renumberDives(transaction, ownerId) : 0;
   const siteIds = versions.flatMap(({ fields, deletedAt }) =>

@@ -1,0 +1,13 @@
+import type { Href } from 'expo-router';
+
+/** Addresses that only the log opens. */
+export const logRoutes = {
+  statistics: '/dives/statistics',
+  trips: '/dives/trips',
+  deletedDives: '/dives/deleted',
+  trip: (name: string): Href => ({ pathname: '/dives/trip', params: { name } }),
+  editDive: (id: string): Href => `/dives/${id}/edit`,
+  conflict: (id: string): Href => `/dives/${id}/conflict`,
+  nextDive: (previousId: string): Href => ({ pathname: '/dives/new', params: { previousId } }),
+  completeOffer: (offerId: string): Href => `/dives/offers/${offerId}`,
+} as const;

@@ -1,0 +1,95 @@
+import { normalizeSearchText } from '../text/normalize';
+import { listBuddies } from './buddies';
+import type { DiveFields } from './dive';
+
+/** Blank text and null match every dive. Ranges are inclusive. */
+export interface DiveFilter {
+  /** Every word must occur somewhere in the dive's texts. */
+  text: string;
+  place: string;
+  buddy: string;
+  tag: string;
+  fromDate: string | null;
+  toDate: string | null;
+  minDepthM: number | null;
+  maxDepthM: number | null;
+}
+
+export const EMPTY_DIVE_FILTER: DiveFilter = {
+  text: '',
+  place: '',
+  buddy: '',
+  tag: '',
+  fromDate: null,
+  toDate: null,
+  minDepthM: null,
+  maxDepthM: null,
+};
+
+interface SearchTexts {
+  place: string;
+  buddies: string;
+  tags: string;
+  all: string;
+}
+
+// Stored text cannot contain NUL, and normalization keeps it.
+const SECTION_SEPARATOR = '\0';
+
+// An edit replaces the fields object, which invalidates its entry.
+const searchTextCache = new WeakMap<DiveFields, SearchTexts>();
+
+function buildSearchTexts(fields: DiveFields): SearchTexts {
+  const { placeName, tripName, resortName, suit, equipment, notes } = fields;
+  const sections = [
+    placeName,
+    listBuddies(fields)
+      .map((buddy) => buddy.name)
+      .join(' '),
+    fields.tags.join(' '),
+    [tripName, resortName, suit, ...equipment, notes].join(' '),
+  ];
+  // One call per dive, because normalization is the slow step on Hermes.
+  const all = normalizeSearchText(sections.join(SECTION_SEPARATOR));
+  const [place = '', buddies = '', tags = ''] = all.split(SECTION_SEPARATOR, 3);
+  return { place, buddies, tags, all };
+}
+
+function getSearchTexts(fields: DiveFields): SearchTexts {
+  const texts = searchTextCache.get(fields) ?? buildSearchTexts(fields);
+  searchTextCache.set(fields, texts);
+  return texts;
+}
+
+function isInRange<Value>(value: Value, min: Value | null, max: Value | null): boolean {
+  return value >= (min ?? value) && value <= (max ?? value);
+}
+
+export function countActiveCriteria(filter: DiveFilter): number {
+  return Object.values(filter).filter((value) => value !== null && value !== '').length;
+}
+
+/** `siteTexts` maps a site id to its normalized names in every language. */
+export function filterDives<Dive extends { fields: DiveFields }>(
+  dives: readonly Dive[],
+  filter: DiveFilter,
+  siteTexts: ReadonlyMap<string | null, string>,
+): readonly Dive[] {
+  if (countActiveCriteria(filter) === 0) return dives;
+  const words = normalizeSearchText(filter.text).split(' ');
+  const place = normalizeSearchText(filter.place);
+  const buddy = normalizeSearchText(filter.buddy);
+  const tag = normalizeSearchText(filter.tag);
+  return dives.filter(({ fields }) => {
+    if (!isInRange(fields.date, filter.fromDate, filter.toDate)) return false;
+    if (!isInRange(fields.maxDepthM, filter.minDepthM, filter.maxDepthM)) return false;
+    const texts = getSearchTexts(fields);
+    const siteText = siteTexts.get(fields.siteId) ?? '';
+    return (
+      (texts.place.includes(place) || siteText.includes(place)) &&
+      texts.buddies.includes(buddy) &&
+      texts.tags.includes(tag) &&
+      words.every((word) => texts.all.includes(word) || siteText.includes(word))
+    );
+  });
+}

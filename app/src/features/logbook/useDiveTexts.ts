@@ -1,0 +1,46 @@
+import type { DiveFields } from '@sumbi/core/dives/dive';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+
+type PlaceFields = Pick<DiveFields, 'siteId' | 'placeName'>;
+type PositionFields = Partial<Pick<DiveFields, 'lat' | 'lng'>>;
+
+interface DiveTexts {
+  /** Returns the site's name in the current language, else the stored name. */
+  formatPlace(fields: PlaceFields): string | null;
+  formatTitle(fields: PlaceFields & PositionFields): string;
+  formatStart(fields: Pick<DiveFields, 'date' | 'entryTime'>): string;
+  formatMinutes(minutes: number): string;
+  /** Adds hours from 60 minutes. */
+  formatDuration(minutes: number): string;
+}
+
+export function formatPosition({ lat = null, lng = null }: PositionFields): string | null {
+  return lat === null || lng === null ? null : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+}
+
+/** Joins the texts that are present. */
+export function joinTexts(texts: (string | null | false | undefined)[], separator = ' · '): string {
+  return texts.filter(Boolean).join(separator);
+}
+
+export function useDiveTexts(): DiveTexts {
+  const { t } = useTranslation(['logbook', 'common']);
+  const { formatDate, formatNumber } = useFormatters();
+  return useMemo(() => {
+    const formatPlace = (fields: PlaceFields): string | null => fields.placeName;
+    const formatMinutes = (minutes: number): string => t('common:duration.minutes', { minutes });
+    return {
+      formatPlace,
+      formatMinutes,
+      formatTitle: (fields) => formatPlace(fields) || formatPosition(fields) || t('untitledDive'),
+      formatStart: ({ date, entryTime }) => joinTexts([formatDate(date, 'weekday'), entryTime]),
+      formatDuration(minutes) {
+        if (minutes < 60) return formatMinutes(minutes);
+        const hours = formatNumber(Math.floor(minutes / 60));
+        return t('common:duration.hoursMinutes', { hours, minutes: minutes % 60 });
+      },
+    };
+  }, [t, formatDate, formatNumber]);
+}

@@ -5,14 +5,15 @@ import * as Sharing from 'expo-sharing';
 export interface OutputFile {
   name: string;
   mimeType: string;
-  content: string;
+  /** Pass a large file in parts, to stay below the engine's limit on string length. */
+  content: string | string[];
 }
 
 /** Hands a UTF-8 text file to the user: the share sheet on a phone, a download on the web. */
 export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(content);
+  for (const part of [content].flat()) await file.write(part, { append: true });
   await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

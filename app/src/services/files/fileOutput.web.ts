@@ -4,7 +4,7 @@ const OBJECT_URL_LIFETIME_MS = 60_000;
 
 export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([content].flat(), { type: mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);

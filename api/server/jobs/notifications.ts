@@ -1,6 +1,11 @@
 import type { ServerContext } from '../lib/context';
-import type { JobHandler } from '../lib/jobQueue';
+import { scheduleJob, type JobHandler } from '../lib/jobQueue';
+import { deleteExpiredNotifications } from '../services/notifications/notifications';
 
-export function createNotificationJobs(_context: ServerContext): JobHandler[] {
-  return [];
+export function createNotificationJobs(context: ServerContext): JobHandler[] {
+  return [
+    scheduleJob('delete_expired_notifications', '52 3 * * *', () =>
+      deleteExpiredNotifications(context),
+    ),
+  ];
 }

@@ -1,3 +1,8 @@
 import type { ErrorCatalog } from '../contract/errorCatalog';
 
-export const memberErrors = {} satisfies ErrorCatalog;
+export const memberErrors = {
+  target_is_self: {
+    status: 422,
+    message: 'A member cannot follow, block, message or report their own account or content.',
+  },
+} satisfies ErrorCatalog;

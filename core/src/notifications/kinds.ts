@@ -7,12 +7,21 @@ export const NOTIFICATION_KIND_CATEGORIES = {
   comment: 'comments',
   reply: 'comments',
   mention: 'comments',
-  content_hidden: null,
-  content_restored: null,
+  post_under_review: null,
+  post_hidden: null,
+  post_restored: null,
+  comment_under_review: null,
+  comment_hidden: null,
+  comment_restored: null,
   // refId is the follower's id.
   follow: 'follows',
+  // refId is the recipient's id.
+  member_hidden: null,
+  member_restored: null,
   // refId is the thread id.
   message: 'messages',
+  message_hidden: null,
+  message_restored: null,
   // refId is the dive offer id.
   dive_offer: 'dives',
   // refId is the booking id.
@@ -24,6 +33,7 @@ export const NOTIFICATION_KIND_CATEGORIES = {
   booking_check_in_undone: 'bookings',
   booking_completed: 'bookings',
   booking_change_requested: 'bookings',
+  booking_change_withdrawn: 'bookings',
   booking_change_accepted: 'bookings',
   booking_change_declined: 'bookings',
   // refId is the enrollment id or the license id.
@@ -39,3 +49,5 @@ export const NOTIFICATION_KIND_CATEGORIES = {
 } as const satisfies Record<string, NotificationCategory | null>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_KIND_CATEGORIES;
+
+export const NOTIFICATION_KINDS = Object.keys(NOTIFICATION_KIND_CATEGORIES) as NotificationKind[];

@@ -25,3 +25,13 @@ export async function isBlockedBetween(
     .executeTakeFirstOrThrow();
   return blocked;
 }
+
+/** Serializes transactions on two members, so that a follow cannot commit past a block. */
+export async function lockMemberPair(
+  transaction: Database,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
+  const pairKey = [firstId, secondId].sort().join();
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`.execute(transaction);
+}

@@ -19,7 +19,8 @@ export interface NewNotification {
 
 /**
  * Stores and publishes a notification, unless the recipient is the actor, has muted its category,
- * awaits deletion or is in a block with the actor. Returns whether it was created.
+ * awaits deletion, is in a block with the actor or was already told of this like or follow.
+ * Returns whether it was created.
  */
 export async function createNotification(
   db: Database,
@@ -33,6 +34,7 @@ export async function createNotification(
       AND deleted_requested_at IS NULL
       AND (${NOTIFICATION_KIND_CATEGORIES[kind]} = ANY(muted_notifications)) IS NOT TRUE
       AND NOT (${buildBlockCondition(actorId, userId)})
+    ON CONFLICT DO NOTHING
     RETURNING id`.execute(db);
   const [notification] = rows;
   if (!notification) return false;

@@ -1,0 +1,68 @@
+import type { MemberSummary } from '@sumbi/core/accounts/user';
+import { ApiError } from '@sumbi/core/contract/errors';
+import type { Page, PageQuery } from '@sumbi/core/contract/paging';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../lib/context';
+import type { Database } from '../../lib/database';
+import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { selectMemberSummary } from '../accounts/users';
+import { lockMemberPair } from './blockRule';
+import { unfollowMember } from './follows';
+
+export async function blockMember(
+  { db, clock }: ServerContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockerId === blockedId) throw new ApiError('target_is_self');
+  await db.transaction().execute(async (transaction) => {
+    await lockMemberPair(transaction, blockerId, blockedId);
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', blockedId)
+      .where('deletedRequestedAt', 'is', null)
+      .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+    await transaction
+      .insertInto('blocks')
+      .values({ blockerId, blockedId, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await unfollowMember(transaction, blockerId, blockedId);
+    await unfollowMember(transaction, blockedId, blockerId);
+  });
+}
+
+export async function unblockMember(
+  db: Database,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('blocks')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .execute();
+}
+
+export async function listBlockedMembers(
+  db: Database,
+  blockerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<MemberSummary>> {
+  const key = decodeCursor(cursor, timeAndIdKeySchema);
+  let query = db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['blocks.createdAt', selectMemberSummary('users').as('member')])
+    .where('blockerId', '=', blockerId)
+    .where('users.deletedRequestedAt', 'is', null)
+    .orderBy('blocks.createdAt', 'desc')
+    .orderBy('blockedId', 'desc')
+    .limit(limit + 1);
+  if (key) {
+    query = query.where(sql<boolean>`(blocks.created_at, blocked_id) < (${key[0]}, ${key[1]})`);
+  }
+  const page = buildPage(await query.execute(), limit, (row) => [row.createdAt, row.member.id]);
+  return { ...page, items: page.items.map((row) => row.member) };
+}

@@ -1,0 +1,69 @@
+import { ApiError } from '@sumbi/core/contract/errors';
+import type { ReportCase } from '@sumbi/core/moderation/endpoints';
+import { listReportDecisions, type ReportDecision } from '@sumbi/core/moderation/report';
+import type { ServerContext } from '../../lib/context';
+import type { Database } from '../../lib/database';
+import { createNotification } from '../notifications/createNotification';
+import { recordModerationAction } from './moderationActions';
+import { getReportCase } from './reportCases';
+import { getContentOrigin, setContentHidden } from './reportedContent';
+
+/** Hides or restores the content and tells its author. */
+async function changeVisibility(
+  transaction: Database,
+  { targetType, targetId }: ReportCase,
+  isHidden: boolean,
+): Promise<void> {
+  const target = { type: targetType, id: targetId };
+  const { authorId, containerId } = await getContentOrigin(transaction, target);
+  await setContentHidden(transaction, target, isHidden);
+  await createNotification(transaction, {
+    userId: authorId,
+    actorId: null,
+    kind: isHidden ? `${targetType}_hidden` : `${targetType}_restored`,
+    refId: containerId,
+  });
+}
+
+export function decideReportCase(
+  { db, clock }: ServerContext,
+  moderatorId: string,
+  caseId: string,
+  decision: ReportDecision,
+): Promise<ReportCase> {
+  return db.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('reportCases')
+      .select('id')
+      .where('id', '=', caseId)
+      .forUpdate()
+      .execute();
+    const reportCase = await getReportCase(transaction, caseId);
+    if (!listReportDecisions(reportCase).includes(decision)) {
+      throw new ApiError('report_already_decided');
+    }
+    if (decision !== 'dismiss')
+      await changeVisibility(transaction, reportCase, decision === 'hide');
+    await transaction
+      .updateTable('reports')
+      .set({ state: decision === 'hide' ? 'actioned' : 'dismissed' })
+      .where('caseId', '=', caseId)
+      .where('state', 'in', decision === 'restore' ? ['open', 'actioned'] : ['open'])
+      .execute();
+    const now = clock.now();
+    await transaction
+      .updateTable('reportCases')
+      .set({ isOpen: false, updatedAt: now })
+      .where('id', '=', caseId)
+      .execute();
+    await recordModerationAction(transaction, {
+      moderatorId,
+      action: decision,
+      targetType: reportCase.targetType,
+      targetId: reportCase.targetId,
+      authorId: reportCase.author.id,
+      createdAt: now,
+    });
+    return getReportCase(transaction, caseId);
+  });
+}

@@ -1,0 +1,51 @@
+import type { MemberSummary } from '@sumbi/core/accounts/user';
+import {
+  memberEndpoints,
+  type ListedMember,
+  type MemberProfile,
+} from '@sumbi/core/members/endpoints';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
+import { callApi } from '../../services/api/api';
+import { PERSISTED_QUERY } from '../../services/queryClient';
+import { useCurrentUser } from '../../stores/sessionStore';
+
+export const MEMBERS_KEY = ['members'];
+
+export type FollowListName = 'followers' | 'following';
+
+export function useMemberProfile(handle: string): UseQueryResult<MemberProfile> {
+  const isOwnProfile = useCurrentUser()?.handle === handle;
+  return useQuery({
+    queryKey: [...MEMBERS_KEY, 'profile', handle],
+    queryFn: () => callApi(memberEndpoints.getMemberProfile, { params: { handle } }),
+    ...(isOwnProfile ? PERSISTED_QUERY : {}),
+  });
+}
+
+/** Searches handles and names. An empty `q` lists the members whom the viewer follows. */
+export function useMemberSearch(q: string, excludedId?: string): PagedQuery<ListedMember> {
+  return usePagedQuery({
+    queryKey: [...MEMBERS_KEY, 'search', q, excludedId],
+    fetchPage: async (cursor) => {
+      const page = await callApi(memberEndpoints.searchMembers, { query: { q, cursor } });
+      return { ...page, items: page.items.filter((member) => member.id !== excludedId) };
+    },
+  });
+}
+
+export function useFollowList(handle: string, listName: FollowListName): PagedQuery<ListedMember> {
+  const endpoint =
+    listName === 'followers' ? memberEndpoints.listFollowers : memberEndpoints.listFollowing;
+  return usePagedQuery({
+    queryKey: [...MEMBERS_KEY, listName, handle],
+    fetchPage: (cursor) => callApi(endpoint, { params: { handle }, query: { cursor } }),
+  });
+}
+
+export function useBlockedMembers(): PagedQuery<MemberSummary> {
+  return usePagedQuery({
+    queryKey: [...MEMBERS_KEY, 'blocked'],
+    fetchPage: (cursor) => callApi(memberEndpoints.listBlockedMembers, { query: { cursor } }),
+  });
+}

@@ -1,6 +1,7 @@
 import type { Schema } from '@sumbi/api/db/schema';
 import type { ServerContext } from '@sumbi/api/server/lib/context';
 import { createSession } from '@sumbi/api/server/services/accounts/sessions';
+import { indexMember } from '@sumbi/api/server/services/members/indexMember';
 import type { Session } from '@sumbi/core/accounts/user';
 import {
   buildRequestPath,
@@ -84,6 +85,7 @@ export async function createMember(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await indexMember(context.db, id);
 
   let session: Promise<Session> | undefined;
   let issuedAtMs = 0;

@@ -32,6 +32,7 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 export interface Formatters {
   /** Formats a calendar date as written, or a timestamp in the device's time zone. */
   formatDate(dateOrTimestamp: string, style?: DateStyle): string;
+  formatTime(timestamp: string): string;
   formatDateTime(timestamp: string): string;
   formatRelativeTime(timestamp: string): string;
   formatNumber(value: number, maxFractionDigits?: number): string;
@@ -71,6 +72,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     formatNumber,
     formatMeasurementValue,
     formatDate: (text, style = 'medium') => parseMoment(text).format(DATE_PATTERNS[style][locale]),
+    formatTime: (timestamp) => parseMoment(timestamp).format('LT'),
     formatDateTime: (timestamp) => parseMoment(timestamp).format('lll'),
     // A device clock behind the server's must not produce "in a few seconds".
     formatRelativeTime: (timestamp) =>

@@ -13,7 +13,7 @@ import { showErrorToast } from './toast';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { persisted?: boolean };
+    queryMeta: { persisted?: boolean; essential?: boolean };
     /** Set `handlesError` when the screen shows the failure itself, to skip the toast. */
     mutationMeta: { handlesError?: boolean };
   }
@@ -26,6 +26,9 @@ const CACHE_FORMAT_VERSION = 1;
 
 /** Spread into the options of a query whose data must be readable offline after a restart. */
 export const PERSISTED_QUERY = { meta: { persisted: true }, gcTime: PERSISTED_QUERY_LIFETIME_MS };
+
+/** A persisted query that is dropped last when storage is short, such as a license or a pass. */
+export const ESSENTIAL_QUERY = { ...PERSISTED_QUERY, meta: { persisted: true, essential: true } };
 
 export const queryClient = new QueryClient({
   defaultOptions: {

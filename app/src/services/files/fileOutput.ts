@@ -13,7 +13,7 @@ export interface OutputFile {
 export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  for (const part of [content].flat()) await file.write(part, { append: true });
+  for (const part of [content].flat()) file.write(part, { append: true });
   await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

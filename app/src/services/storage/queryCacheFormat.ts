@@ -17,12 +17,18 @@ function keepFirstPages(query: PersistedQuery): PersistedQuery {
   return { ...query, state: { ...query.state, data: firstPages } };
 }
 
-/** Serializes the most recently fetched queries that fit the storage limit. */
+function compareByPriority(left: PersistedQuery, right: PersistedQuery): number {
+  const essentialOrder =
+    Number(right.meta?.essential ?? false) - Number(left.meta?.essential ?? false);
+  return essentialOrder || right.state.dataUpdatedAt - left.state.dataUpdatedAt;
+}
+
+/** Serializes the essential and then the most recent queries, up to the storage limit. */
 export function serializeQueryCache(client: PersistedClient): string {
   let characterCount = 0;
   const queries = client.clientState.queries
     .map(keepFirstPages)
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .sort(compareByPriority)
     .filter((query) => {
       const { length } = JSON.stringify(query);
       if (characterCount + length > MAX_PERSISTED_CHARACTERS) return false;

@@ -33,6 +33,17 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
 
+-- The link token and the code of the latest mail for each address and purpose.
+CREATE TABLE mail_challenges (
+  email text NOT NULL,
+  purpose text NOT NULL,
+  token_hash text NOT NULL UNIQUE,
+  code_hash text NOT NULL,
+  wrong_code_count integer NOT NULL,
+  expires_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (email, purpose)
+);
+
 -- The column layout is rate-limiter-flexible's. Losing the counters in a crash is harmless.
 CREATE UNLOGGED TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

@@ -1,3 +1,4 @@
+import type { MailPurpose } from '@sumbi/core/accounts/mailLinks';
 import type { MenuFeature } from '@sumbi/core/accounts/menu';
 import type {
   CertLevel,
@@ -40,6 +41,14 @@ export interface AccountTables {
     refreshTokenHash: string;
     previousTokenHash: string | null;
     refreshedAt: Timestamp;
+  };
+  mailChallenges: {
+    email: string;
+    purpose: MailPurpose;
+    tokenHash: string;
+    codeHash: string;
+    wrongCodeCount: number;
+    expiresAt: Timestamp;
   };
   rateLimits: { key: string; points: number; expire: number | null };
 }

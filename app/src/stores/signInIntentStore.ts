@@ -14,9 +14,9 @@ export function runAsMember(action: () => void): void {
   router.push(routes.signIn);
 }
 
-/** Returns and clears the action that led to Sign-in. */
-export function takePendingAction(): (() => void) | null {
+/** Runs the action that led to Sign-in, or drops it if the guest did not become a member. */
+export function settlePendingAction(): void {
   const action = pendingAction;
   pendingAction = null;
-  return action;
+  if (useSessionStore.getState().user?.profileComplete) action?.();
 }

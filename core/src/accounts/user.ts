@@ -63,6 +63,8 @@ export const userSchema = memberSummarySchema.extend({
   /** Null after another account took the unconfirmed address. */
   email: z.string().nullable(),
   emailConfirmed: z.boolean(),
+  /** False for an account that was created by a magic link. */
+  hasPassword: z.boolean(),
   /** False until Profile setup replaces the generated handle. */
   profileComplete: z.boolean(),
   bio: z.string(),
@@ -80,3 +82,9 @@ export const sessionSchema = z.object({
   user: userSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const signInResultSchema = sessionSchema.extend({
+  /** Present when this sign-in cancelled a deletion request. */
+  deletionCancelled: z.literal(true).optional(),
+});
+export type SignInResult = z.infer<typeof signInResultSchema>;

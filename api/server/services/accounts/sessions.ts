@@ -1,4 +1,4 @@
-import type { Session } from '@sumbi/core/accounts/user';
+import type { Session, SignInResult } from '@sumbi/core/accounts/user';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { DAY_MS, SECOND_MS } from '@sumbi/core/time/calendar';
 import jwt from 'jsonwebtoken';
@@ -26,16 +26,21 @@ async function buildSession(
   context: ServerContext,
   row: { id: string; userId: string },
   refreshToken: string,
+  db: Database = context.db,
 ): Promise<Session> {
   const accessToken = jwt.sign({ sid: row.id, iat: getEpochSeconds(context) }, context.authKey, {
     expiresIn: ACCESS_TOKEN_LIFETIME_SEC,
   });
-  return { accessToken, refreshToken, user: await getUser(context.db, row.userId) };
+  return { accessToken, refreshToken, user: await getUser(db, row.userId) };
 }
 
-export async function createSession(context: ServerContext, userId: string): Promise<Session> {
+export async function createSession(
+  context: ServerContext,
+  userId: string,
+  db: Database = context.db,
+): Promise<Session> {
   const refreshToken = randomBytes(32).toString('base64url');
-  const row = await context.db
+  const row = await db
     .insertInto('sessions')
     .values({
       userId,
@@ -44,7 +49,23 @@ export async function createSession(context: ServerContext, userId: string): Pro
     })
     .returning(['id', 'userId'])
     .executeTakeFirstOrThrow();
-  return buildSession(context, row, refreshToken);
+  return buildSession(context, row, refreshToken, db);
+}
+
+/** Creates the session of a deliberate sign-in, which cancels a pending deletion request. */
+export async function signInUser(
+  context: ServerContext,
+  transaction: Database,
+  userId: string,
+): Promise<SignInResult> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('users')
+    .set({ deletedRequestedAt: null })
+    .where('id', '=', userId)
+    .where('deletedRequestedAt', 'is not', null)
+    .executeTakeFirstOrThrow();
+  const session = await createSession(context, userId, transaction);
+  return numUpdatedRows > 0 ? { ...session, deletionCancelled: true } : session;
 }
 
 /**
@@ -114,6 +135,18 @@ export async function endSessions(
   for (const session of await query.returning('id').execute()) {
     await publishSessionEnd(db, userId, session.id);
   }
+}
+
+/** Ends one session. An unknown `sessionId` is ignored, so the call is safe to repeat. */
+export async function revokeSession(db: Database, sessionId: string): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    const session = await transaction
+      .deleteFrom('sessions')
+      .where('id', '=', sessionId)
+      .returning('userId')
+      .executeTakeFirst();
+    if (session) await publishSessionEnd(transaction, session.userId, sessionId);
+  });
 }
 
 export async function deleteIdleSessions(context: ServerContext): Promise<void> {

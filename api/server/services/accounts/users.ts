@@ -4,6 +4,7 @@ import { ApiError } from '@sumbi/core/contract/errors';
 import { sql, type RawBuilder } from 'kysely';
 import { isUniqueViolation, type Database } from '../../lib/database';
 import { attachMedia } from '../media/attachments';
+import { indexMember } from '../members/indexMember';
 
 /** Selects the `users` row aliased as `tableAlias` as a MemberSummary. */
 export function selectMemberSummary(tableAlias: string): RawBuilder<MemberSummary> {
@@ -36,6 +37,7 @@ export async function getUser(db: Database, userId: string): Promise<User> {
       'membership',
       'membershipUntil',
       'deletedRequestedAt',
+      sql<boolean>`password_hash IS NOT NULL`.as('hasPassword'),
       sql<string[]>`array(SELECT resort_id FROM resort_operators WHERE user_id = users.id)`.as(
         'operatedResortIds',
       ),
@@ -59,6 +61,9 @@ export async function updateUser(db: Database, userId: string, update: UserUpdat
         })
         .where('id', '=', userId)
         .execute();
+      if (update.handle !== undefined || update.displayName !== undefined) {
+        await indexMember(transaction, userId);
+      }
       if (update.avatarKey !== undefined) {
         await attachMedia(transaction, {
           ownerId: userId,

@@ -4,9 +4,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createSerialQueue } from '../../lib/serialQueue';
 import { callApi } from '../../services/api/api';
+import { subscribeToResume } from '../../services/connectivity/connectivity';
 import { queryClient } from '../../services/queryClient';
+import { readCredentials } from '../../services/storage/credentialStorage';
+import { showErrorToast } from '../../services/toast';
 import { acknowledgePreferences, usePreferenceStore } from '../../stores/preferenceStore';
-import { saveCurrentUser, useCurrentUser } from '../../stores/sessionStore';
+import { clearSession, saveCurrentUser, useCurrentUser } from '../../stores/sessionStore';
+import { queueSessionRevocation, sendSessionRevocations } from './sessionRevocation';
 
 const CURRENT_USER_KEY = ['currentUser'];
 
@@ -28,7 +32,16 @@ export function refreshCurrentUser(): Promise<void> {
   return queryClient.resetQueries({ queryKey: CURRENT_USER_KEY });
 }
 
-/** Sends preference changes, and refreshes the member's record on reconnect and on foreground. */
+/** Signs out at once, offline too. The server ends the session when it is next reachable. */
+export async function signOut(): Promise<void> {
+  const credentials = await readCredentials();
+  // Full storage must not prevent a sign-out.
+  if (credentials) await queueSessionRevocation(credentials.accessToken).catch(showErrorToast);
+  await clearSession('signedOut');
+  void sendSessionRevocations();
+}
+
+/** Sends preference changes and sign-outs, and refreshes the member's record on resume. */
 export function useAccountSync(): void {
   const userId = useCurrentUser()?.id ?? '';
   const unsyncedChanges = usePreferenceStore((state) => state.unsyncedChanges[userId]);
@@ -41,4 +54,8 @@ export function useAccountSync(): void {
   useEffect(() => {
     if (unsyncedChanges) void refreshCurrentUser();
   }, [unsyncedChanges]);
+  useEffect(() => {
+    void sendSessionRevocations();
+    return subscribeToResume(sendSessionRevocations);
+  }, []);
 }

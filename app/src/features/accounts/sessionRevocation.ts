@@ -1,0 +1,36 @@
+import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
+import { createSerialQueue } from '../../lib/serialQueue';
+import { callApi } from '../../services/api/api';
+import { createStoredValue } from '../../services/storage/storedValue';
+
+// A session id can only end its session, so it is safe to keep on the device after a sign-out.
+const pendingSessionIds = createStoredValue<string[]>('pendingSessionRevocations');
+const runInOrder = createSerialQueue();
+
+function updatePendingIds(update: (sessionIds: string[]) => string[]): Promise<void> {
+  return runInOrder(async () =>
+    pendingSessionIds.write(update((await pendingSessionIds.read()) ?? [])),
+  );
+}
+
+function decodeSessionId(accessToken: string): string {
+  const [, payload = ''] = accessToken.split('.');
+  return JSON.parse(atob(payload.replace(/-/g, '+').replace(/_/g, '/'))).sid;
+}
+
+/** Records that the session of `accessToken` must be ended on the server. */
+export async function queueSessionRevocation(accessToken: string): Promise<void> {
+  await updatePendingIds((sessionIds) => [...sessionIds, decodeSessionId(accessToken)]);
+}
+
+/** Ends the queued sessions on the server. It never rejects. */
+export async function sendSessionRevocations(): Promise<void> {
+  try {
+    for (const sessionId of (await pendingSessionIds.read()) ?? []) {
+      await callApi(accountEndpoints.signOut, { body: { sessionId } });
+      await updatePendingIds((sessionIds) => sessionIds.filter((id) => id !== sessionId));
+    }
+  } catch {
+    // The remaining ids stay queued until the next reconnect, foreground or start.
+  }
+}

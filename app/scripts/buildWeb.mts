@@ -1,22 +1,14 @@
 // Builds the web app of the Expo project in the working directory into its dist directory.
-import { execFileSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli.mjs';
+import { runExpo } from './expoCli.mjs';
 
 const OUTPUT_DIRECTORY = 'dist';
 const COMPRESSIBLE_FILE = /\.(js|css|json|ttf)$/;
 
-execFileSync(
-  process.execPath,
-  [EXPO_CLI_PATH, 'export', '--platform', 'web', ...process.argv.slice(2)],
-  {
-    env: EXPO_ENVIRONMENT,
-    stdio: 'inherit',
-  },
-);
+runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
 
 await generateSW({
   globDirectory: OUTPUT_DIRECTORY,

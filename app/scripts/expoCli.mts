@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 
 export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -9,3 +10,10 @@ export const EXPO_ENVIRONMENT: NodeJS.ProcessEnv = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
+
+export function runExpo(args: string[]): void {
+  execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
+    env: EXPO_ENVIRONMENT,
+    stdio: 'inherit',
+  });
+}

@@ -8,7 +8,11 @@ CREATE TABLE media (
   width integer NOT NULL DEFAULT 0,
   height integer NOT NULL DEFAULT 0,
   duration_sec double precision,
+  -- For a video, that of its poster.
   thumbhash text,
+  -- The stored file that serves as a video's light rendition. Null until there is one.
+  light_file text,
+  is_hdr boolean NOT NULL DEFAULT false,
   target_type text,
   target_id uuid,
   -- The sweep counts from this time while the file has no target.

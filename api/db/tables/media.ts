@@ -18,6 +18,8 @@ export interface MediaTables {
     height: Generated<number>;
     durationSec: number | null;
     thumbhash: string | null;
+    lightFile: string | null;
+    isHdr: Generated<boolean>;
     targetType: MediaTargetType | null;
     targetId: string | null;
     detachedAt: Timestamp | null;

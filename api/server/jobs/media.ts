@@ -1,6 +1,11 @@
 import type { ServerContext } from '../lib/context';
-import type { JobHandler } from '../lib/jobQueue';
+import { handleJob, scheduleJob, type JobHandler } from '../lib/jobQueue';
+import { sweepUnattachedMedia } from '../services/media/deleteMedia';
+import { createRendition, createRenditionJob } from '../services/media/renditions';
 
-export function createMediaJobs(_context: ServerContext): JobHandler[] {
-  return [];
+export function createMediaJobs(context: ServerContext): JobHandler[] {
+  return [
+    handleJob(createRenditionJob, ({ key }, signal) => createRendition(context, key, signal)),
+    scheduleJob('sweep_unattached_media', '27 * * * *', () => sweepUnattachedMedia(context)),
+  ];
 }

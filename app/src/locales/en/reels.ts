@@ -1,1 +1,9 @@
-export const reels = {};
+export const reels = {
+  watch: 'Watch in Reels',
+  problems: {
+    failed: 'This clip didn’t load. Check your connection.',
+    stalled: 'This clip is taking a while to load.',
+    unsupported: 'This device can’t play the clip’s format, and a converted copy isn’t ready yet.',
+    removed: 'This clip is no longer available.',
+  },
+};

@@ -1,4 +1,12 @@
 import type { reels as english } from '../en/reels';
 import type { Translation } from '../translation';
 
-export const reels: Translation<typeof english> = {};
+export const reels: Translation<typeof english> = {
+  watch: 'リールで見る',
+  problems: {
+    failed: '動画を読み込めませんでした。接続を確認してください。',
+    stalled: '動画の読み込みに時間がかかっています。',
+    unsupported: 'この端末では再生できない形式です。変換した動画はまだ準備できていません。',
+    removed: 'この動画はご覧いただけなくなりました。',
+  },
+};

@@ -1,0 +1,48 @@
+import { DAY_MS } from '@sumbi/core/time/calendar';
+import { sql, type Expression } from 'kysely';
+import type { ServerContext } from '../../lib/context';
+import { ALL_FILES, getObjectName } from './objectNames';
+
+export const UNATTACHED_RETENTION_MS = 2 * DAY_MS;
+const BATCH_SIZE = 50;
+
+type StorageContext = Pick<ServerContext, 'db' | 'mediaStore'>;
+
+/** Returns the number of rows deleted. Files go first, so that a failure leaves the rows to retry. */
+function deleteBatch(context: StorageContext, condition: Expression<boolean>): Promise<number> {
+  return context.db.transaction().execute(async (transaction) => {
+    const rows = await transaction
+      .selectFrom('media')
+      .select('key')
+      .where(condition)
+      .limit(BATCH_SIZE)
+      .forUpdate()
+      .execute();
+    for (const { key } of rows) {
+      await Promise.all(
+        ALL_FILES.map((file) => context.mediaStore.deleteObject(getObjectName(key, file))),
+      );
+      await transaction.deleteFrom('media').where('key', '=', key).execute();
+    }
+    return rows.length;
+  });
+}
+
+async function deleteMedia(context: StorageContext, condition: Expression<boolean>): Promise<void> {
+  let rowCount: number;
+  do rowCount = await deleteBatch(context, condition);
+  while (rowCount > 0);
+}
+
+export function sweepUnattachedMedia(context: ServerContext): Promise<void> {
+  const cutoff = new Date(context.clock.now().getTime() - UNATTACHED_RETENTION_MS);
+  return deleteMedia(context, sql`target_id IS NULL AND detached_at < ${cutoff}`);
+}
+
+/**
+ * Deletes the member's files, except photos that belong to a resort. Call it outside a transaction
+ * and before the `users` row is deleted. It is safe to repeat.
+ */
+export function deleteMemberMedia(context: StorageContext, userId: string): Promise<void> {
+  return deleteMedia(context, sql`owner_id = ${userId} AND target_type IS DISTINCT FROM 'resort'`);
+}

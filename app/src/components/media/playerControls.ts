@@ -1,0 +1,13 @@
+import type { VideoPlayer, VideoView } from 'expo-video';
+
+export function startPlayback(player: VideoPlayer, _view: VideoView | null): void {
+  player.play();
+}
+
+/** Android plays only the sound of a clip for which it has no video decoder. */
+export function isVideoTrackDecodable(player: VideoPlayer, _view: VideoView | null): boolean {
+  return player.availableVideoTracks.every((track) => track.isSupported);
+}
+
+/** `useVideoPlayer` releases a native player itself. */
+export function releasePlayer(_player: VideoPlayer): void {}

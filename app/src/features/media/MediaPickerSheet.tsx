@@ -1,0 +1,113 @@
+import type { MediaKind } from '@sumbi/core/media/mediaRef';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform, View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import type { LocalMedia } from '../../services/media/localMedia';
+import { useMediaPicker, type PickerState } from './useMediaPicker';
+
+interface MediaPickerSheetProps {
+  visible: boolean;
+  onClose(): void;
+  kinds: readonly MediaKind[];
+  maxCount: number;
+  /** The sheet calls `onClose` first. The receiver owns the files and must delete them. */
+  onPicked(items: LocalMedia[]): void;
+}
+
+function PickerNotice({ state }: { state: PickerState }): ReactElement | null {
+  const { t } = useTranslation(['media', 'common']);
+  if (state.status === 'idle' || state.status === 'picking') return null;
+  return (
+    <View className="px-4 pb-2">
+      {state.status === 'importing' && (
+        <Notice
+          icon="timer-sand"
+          message={t('picker.importing', { position: state.position, total: state.count })}
+        />
+      )}
+      {state.status === 'failed' && <Notice tone="danger" message={state.message} />}
+      {state.status === 'denied' && (
+        <Notice
+          tone="warning"
+          icon="lock-outline"
+          message={t(`picker.denied.${state.source}`)}
+          action={{
+            label: t('common:actions.openSettings'),
+            onPress: () => Linking.openSettings(),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+function PickerOptions(props: MediaPickerSheetProps): ReactElement {
+  const { kinds, maxCount } = props;
+  const { t } = useTranslation('media');
+  const { state, pickMedia } = useMediaPicker((items) => {
+    props.onClose();
+    props.onPicked(items);
+  });
+  const allowsVideo = kinds.includes('video');
+  const allowsTrimming = Platform.OS === 'ios';
+  const singleVideo = { kinds: ['video'], maxCount: 1, allowsTrimming } as const;
+  const rowProps = {
+    trailing: null,
+    disabled: state.status === 'picking' || state.status === 'importing',
+  };
+  return (
+    <>
+      <PickerNotice state={state} />
+      <ListRow
+        {...rowProps}
+        icon="image-multiple-outline"
+        title={t('picker.library')}
+        subtitle={maxCount > 1 ? t('picker.libraryHint', { max: maxCount }) : undefined}
+        onPress={() => pickMedia({ source: 'library', kinds, maxCount })}
+      />
+      {kinds.includes('image') && (
+        <ListRow
+          {...rowProps}
+          icon="camera-outline"
+          title={t('picker.takePhoto')}
+          onPress={() => pickMedia({ source: 'camera', kinds: ['image'], maxCount: 1 })}
+        />
+      )}
+      {allowsVideo && (
+        <ListRow
+          {...rowProps}
+          icon="video-outline"
+          title={t('picker.recordVideo')}
+          subtitle={t('picker.videoLimits')}
+          onPress={() => pickMedia({ ...singleVideo, source: 'camera' })}
+        />
+      )}
+      {allowsVideo && allowsTrimming && (
+        <ListRow
+          {...rowProps}
+          icon="content-cut"
+          title={t('picker.trimVideo')}
+          onPress={() => pickMedia({ ...singleVideo, source: 'library' })}
+        />
+      )}
+    </>
+  );
+}
+
+export function MediaPickerSheet(props: MediaPickerSheetProps): ReactElement {
+  const { t } = useTranslation('media');
+  const [firstKind = 'image', otherKind] = props.kinds;
+  return (
+    <Sheet
+      visible={props.visible}
+      title={t(`picker.title.${otherKind ? 'any' : firstKind}`)}
+      contentLayout="flush"
+      onClose={props.onClose}
+    >
+      <PickerOptions {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import type { MediaRef } from '@sumbi/core/media/mediaRef';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { MediaImage } from '../../components/media/MediaImage';
+import { VideoSurface, type PlaybackProps } from '../../components/media/VideoSurface';
+import { useTheme } from '../../hooks/useTheme';
+import { subscribeToResume } from '../../services/connectivity/connectivity';
+import { ClipProblemNotice } from './ClipProblemNotice';
+import { useClipSource, useHasHeld } from './useClipSource';
+
+const SPINNER_DELAY_MS = 500;
+
+interface ClipPlayerProps extends PlaybackProps {
+  media: MediaRef;
+  width: number;
+  /** Without a player only the poster shows. A player that is not playing preloads the clip. */
+  hasPlayer: boolean;
+  /** The touch target, which lies under the Retry button. */
+  children: ReactNode;
+}
+
+interface PlaybackAttemptProps extends PlaybackProps {
+  mediaKey: string;
+  onRetry(): void;
+}
+
+function PlaybackAttempt({ mediaKey, onRetry, ...playback }: PlaybackAttemptProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { source, isLoading, problem, reportStatus } = useClipSource(mediaKey, playback.isPlaying);
+  const [hasFirstFrame, setHasFirstFrame] = useState(false);
+  const hasSpinner = useHasHeld(playback.isPlaying && isLoading && !problem, SPINNER_DELAY_MS);
+  useEffect(() => {
+    if (problem) return subscribeToResume(onRetry);
+  }, [problem, onRetry]);
+
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center">
+      <View
+        pointerEvents="none"
+        className="absolute inset-0"
+        style={{ opacity: hasFirstFrame ? 1 : 0 }}
+      >
+        {source && (
+          <VideoSurface
+            {...playback}
+            source={source}
+            onStatusChange={reportStatus}
+            onFirstFrame={() => setHasFirstFrame(true)}
+          />
+        )}
+      </View>
+      {hasSpinner && (
+        <ActivityIndicator aria-label={t('states.loading')} size="large" color={colors.onMedia} />
+      )}
+      {problem && <ClipProblemNotice problem={problem} onRetry={onRetry} />}
+    </View>
+  );
+}
+
+/** A posted clip over its poster, with its loading and failure states. It fills its parent. */
+export function ClipPlayer(props: ClipPlayerProps): ReactElement {
+  const { media, width, hasPlayer, children, ...playback } = props;
+  const [attemptNo, setAttemptNo] = useState(1);
+  return (
+    <View className="absolute inset-0 overflow-hidden">
+      <MediaImage
+        media={media}
+        width={width}
+        contentFit={playback.contentFit}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+      {hasPlayer && (
+        <PlaybackAttempt
+          {...playback}
+          key={`${media.key}:${attemptNo}`}
+          mediaKey={media.key}
+          onRetry={() => setAttemptNo(attemptNo + 1)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,4 +1,98 @@
 import type { places as english } from '../en/places';
 import type { Translation } from '../translation';
 
-export const places: Translation<typeof english> = {};
+export const places: Translation<typeof english> = {
+  kinds: {
+    site: '다이빙 포인트',
+    resort: '리조트',
+  },
+  nameFilter: '이름·지역으로 찾기',
+  viewDetails: '자세히 보기',
+  difficulties: {
+    easy: '초급',
+    moderate: '중급',
+    advanced: '상급',
+  },
+  status: {
+    private: '비공개',
+    bookable: '예약 가능',
+    directory: '정보만 제공',
+  },
+  fields: {
+    name: '이름',
+    position: '위치',
+    maxDepthM: '최대 수심',
+    difficulty: '난이도',
+    description: '설명',
+  },
+  regions: {
+    temperate_northern_pacific: '북태평양 온대 해역',
+    central_indo_pacific: '중앙 인도-태평양',
+    western_indo_pacific: '서부 인도-태평양',
+    eastern_indo_pacific: '동부 인도-태평양',
+    tropical_eastern_pacific: '열대 동태평양',
+    tropical_atlantic: '열대 대서양',
+    temperate_northern_atlantic: '북대서양 온대 해역',
+    temperate_south_america: '남아메리카 온대 해역',
+    temperate_southern_africa: '남아프리카 온대 해역',
+    temperate_australasia: '호주·뉴질랜드 온대 해역',
+    arctic: '북극해',
+    southern_ocean: '남극해',
+  },
+  services: {
+    boat_dives: '보트 다이빙',
+    shore_dives: '비치 다이빙',
+    night_dives: '야간 다이빙',
+    courses: '교육',
+    rental: '장비 렌탈',
+    air_fills: '공기 충전',
+    nitrox: '나이트록스',
+    trimix: '트라이믹스',
+    repair: '장비 수리',
+    camera_room: '카메라 룸',
+    lodging: '숙박',
+    meals: '식사',
+    pickup: '픽업',
+  },
+  location: {
+    denied: '위치 권한이 꺼져 있어요. 허용하면 내 위치를 볼 수 있어요.',
+    unavailable: '현재 위치를 찾지 못했어요. 위치 서비스를 켜고 실외에서 다시 시도해 주세요.',
+  },
+  picker: {
+    titles: {
+      site: '포인트 선택',
+      resort: '리조트 선택',
+      any: '포인트·리조트 선택',
+    },
+    nearMe: '가까운 순으로 보기',
+    emptyTitle: '일치하는 장소가 없어요',
+    emptyHint: '이름의 일부나 다른 언어 이름으로 찾아보세요.',
+  },
+  queue: {
+    lists: {
+      proposals: '제안',
+      unverified: '미확인 포인트',
+    },
+    kinds: {
+      new_site: '새 포인트',
+      correction: '수정 제안',
+    },
+    currentValue: '현재: {{value}}',
+    possibleDuplicate: '중복일 수 있어요: {{name}} ({{distance}} 거리)',
+    approve: '승인',
+    reject: '반려',
+    approved: '제안을 승인했어요',
+    rejected: '제안을 반려했어요',
+    confirmed: '포인트를 확인했어요',
+    emptyTitle: '대기 중인 제안이 없어요',
+    emptyHint: '회원이 제안한 새 포인트와 수정 내용이 여기에 표시돼요.',
+    allVerified: '모든 포인트를 확인했어요',
+  },
+  errors: {
+    private_site_limit: '비공개 포인트를 더 추가할 수 없어요. 하나를 삭제한 뒤 추가해 주세요.',
+    site_is_public: '공개된 포인트예요. 바꾸려면 수정을 제안해 주세요.',
+    site_proposal_empty: '한 가지 이상 수정한 뒤 보내 주세요.',
+    site_proposal_open: '이 포인트에 보낸 제안을 아직 검토하고 있어요.',
+    site_proposal_decided: '이미 처리된 제안이에요.',
+  },
+};

@@ -1,4 +1,98 @@
 import type { places as english } from '../en/places';
 import type { Translation } from '../translation';
 
-export const places: Translation<typeof english> = {};
+export const places: Translation<typeof english> = {
+  kinds: {
+    site: '潜点',
+    resort: '潜店',
+  },
+  nameFilter: '按名称或地区筛选',
+  viewDetails: '查看详情',
+  difficulties: {
+    easy: '初级',
+    moderate: '中级',
+    advanced: '高级',
+  },
+  status: {
+    private: '私密',
+    bookable: '可预订',
+    directory: '仅收录',
+  },
+  fields: {
+    name: '名称',
+    position: '位置',
+    maxDepthM: '最大深度',
+    difficulty: '难度',
+    description: '简介',
+  },
+  regions: {
+    temperate_northern_pacific: '北太平洋温带海域',
+    central_indo_pacific: '中印度-太平洋',
+    western_indo_pacific: '西印度-太平洋',
+    eastern_indo_pacific: '东印度-太平洋',
+    tropical_eastern_pacific: '热带东太平洋',
+    tropical_atlantic: '热带大西洋',
+    temperate_northern_atlantic: '北大西洋温带海域',
+    temperate_south_america: '南美洲温带海域',
+    temperate_southern_africa: '非洲南部温带海域',
+    temperate_australasia: '澳大拉西亚温带海域',
+    arctic: '北冰洋',
+    southern_ocean: '南大洋',
+  },
+  services: {
+    boat_dives: '船潜',
+    shore_dives: '岸潜',
+    night_dives: '夜潜',
+    courses: '课程',
+    rental: '装备租赁',
+    air_fills: '气瓶充气',
+    nitrox: '高氧',
+    trimix: '氦氮氧混合气',
+    repair: '装备维修',
+    camera_room: '相机房',
+    lodging: '住宿',
+    meals: '餐饮',
+    pickup: '接送',
+  },
+  location: {
+    denied: '位置权限已关闭。允许后即可查看你的位置。',
+    unavailable: '无法获取你的位置。请开启定位后在室外重试。',
+  },
+  picker: {
+    titles: {
+      site: '选择潜点',
+      resort: '选择潜店',
+      any: '选择潜点或潜店',
+    },
+    nearMe: '按离我最近排序',
+    emptyTitle: '没有匹配的地点',
+    emptyHint: '试试名称的一部分，或其他语言的名称。',
+  },
+  queue: {
+    lists: {
+      proposals: '提议',
+      unverified: '未核实的潜点',
+    },
+    kinds: {
+      new_site: '新潜点',
+      correction: '更正',
+    },
+    currentValue: '当前：{{value}}',
+    possibleDuplicate: '可能重复：{{name}}（相距 {{distance}}）',
+    approve: '通过',
+    reject: '驳回',
+    approved: '已通过提议',
+    rejected: '已驳回提议',
+    confirmed: '已核实该潜点',
+    emptyTitle: '没有待处理的提议',
+    emptyHint: '会员提交的新潜点和更正会显示在这里。',
+    allVerified: '所有潜点均已核实',
+  },
+  errors: {
+    private_site_limit: '私密潜点数量已达上限，请先删除一个。',
+    site_is_public: '该潜点已公开。如需修改，请提交更正。',
+    site_proposal_empty: '请至少修改一项后再提交。',
+    site_proposal_open: '你之前对该潜点的提议仍在审核中。',
+    site_proposal_decided: '该提议已被处理。',
+  },
+};

@@ -1,0 +1,84 @@
+import { ApiError } from '@sumbi/core/contract/errors';
+import { idSchema } from '@sumbi/core/contract/fields';
+import type { Page, PageQuery } from '@sumbi/core/contract/paging';
+import { findDiveAreaId } from '@sumbi/core/places/diveAreas';
+import type { Site } from '@sumbi/core/places/site';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { Schema } from '../../../db/schema';
+import type { Database } from '../../lib/database';
+import { buildPage, decodeCursor } from '../../lib/paging';
+
+export const SITE_COLUMNS = [
+  'id',
+  'ownerId',
+  'name',
+  'names',
+  'lat',
+  'lng',
+  'maxDepthM',
+  'difficulty',
+  'region',
+  'timeZone',
+  'description',
+  'descriptions',
+  'verifiedAt',
+  'credit',
+] as const;
+
+type SiteRow = Pick<Selectable<Schema['sites']>, (typeof SITE_COLUMNS)[number]>;
+
+export function convertSiteRow({ ownerId, ...row }: SiteRow): Site {
+  return {
+    ...row,
+    kind: 'site',
+    areaId: findDiveAreaId(row),
+    isPrivate: ownerId !== null,
+    isBookable: false,
+  };
+}
+
+/** A catalogue site is visible to everyone, and a private site to its owner only. */
+export function buildSiteVisibility(viewerId: string | null): RawBuilder<boolean> {
+  return sql`(sites.owner_id IS NULL OR sites.owner_id = ${viewerId})`;
+}
+
+export async function getVisibleSite(
+  db: Database,
+  siteId: string,
+  viewerId: string | null,
+): Promise<Site> {
+  const row = await db
+    .selectFrom('sites')
+    .select(SITE_COLUMNS)
+    .where('id', '=', siteId)
+    .where(buildSiteVisibility(viewerId))
+    .executeTakeFirst();
+  if (!row) throw new ApiError('not_found');
+  return convertSiteRow(row);
+}
+
+/** Loads the catalogue sites among `siteIds`. */
+export async function loadCatalogueSites(db: Database, siteIds: string[]): Promise<Site[]> {
+  const rows = await db
+    .selectFrom('sites')
+    .select(SITE_COLUMNS)
+    .where(sql<boolean>`id = ANY(${siteIds})`)
+    .where('ownerId', 'is', null)
+    .execute();
+  return rows.map(convertSiteRow);
+}
+
+export async function listSites(
+  db: Database,
+  { cursor, limit, status }: PageQuery & { status?: 'verified' | 'unverified' },
+): Promise<Page<Site>> {
+  const afterId = decodeCursor(cursor, idSchema);
+  let query = db.selectFrom('sites').select(SITE_COLUMNS).where('ownerId', 'is', null);
+  if (afterId) query = query.where('id', '>', afterId);
+  if (status) query = query.where('verifiedAt', status === 'verified' ? 'is not' : 'is', null);
+  const rows = await query
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return buildPage(rows.map(convertSiteRow), limit, (site) => site.id);
+}

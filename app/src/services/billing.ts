@@ -1,19 +1,19 @@
-export interface StorePlan {
-  id: string;
-  amountMinor: number;
-  currency: string;
+import type { Purchase } from '@sumbi/core/payments/payment';
+import type { PlanPrice } from '@sumbi/core/payments/prices';
+
+export interface PurchaseRequest extends Purchase {
+  /** The store records it in the receipt, which then counts for this member only. */
+  buyerId: string;
 }
 
-export type PurchaseRequest = { planId: string } | { amountMinor: number; currency: string };
+/** `cancelled` means that the member closed the store's sheet. */
+export type PurchaseResult =
+  { state: 'paid' | 'pending'; receipt: string } | { state: 'failed' } | { state: 'cancelled' };
 
-export interface PurchaseResult {
-  state: 'paid' | 'failed';
-  receipt: string;
-}
-
-/** An app store's billing. */
+/** An app store's billing. Its results grant nothing until the server has verified the receipt. */
 export interface Billing {
-  listPlans(): Promise<StorePlan[]>;
+  listPlans(): Promise<PlanPrice[]>;
   purchase(request: PurchaseRequest): Promise<PurchaseResult>;
-  restore(): Promise<PurchaseResult[]>;
+  /** Returns the receipts of the store account's earlier purchases. */
+  restore(): Promise<string[]>;
 }

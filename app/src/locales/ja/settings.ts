@@ -1,4 +1,64 @@
 import type { settings as english } from '../en/settings';
 import type { Translation } from '../translation';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+  guestHint: 'ログインすると、設定がすべての端末に反映されます。',
+  editProfile: 'プロフィールを編集',
+  privacy: 'プライバシー',
+  blockedMembers: 'ブロック中のメンバー',
+  deleteAccount: 'アカウントの削除',
+  display: {
+    title: '表示',
+    language: '言語',
+    theme: 'テーマ',
+    units: '単位',
+  },
+  themes: {
+    system: '自動',
+    light: 'ライト',
+    dark: 'ダーク',
+  },
+  units: {
+    metric: 'メートル (m, °C)',
+    imperial: 'フィート (ft, °F)',
+  },
+  menu: {
+    title: '下部メニュー',
+    hint: '機能を{{min}}〜{{max}}個選び、ドラッグで並べ替えます。先頭がホームになり、プロフィールは常に最後です。',
+    full: 'メニューがいっぱいです。追加するには、どれかをオフにしてください。',
+    addMore_other: 'あと{{count}}個オンにすると、このメニューが適用されます。',
+    moveUp: '{{label}}を上へ移動',
+    moveDown: '{{label}}を下へ移動',
+  },
+  earlierDives: {
+    title: 'これまでの本数',
+    firstNumber: 'ログは{{diveNo}}本目から始まります',
+    explanation:
+      '紙のログブックなど、このログの1本目より前に潜った本数です。その続きから番号を付けます。',
+    count: '本数',
+  },
+  notifications: {
+    likes: 'いいね',
+    comments: 'コメントとメンション',
+    follows: '新しいフォロワー',
+    messages: 'メッセージ',
+    bookings: '予約と講習',
+    dives: '共有されたログ',
+  },
+  credits: {
+    title: 'クレジットとライセンス',
+    nameOrigin: '済州の海女が水面で吐く口笛のような息「スンビソリ」にちなんだ名前です。',
+    contentTitle: '初期コンテンツ',
+    content:
+      '初期のガイド、生物リスト、ポイントの説明、翻訳は言語モデルが作成したもので、ダイビングの専門家による確認は受けていません。講習、ブリーフィング、医師の助言の代わりにはなりません。',
+    sourcesTitle: '地図・フォント・アイコン',
+    openStreetMap: '地図データ © OpenStreetMap contributors、Open Database License',
+    naturalEarth: '海岸線と国境、パブリックドメイン',
+    pretendard: 'フォント © Kil Hyung-jin、SIL Open Font License 1.1',
+    icons: 'アイコン：Pictogrammers、Apache License 2.0',
+    librariesTitle: 'オープンソースライブラリ',
+  },
+  validation: {
+    invalid_dive_count: '0以上の整数を入力してください。',
+  },
+};

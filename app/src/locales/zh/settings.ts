@@ -1,4 +1,63 @@
 import type { settings as english } from '../en/settings';
 import type { Translation } from '../translation';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+  guestHint: '登录后，设置会同步到所有设备。',
+  editProfile: '编辑资料',
+  privacy: '隐私',
+  blockedMembers: '已屏蔽的用户',
+  deleteAccount: '注销账号',
+  display: {
+    title: '显示',
+    language: '语言',
+    theme: '主题',
+    units: '单位',
+  },
+  themes: {
+    system: '跟随系统',
+    light: '浅色',
+    dark: '深色',
+  },
+  units: {
+    metric: '公制 (m, °C)',
+    imperial: '英制 (ft, °F)',
+  },
+  menu: {
+    title: '底部菜单',
+    hint: '选择 {{min}} 至 {{max}} 项功能并拖动排序。第一项为首页，个人主页固定在最后。',
+    full: '菜单已满，关闭一项后才能添加。',
+    addMore_other: '再开启 {{count}} 项功能即可应用此菜单。',
+    moveUp: '上移{{label}}',
+    moveDown: '下移{{label}}',
+  },
+  earlierDives: {
+    title: '此前的潜水次数',
+    firstNumber: '日志从第 {{diveNo}} 潜开始编号',
+    explanation: '指本日志第一潜之前完成的潜水，例如纸质日志中的记录。编号会接着往下排。',
+    count: '次数',
+  },
+  notifications: {
+    likes: '点赞',
+    comments: '评论和提及',
+    follows: '新粉丝',
+    messages: '私信',
+    bookings: '预订和培训',
+    dives: '分享给你的日志',
+  },
+  credits: {
+    title: '致谢与许可',
+    nameOrigin: '名字源自 sumbisori——济州海女浮出水面时如口哨般的呼吸声。',
+    contentTitle: '初始内容',
+    content:
+      '初始指南、物种列表、潜点介绍及翻译由语言模型撰写，未经潜水专业人士审核，不能替代培训、潜前简报或医疗建议。',
+    sourcesTitle: '地图、字体与图标',
+    openStreetMap: '地图数据 © OpenStreetMap 贡献者，Open Database License',
+    naturalEarth: '海岸线与边界，公有领域',
+    pretendard: '字体 © Kil Hyung-jin，SIL Open Font License 1.1',
+    icons: '图标：Pictogrammers，Apache License 2.0',
+    librariesTitle: '开源库',
+  },
+  validation: {
+    invalid_dive_count: '请输入 0 或正整数。',
+  },
+};

@@ -1,0 +1,76 @@
+import { ApiError } from '@sumbi/core/contract/errors';
+import { paymentEndpoints } from '@sumbi/core/payments/endpoints';
+import type { Payment, Purchase } from '@sumbi/core/payments/payment';
+import { createSerialQueue } from '../../lib/serialQueue';
+import { callApi } from '../../services/api/api';
+import { queryClient } from '../../services/queryClient';
+import { createAccountValue, type StoredValue } from '../../services/storage/storedValue';
+import { refreshCurrentUser } from '../accounts/useAccountSync';
+
+export const PAYMENTS_KEY = ['payments'];
+
+/** A store result that the server has not acknowledged. Sending it again is safe. */
+export type PaymentReport = { receipt: string } | (Purchase & { id: string });
+
+const PERMANENT_STATUSES = [403, 409, 413, 422];
+const runInOrder = createSerialQueue();
+
+function getOutbox(userId: string): StoredValue<PaymentReport[]> {
+  return createAccountValue(userId, 'paymentOutbox');
+}
+
+export function isPermanentRefusal(error: unknown): boolean {
+  return error instanceof ApiError && PERMANENT_STATUSES.includes(error.status);
+}
+
+export function sendReport(userId: string, body: PaymentReport): Promise<Payment> {
+  const options = { asUserId: userId };
+  return 'receipt' in body
+    ? callApi(paymentEndpoints.submitReceipt, { body }, options)
+    : callApi(paymentEndpoints.recordFailedPayment, { body }, options);
+}
+
+export function refreshPaymentData(): void {
+  void refreshCurrentUser();
+  void queryClient.invalidateQueries({ queryKey: PAYMENTS_KEY });
+}
+
+function updateOutbox(
+  userId: string,
+  update: (reports: PaymentReport[]) => PaymentReport[],
+): Promise<void> {
+  const outbox = getOutbox(userId);
+  return runInOrder(async () => outbox.write(update((await outbox.read()) ?? [])));
+}
+
+/** Returns null if the server could not answer. The report then stays in the outbox. */
+async function sendStoredReport(userId: string, report: PaymentReport): Promise<Payment | null> {
+  const removeReport = (): Promise<void> =>
+    updateOutbox(userId, (reports) =>
+      reports.filter((stored) => JSON.stringify(stored) !== JSON.stringify(report)),
+    );
+  try {
+    const payment = await sendReport(userId, report);
+    refreshPaymentData();
+    await removeReport();
+    return payment;
+  } catch (error) {
+    if (!isPermanentRefusal(error)) return null;
+    await removeReport();
+    throw error;
+  }
+}
+
+/** Stores `report` before sending it, so that a lost connection or a restart loses no purchase. */
+export async function reportPayment(
+  userId: string,
+  report: PaymentReport,
+): Promise<Payment | null> {
+  await updateOutbox(userId, (reports) => [...reports, report]);
+  return sendStoredReport(userId, report);
+}
+
+export async function flushPaymentOutbox(userId: string): Promise<void> {
+  for (const report of (await getOutbox(userId).read()) ?? [])
+    await sendStoredReport(userId, report);
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { DESTINATION_ICONS } from '../../config/destinations';
+import { playSelectionHaptic } from '../../services/haptics';
+import type { MenuEntry } from './menuDraft';
+
+const LONG_PRESS_DELAY_MS = 250;
+
+interface MenuEditorRowProps {
+  entry: MenuEntry;
+  canToggle: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+  onToggle(): void;
+  onMove(offset: -1 | 1): void;
+}
+
+export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
+  const { entry, canToggle, isFirst, isLast, onToggle, onMove } = props;
+  const { t } = useTranslation(['settings', 'common']);
+  const drag = useReorderableDrag();
+  const label = t(`common:menu.${entry.feature}`);
+
+  function startDrag(): void {
+    playSelectionHaptic();
+    drag();
+  }
+
+  return (
+    <View className="mb-2 min-h-14 flex-row items-center rounded-2xl border border-border bg-card pr-3">
+      {/* Keyboards and screen readers use the two buttons instead of dragging. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID={`drag-handle-${entry.feature}`}
+        onPressIn={startDrag}
+        className="w-[60px] flex-row items-center justify-center self-stretch pr-1"
+      >
+        <Icon name="drag-vertical" color="muted" />
+        <Icon
+          name={DESTINATION_ICONS[entry.feature]}
+          color={entry.isEnabled ? 'accent' : 'muted'}
+        />
+      </Pressable>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        onLongPress={startDrag}
+        className="flex-1 justify-center self-stretch"
+      >
+        <Text variant="strong" color={entry.isEnabled ? 'title' : 'muted'}>
+          {label}
+        </Text>
+      </Pressable>
+      <IconButton
+        icon="chevron-up"
+        label={t('menu.moveUp', { label })}
+        disabled={isFirst}
+        onPress={() => onMove(-1)}
+      />
+      <IconButton
+        icon="chevron-down"
+        label={t('menu.moveDown', { label })}
+        disabled={isLast}
+        onPress={() => onMove(1)}
+      />
+      <Switch
+        aria-label={label}
+        value={entry.isEnabled}
+        disabled={!canToggle}
+        onValueChange={onToggle}
+      />
+    </View>
+  );
+}

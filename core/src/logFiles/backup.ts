@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { idSchema } from '../contract/fields';
+import { diveFieldsSchema } from '../dives/dive';
+import { diveProfileSchema } from '../dives/profile';
+import { assertDiveCount } from './limits';
+import type { ImportedDive, LogFile, ProgressListener } from './logFile';
+import { LogFileError } from './logFileError';
+import { mapInSlices } from './slices';
+import { mapDivesWithProfiles, type ExportedLog } from './writers/exportedLog';
+
+const BACKUP_FORMAT = 'sumbi-logbook';
+/** Raise this when a field changes its meaning, and convert older dives in `readBackupDive`. */
+const BACKUP_VERSION = 1;
+
+const backupSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().min(1),
+  dives: z.unknown(),
+});
+
+const backupDiveSchema = z.object({
+  id: idSchema,
+  diveNo: z.int(),
+  fields: diveFieldsSchema,
+  profile: diveProfileSchema.nullable(),
+});
+
+/** Returns the backup in parts, with one dive on each line. It holds everything but photos. */
+export async function writeBackup(log: ExportedLog): Promise<string[]> {
+  const lines = await mapDivesWithProfiles(log, ({ id, diveNo, fields }, profile) =>
+    JSON.stringify({ id, diveNo, fields: { ...fields, media: undefined }, profile }),
+  );
+  return [
+    `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"dives":[`,
+    ...lines.map((line, index) => `${index === 0 ? '' : ','}\n${line}`),
+    '\n]}\n',
+  ];
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    if (!text.includes(BACKUP_FORMAT)) throw new LogFileError('foreign_format', 'JSON');
+    throw /\]\s*\}$/.test(text.trimEnd().slice(-100))
+      ? new LogFileError('malformed', 'JSON')
+      : new LogFileError('truncated');
+  }
+}
+
+function readBackupDive(entry: unknown, index: number): ImportedDive {
+  const { data, error } = backupDiveSchema.safeParse(entry);
+  if (!data) {
+    throw new LogFileError(
+      'malformed',
+      ['dives', index, ...(error.issues[0]?.path ?? [])].join('.'),
+    );
+  }
+  const { id, diveNo, fields, profile } = data;
+  return { originalId: id, diveNo, fields: { ...fields, media: [] }, profile, problems: [] };
+}
+
+export async function readBackup(text: string, onProgress?: ProgressListener): Promise<LogFile> {
+  const { data: backup } = backupSchema.safeParse(parseJson(text));
+  if (!backup) throw new LogFileError('foreign_format', 'JSON');
+  if (backup.version > BACKUP_VERSION) {
+    throw new LogFileError('newer_backup', String(backup.version));
+  }
+  if (!Array.isArray(backup.dives)) throw new LogFileError('malformed', 'dives');
+  assertDiveCount(backup.dives.length);
+  const dives = await mapInSlices(backup.dives, readBackupDive, onProgress);
+  return { format: 'backup', dives, problems: [] };
+}

@@ -1,0 +1,45 @@
+import { convertToMetric } from '../../dives/units';
+import { roundToDigits } from '../../text/decimal';
+
+export const KELVIN_AT_ZERO_CELSIUS = 273.15;
+export const PASCALS_PER_BAR = 100_000;
+// A size in cubic feet is the gas that the tank holds at its working pressure, usually 3000 psi.
+const WORKING_PRESSURE_ATM = 204.14;
+
+/** The units that a file can use. The first of each dimension is the default. */
+export const DIMENSION_UNITS = {
+  length: ['m', 'ft', 'cm'],
+  temperature: ['°C', '°F', 'K'],
+  pressure: ['bar', 'psi', 'MPa'],
+  weight: ['kg', 'lb'],
+  volume: ['L', 'cuft'],
+  duration: ['min', 's', 'h'],
+} as const;
+
+export type Dimension = keyof typeof DIMENSION_UNITS;
+export type Unit = (typeof DIMENSION_UNITS)[Dimension][number];
+
+const CONVERTERS: Record<Unit, (value: number) => number> = {
+  m: (value) => value,
+  ft: (value) => convertToMetric(value, 'length', 'imperial'),
+  cm: (value) => value / 100,
+  '°C': (value) => value,
+  '°F': (value) => convertToMetric(value, 'temperature', 'imperial'),
+  K: (value) => value - KELVIN_AT_ZERO_CELSIUS,
+  bar: (value) => value,
+  psi: (value) => convertToMetric(value, 'pressure', 'imperial'),
+  MPa: (value) => value * 10,
+  kg: (value) => value,
+  lb: (value) => convertToMetric(value, 'weight', 'imperial'),
+  L: (value) => value,
+  cuft: (value) =>
+    roundToDigits(convertToMetric(value, 'volume', 'imperial') / WORKING_PRESSURE_ATM, 1),
+  min: (value) => value * 60,
+  s: (value) => value,
+  h: (value) => value * 3600,
+};
+
+/** Converts to metres, °C, bar, kilograms, litres or seconds. */
+export function convertToBaseUnit(value: number, unit: Unit): number {
+  return roundToDigits(CONVERTERS[unit](value), 5);
+}

@@ -1,0 +1,75 @@
+// npm run -s logbook -- FILE [--date-order dmy|mdy|ymd]
+import {
+  DATE_ORDERS,
+  type CsvQuestion,
+  type LogFile,
+  type LogProblem,
+} from '@sumbi/core/logFiles/logFile';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { readLogPath } from './readLogPath';
+
+const USAGE = `Usage: npm run -s logbook -- FILE [--date-order ${DATE_ORDERS.join('|')}]`;
+
+function describeProblem({ code, row, field, value }: LogProblem): string {
+  const messages = {
+    unreadable_value: `${field} "${value}" cannot be read`,
+    missing_value: `${field} is missing`,
+    assumed_unit: `${field} states no unit and was read as ${value}`,
+    skipped_row: `"${value}" is not a dive and was skipped`,
+    misaligned_row: `"${value}" is truncated or has more cells than the header, and was skipped`,
+    skipped_samples: `${value} profile samples are unreadable or over the limit, and were skipped`,
+    extra_computers: 'The dive has several computers; the profile is from the first',
+    planned_dive: 'The dive is a plan, not a record',
+    utc_time: 'The file has no UTC offset, so the entry time is in UTC',
+    not_a_dive: 'The FIT file has no diving activity',
+    no_dives: 'The file has no dives',
+  };
+  return `${row ? `Row ${row}: ` : ''}${messages[code]}.`;
+}
+
+function describeQuestion(question: CsvQuestion, { columns = [] }: LogFile): string {
+  if (question.kind === 'missing_columns') {
+    const headers = columns.map(({ header }) => header).join(', ');
+    return `The CSV has no recognized column for ${question.fields.join(', ')}. Its headers are: ${headers}.`;
+  }
+  const options = Object.entries(question.dates).map(([order, date]) => `${order} (${date})`);
+  return `Row ${question.row}: the day and month order of the date "${question.value}" is ambiguous. Pass --date-order ${options.join(' or ')}.`;
+}
+
+function formatLogFile({ dives, problems }: LogFile): string {
+  const diveProblems = dives.flatMap((dive, diveIndex) =>
+    dive.problems.map((problem) => ({ ...problem, diveIndex })),
+  );
+  const output = {
+    dives: dives.map(({ diveNo, fields, profile }) => ({
+      diveNo,
+      ...fields,
+      sampleCount: profile?.timeSec.length ?? 0,
+    })),
+    problems: [...problems, ...diveProblems].map((problem) => ({
+      ...problem,
+      message: describeProblem(problem),
+    })),
+  };
+  return JSON.stringify(output, null, 2);
+}
+
+async function printLogbook(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { 'date-order': { type: 'string' } },
+  });
+  const dateOrder = DATE_ORDERS.find((order) => order === values['date-order']);
+  const [path, ...otherPaths] = positionals;
+  if (!path || otherPaths.length > 0 || dateOrder !== values['date-order']) throw new Error(USAGE);
+  // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
+  const logFile = await readLogPath(resolve(process.env.INIT_CWD ?? '', path), { dateOrder });
+  if (logFile.question) throw new Error(describeQuestion(logFile.question, logFile));
+  console.log(formatLogFile(logFile));
+}
+
+printLogbook().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

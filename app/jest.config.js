@@ -8,8 +8,10 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
   '@exodus',
   'd3-',
+  'encoding-sniffer',
   'kdbush',
   'nativewind',
+  'saxen',
   'standard-navigation',
   'supercluster',
 ];

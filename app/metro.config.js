@@ -1,9 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { copyLandShapes } = require('./scripts/copyLandShapes');
 
 // Expo runs in the project directory, which can be another project that reuses this config.
 const config = getDefaultConfig(process.cwd());
-config.resolver.assetExts.push('woff2');
+config.resolver.assetExts.push('woff2', 'topojson');
+copyLandShapes();
 
 module.exports = withNativeWind(config, {
   input: require.resolve('./global.css'),

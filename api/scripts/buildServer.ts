@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import packageJson from '../package.json';
 
 await build({
-  entryPoints: ['server/main.ts'],
+  entryPoints: { main: 'server/main.ts', remuxWorker: 'server/services/media/remuxWorker.js' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -6,13 +6,13 @@ import { generateSW } from 'workbox-build';
 import { runExpo } from './expoCli.mjs';
 
 const OUTPUT_DIRECTORY = 'dist';
-const COMPRESSIBLE_FILE = /\.(js|css|json|ttf)$/;
+const COMPRESSIBLE_FILE = /\.(js|css|json|topojson|ttf)$/;
 
 runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
 
 await generateSW({
   globDirectory: OUTPUT_DIRECTORY,
-  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico}'],
+  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico}', '**/land-{110m,50m}.*.topojson'],
   // The default ignores node_modules, under which Expo exports the fonts.
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,

@@ -8,7 +8,6 @@ import { createMediaRoutes } from './media';
 import { createPlaceRoutes } from './places';
 import { createMemberRoutes } from './members';
 import { createPostRoutes } from './posts';
-import { createReelRoutes } from './reels';
 import { createModerationRoutes } from './moderation';
 import { createBookingRoutes } from './bookings';
 import { createResortRoutes } from './resorts';
@@ -31,7 +30,6 @@ export function createAllRoutes(context: ServerContext): Route[] {
     createPlaceRoutes,
     createMemberRoutes,
     createPostRoutes,
-    createReelRoutes,
     createModerationRoutes,
     createBookingRoutes,
     createResortRoutes,

@@ -3,6 +3,7 @@ import type { ServerContext } from '../lib/context';
 import { handleEndpoint, type Route } from '../lib/route';
 import { getEnrollment, listEnrollments, updateEnrollment } from '../services/training/enrollments';
 import { deleteLicense, listLicenses, putLicense } from '../services/training/licenses';
+import { verifyLicense } from '../services/training/verifyLicense';
 
 export function createTrainingRoutes(context: ServerContext): Route[] {
   const { db } = context;
@@ -18,6 +19,9 @@ export function createTrainingRoutes(context: ServerContext): Route[] {
       await deleteLicense(db, viewer.id, params.id);
       return {};
     }),
+    handleEndpoint(trainingEndpoints.verifyLicense, ({ viewer, params, body }) =>
+      verifyLicense(context, { ...body, licenseId: params.id, operatorId: viewer.id }),
+    ),
     handleEndpoint(trainingEndpoints.listEnrollments, ({ viewer, query }) =>
       listEnrollments(db, viewer.id, query),
     ),

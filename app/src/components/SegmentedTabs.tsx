@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface SegmentedTabsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   className?: string;
 }
 

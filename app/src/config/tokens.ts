@@ -26,6 +26,9 @@ export const lightColors = {
   resortTint: '#fff1e6',
   brandStart: '#0d5fa8',
   brandEnd: '#1198f5',
+  mapSea: '#cde5f7',
+  mapLand: '#f8f7f1',
+  mapCoast: '#9dbfda',
   media: '#04090e',
   onMedia: '#ffffff',
   scrim: 'rgba(4, 9, 14, 0.6)',
@@ -60,6 +63,9 @@ export const darkColors: Colors = {
   dangerTint: '#431c22',
   resort: '#fdba74',
   resortTint: '#402714',
+  mapSea: '#0a1c2e',
+  mapLand: '#1d2c3b',
+  mapCoast: '#38536d',
   shadow: 'rgba(2, 6, 23, 0.26)',
 };
 

@@ -5,7 +5,6 @@ import { mediaEndpoints } from '../media/endpoints';
 import { placeEndpoints } from '../places/endpoints';
 import { memberEndpoints } from '../members/endpoints';
 import { postEndpoints } from '../posts/endpoints';
-import { reelEndpoints } from '../reels/endpoints';
 import { moderationEndpoints } from '../moderation/endpoints';
 import { bookingEndpoints } from '../bookings/endpoints';
 import { resortEndpoints } from '../resorts/endpoints';
@@ -30,7 +29,6 @@ export const allEndpoints = {
   ...placeEndpoints,
   ...memberEndpoints,
   ...postEndpoints,
-  ...reelEndpoints,
   ...moderationEndpoints,
   ...bookingEndpoints,
   ...resortEndpoints,

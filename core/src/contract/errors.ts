@@ -5,7 +5,6 @@ import { mediaErrors } from '../media/errors';
 import { placeErrors } from '../places/errors';
 import { memberErrors } from '../members/errors';
 import { postErrors } from '../posts/errors';
-import { reelErrors } from '../reels/errors';
 import { moderationErrors } from '../moderation/errors';
 import { bookingErrors } from '../bookings/errors';
 import { resortErrors } from '../resorts/errors';
@@ -26,7 +25,6 @@ export const allErrors = {
   ...placeErrors,
   ...memberErrors,
   ...postErrors,
-  ...reelErrors,
   ...moderationErrors,
   ...bookingErrors,
   ...resortErrors,

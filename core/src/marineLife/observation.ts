@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, idSchema, timestampSchema } from '../contract/fields';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  timestampSchema,
+  type Locale,
+} from '../contract/fields';
 import { mediaKeySchema, mediaRefSchema } from '../media/mediaRef';
-import { speciesSchema } from './species';
+import { getSpeciesName, speciesSchema } from './species';
 
 export const MAX_OBSERVATION_COUNT = 99_999;
 
@@ -30,4 +35,11 @@ export type Observation = z.output<typeof observationSchema>;
 /** `observedAt` keeps the offset that it was given, so its date is the same in every time zone. */
 export function getObservationDate({ observedAt }: Pick<Observation, 'observedAt'>): string {
   return observedAt.slice(0, 10);
+}
+
+export function getObservationName(
+  { species, candidateLabel }: Pick<Observation, 'species' | 'candidateLabel'>,
+  locale: Locale,
+): string {
+  return species ? getSpeciesName(species, locale) : candidateLabel;
 }

@@ -1,4 +1,5 @@
 import { parseSpeciesTable } from '@sumbi/core/marineLife/speciesTable';
+import { decodeText } from '@sumbi/core/text/decodeText';
 import type { Database } from '../../lib/database';
 import { SetupError } from '../../lib/settings';
 import { mergeSpecies } from './species';
@@ -9,7 +10,7 @@ export async function importSpeciesCsv(
   bytes: Uint8Array,
   credit: string | null = null,
 ): Promise<string> {
-  const { entries, problems } = parseSpeciesTable(new TextDecoder().decode(bytes));
+  const { entries, problems } = parseSpeciesTable(decodeText(bytes));
   if (entries.length === 0)
     throw new SetupError(['The file has no species.', ...problems].join('\n'));
   await mergeSpecies(db, entries, credit);

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { usePrivateImageCleanup } from '../../services/media/privateImages';
 import { startRealtimeConnection } from '../../services/realtime';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { useAccountRedirects } from '../accounts/useAccountRedirects';
@@ -9,7 +10,7 @@ import { useLogbookLifecycle } from '../logbook/sync/useLogbookLifecycle';
 import { useNotificationEvents } from '../notifications/useNotificationEvents';
 import { usePlaceSync } from '../places/usePlaceSync';
 import { useStampNotices } from '../stamps/useStampNotices';
-import { useOfflineLicenses } from '../training/useOfflineLicenses';
+import { useTrainingSync } from '../training/useTrainingSync';
 
 /** Runs the work that continues whichever screen is open. */
 export function BackgroundTasks(): null {
@@ -23,6 +24,7 @@ export function BackgroundTasks(): null {
   useBookingSync();
   useNotificationEvents();
   useStampNotices();
-  useOfflineLicenses();
+  useTrainingSync();
+  usePrivateImageCleanup();
   return null;
 }

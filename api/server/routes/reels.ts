@@ -1,6 +1,0 @@
-import type { ServerContext } from '../lib/context';
-import type { Route } from '../lib/route';
-
-export function createReelRoutes(_context: ServerContext): Route[] {
-  return [];
-}

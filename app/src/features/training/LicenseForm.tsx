@@ -1,0 +1,124 @@
+import { licenseInputSchema, type License } from '@sumbi/core/training/license';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DateTimeField } from '../../components/fields/DateTimeField';
+import { FormTextField } from '../../components/fields/FormTextField';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
+import { routes } from '../../config/routes';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { applyServerFieldErrors, useSchemaForm } from '../../hooks/useSchemaForm';
+import { getDeviceDate } from '../../lib/deviceDate';
+import { goBack } from '../../lib/navigation';
+import { playSuccessHaptic } from '../../services/haptics';
+import { PhotoField } from '../media/PhotoField';
+import { useSaveLicense } from './licenseMutations';
+
+const COMMON_AGENCIES = ['PADI', 'SSI', 'NAUI', 'SDI', 'CMAS'];
+
+/** `license` is a stored license to edit, or the values that a new one starts with. */
+export function LicenseForm({ license }: { license: Partial<License> }): ReactElement {
+  const { t } = useTranslation(['training', 'common']);
+  const isOnline = useIsOnline();
+  const [isPhotoPending, setIsPhotoPending] = useState(false);
+  const [id] = useState(() => license.id ?? randomUUID());
+  const [photo, setPhoto] = useState(license.photo ?? null);
+  const { agency = '', level = '', number = '', issuedOn = '', photoKey = null } = license;
+  const form = useSchemaForm(licenseInputSchema, { agency, level, number, issuedOn, photoKey });
+  const { control } = form;
+  const selectedAgency = useWatch({ control, name: 'agency' });
+  const issueDate = useController({ control, name: 'issuedOn' });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const save = useSaveLicense(id);
+
+  const submitForm = form.handleSubmit((input) =>
+    save.mutate(input, {
+      onError: (error) => applyServerFieldErrors(form, error),
+      onSuccess: () => {
+        playSuccessHaptic();
+        releaseGuard();
+        goBack(routes.training);
+      },
+    }),
+  );
+
+  const dateError = issueDate.fieldState.error;
+  return (
+    <ScrollContent
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          disabled={!isOnline || isPhotoPending}
+          loading={save.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      {license.verified && <Notice tone="warning" message={t('licenses.editClearsCheck')} />}
+      <Card>
+        <FormTextField
+          control={control}
+          name="agency"
+          label={t('licenses.agency')}
+          autoCapitalize="characters"
+        />
+        <View className="-mt-2 flex-row flex-wrap gap-x-1.5">
+          {COMMON_AGENCIES.map((name) => (
+            <Pill
+              key={name}
+              label={name}
+              selected={name === selectedAgency}
+              onPress={() =>
+                form.setValue('agency', name, { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          ))}
+        </View>
+        <FormTextField
+          control={control}
+          name="level"
+          label={t('licenses.level')}
+          placeholder={t('licenses.levelExample')}
+        />
+        <FormTextField
+          control={control}
+          name="number"
+          label={t('licenses.number')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <DateTimeField
+          mode="date"
+          label={t('licenses.issuedOn')}
+          value={issueDate.field.value || null}
+          maxDate={getDeviceDate()}
+          onChange={issueDate.field.onChange}
+          error={
+            dateError && !issueDate.field.value
+              ? t('common:validation.required')
+              : dateError?.message
+          }
+        />
+      </Card>
+      <Card>
+        <PhotoField
+          onPendingChange={setIsPhotoPending}
+          label={t('licenses.photo')}
+          value={photo}
+          onChange={(newPhoto) => {
+            setPhoto(newPhoto);
+            form.setValue('photoKey', newPhoto?.key ?? null, { shouldDirty: true });
+          }}
+        />
+        <Notice tone="neutral" icon="lock-outline" message={t('licenses.privacy')} />
+      </Card>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { cachePrivateImage } from '../../services/media/privateImages';
+import { useEnrollmentEvents } from './useEnrollments';
+import { useLicenses } from './useLicenses';
+
+/** Keeps courses current, and licenses and their photos on the device before they are ever opened. */
+export function useTrainingSync(): void {
+  const { data: licenses, dataUpdatedAt } = useLicenses();
+  useEnrollmentEvents();
+  useEffect(() => {
+    const photoKeys = licenses?.flatMap((license) => license.photoKey ?? []) ?? [];
+    // A failed download is tried again with the next refetch, which changes `dataUpdatedAt`.
+    void Promise.allSettled(photoKeys.map((key) => cachePrivateImage(key)));
+  }, [licenses, dataUpdatedAt]);
+}

@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirmAction } from '../../components/ConfirmHost';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { routes } from '../../config/routes';
+import { LicenseDetails } from '../../features/training/LicenseDetails';
+import { useDeleteLicense } from '../../features/training/licenseMutations';
+import { OwnLicense } from '../../features/training/OwnLicense';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { goBack } from '../../lib/navigation';
+
+/** The verification view that a diver shows at a front desk. It needs no connection. */
+export default function LicenseScreen(): ReactElement {
+  const { t } = useTranslation(['training', 'common']);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isOnline = useIsOnline();
+  const deletion = useDeleteLicense(id);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('licenses.deleteTitle'),
+      message: t('licenses.deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+      destructive: true,
+    });
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: () => goBack(routes.training) });
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label={t('common:actions.edit')}
+        disabled={!isOnline}
+        onPress={() => router.push(`/licenses/${id}/edit`)}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label={t('common:actions.delete')}
+        disabled={!isOnline}
+        onPress={confirmDeletion}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('licenses.viewTitle')} actions={actions}>
+      <OwnLicense id={id}>
+        {(license, owner) => (
+          <ScrollContent>
+            <LicenseDetails license={license} holderName={owner.displayName} />
+          </ScrollContent>
+        )}
+      </OwnLicense>
+    </Screen>
+  );
+}

@@ -1,5 +1,5 @@
 import type { NewComment, PostComment } from '@sumbi/core/posts/comment';
-import { postEndpoints } from '@sumbi/core/posts/endpoints';
+import { postEndpoints, type PostFilter } from '@sumbi/core/posts/endpoints';
 import type { newPostSchema, Post } from '@sumbi/core/posts/post';
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
@@ -24,4 +24,14 @@ export function createTestComment(
     params: { id: postId },
     body: { id: randomUUID(), text: 'What a dive!', ...values },
   });
+}
+
+/** Returns the ids on all pages of a post list. */
+export async function listPostIds(
+  caller: ApiCaller,
+  query: PostFilter & { limit?: number; cursor?: string },
+): Promise<string[]> {
+  const { items, nextCursor } = await caller.call(postEndpoints.listPosts, { query });
+  const laterIds = nextCursor ? await listPostIds(caller, { ...query, cursor: nextCursor }) : [];
+  return [...items.map((post) => post.id), ...laterIds];
 }

@@ -80,9 +80,6 @@ CREATE INDEX comments_by_post ON comments (post_id, thread_no DESC, sequence_no)
 CREATE INDEX comments_by_author ON comments (author_id);
 CREATE INDEX comments_by_parent ON comments (parent_id) WHERE parent_id IS NOT NULL;
 
--- Deleting a post deletes the notifications that refer to it.
-CREATE INDEX notifications_by_post ON notifications (ref_id);
-
 -- Triggers maintain the counters, so that they stay exact when a member's deletion cascades.
 CREATE FUNCTION update_like_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

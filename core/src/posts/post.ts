@@ -73,7 +73,7 @@ export type PostViolations = Partial<Record<'mediaKeys' | 'text' | 'siteId' | 'r
 
 /** Checks the rules that depend on a post's type, and returns a reason code for each bad field. */
 export function findPostViolations(
-  { type, text, siteId, resortId, rating }: Omit<PostContent, 'mediaKeys'>,
+  { type, text, siteId, resortId, rating, diveFacts }: Omit<PostContent, 'mediaKeys'>,
   mediaKinds: MediaKind[],
 ): PostViolations {
   const violations: PostViolations = {};
@@ -84,6 +84,8 @@ export function findPostViolations(
   if (type === 'video' && !mediaKinds.includes('video')) {
     violations.mediaKeys = 'post_video_required';
   }
-  if (type === 'story' && text.trim() === '') violations.text = 'story_text_required';
+  if (type === 'story' && text.trim() === '' && !diveFacts) {
+    violations.text = 'story_text_required';
+  }
   return violations;
 }

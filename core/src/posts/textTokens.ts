@@ -1,3 +1,5 @@
+import { truncateText } from '../text/characters';
+
 export interface TextToken {
   kind: 'text' | 'mention' | 'tag';
   /** The source text, with the leading @ or #. */
@@ -40,4 +42,21 @@ export function extractMentions(text: string): string[] {
 
 export function extractTags(text: string): string[] {
   return extractValues(text, 'tag').slice(0, MAX_TAGS);
+}
+
+/** Returns the start of `text` within both limits. A mention or a tag is never cut in half. */
+export function getExcerpt(text: string, maxCharacters: number, maxLines: number): string {
+  const { length } = truncateText(text.split('\n', maxLines).join('\n'), maxCharacters);
+  let excerpt = '';
+  for (const token of tokenizeText(text)) {
+    if (excerpt.length >= length) break;
+    excerpt += token.kind === 'text' ? token.text.slice(0, length - excerpt.length) : token.text;
+  }
+  return excerpt;
+}
+
+/** Finds a mention that is still being typed at the end of `text`. `query` may be a display name. */
+export function findPartialMention(text: string): { index: number; query: string } | null {
+  const match = /(?<![\w/&])[@＠]([^\s@＠]{0,20})$/.exec(text);
+  return match && { index: match.index, query: match[1]! };
 }

@@ -13,20 +13,6 @@ async function getLikeCount(db: Database, postId: string): Promise<number> {
   return post.likeCount;
 }
 
-/** Liking a post again after an unlike does not notify its author again. */
-async function notifyFirstLike(
-  db: Database,
-  like: { userId: string; actorId: string; refId: string },
-): Promise<void> {
-  const notification = { ...like, kind: 'like' } as const;
-  const earlierNotification = await db
-    .selectFrom('notifications')
-    .select('id')
-    .where((eb) => eb.and(notification))
-    .executeTakeFirst();
-  if (!earlierNotification) await createNotification(db, notification);
-}
-
 export function likePost(db: Database, userId: string, postId: string): Promise<LikeState> {
   return db.transaction().execute(async (transaction) => {
     const { authorId } = await lockVisiblePost(transaction, postId, userId);
@@ -37,7 +23,12 @@ export function likePost(db: Database, userId: string, postId: string): Promise<
       .returning('postId')
       .executeTakeFirst();
     if (inserted) {
-      await notifyFirstLike(transaction, { userId: authorId, actorId: userId, refId: postId });
+      await createNotification(transaction, {
+        userId: authorId,
+        actorId: userId,
+        kind: 'like',
+        refId: postId,
+      });
     }
     return { isLiked: true, likeCount: await getLikeCount(transaction, postId) };
   });

@@ -20,6 +20,19 @@ import { canViewPost, type PostViewer } from './visibility';
 
 type StoredPost = Selectable<Schema['posts']>;
 
+const POST_NOTIFICATION_KINDS = [
+  'like',
+  'comment',
+  'reply',
+  'mention',
+  'post_under_review',
+  'comment_under_review',
+  'post_hidden',
+  'post_restored',
+  'comment_hidden',
+  'comment_restored',
+] as const;
+
 /** Applies `changes` to the stored content. An alt text follows its file unless it is replaced. */
 function mergeContent(post: StoredPost, changes: Partial<PostContent>): PostContent {
   const { type, text, media, siteId, resortId, placeName, rating, diveFacts } = post;
@@ -31,7 +44,12 @@ function mergeContent(post: StoredPost, changes: Partial<PostContent>): PostCont
 
 async function removePost(transaction: Database, postId: string): Promise<void> {
   await transaction.deleteFrom('posts').where('id', '=', postId).execute();
-  await transaction.deleteFrom('notifications').where('refId', '=', postId).execute();
+  // The client chooses a post's id, so it can equal the refId of another kind of notification.
+  await transaction
+    .deleteFrom('notifications')
+    .where('refId', '=', postId)
+    .where('kind', 'in', POST_NOTIFICATION_KINDS)
+    .execute();
   await detachMedia(transaction, { type: 'post', id: postId });
 }
 

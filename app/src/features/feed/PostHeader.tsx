@@ -1,0 +1,103 @@
+import { getPlaceName } from '@sumbi/core/places/placeName';
+import type { Post } from '@sumbi/core/posts/post';
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Avatar } from '../../components/media/Avatar';
+import { Stars } from '../../components/Stars';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { routes } from '../../config/routes';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocale } from '../../hooks/useLocale';
+import { FollowButton } from '../members/FollowButton';
+import { PostMenuSheet } from './PostMenuSheet';
+
+const AVATAR_SIZE = 42;
+
+function getPlaceHref({ siteId, resortId }: Post): Href | null {
+  if (siteId) return routes.site(siteId);
+  return resortId ? routes.resort(resortId) : null;
+}
+
+function PlaceLink({ post }: { post: Post }): ReactElement | null {
+  const locale = useLocale();
+  if (!post.place) return null;
+  const href = getPlaceHref(post);
+  const linkColor = post.resortId ? 'resort' : 'accent';
+  const color = href ? linkColor : 'muted';
+  const className = 'min-h-8 shrink flex-row items-center gap-1';
+  const content = (
+    <>
+      <Icon
+        name={post.resortId ? 'home-variant-outline' : 'map-marker-outline'}
+        size={16}
+        color={color}
+      />
+      <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        {getPlaceName(post.place, locale)}
+      </Text>
+    </>
+  );
+  if (!href) return <View className={className}>{content}</View>;
+  return (
+    <Touchable hitSlop={8} onPress={() => router.push(href)} className={className}>
+      {content}
+    </Touchable>
+  );
+}
+
+export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?(): void }): ReactElement {
+  const { t } = useTranslation('feed');
+  const { formatRelativeTime } = useFormatters();
+  // The menu keeps its own post, because a list can recycle this row while the menu is open.
+  const [menu, setMenu] = useState<{ post: Post; visible: boolean }>();
+  const details = [
+    formatRelativeTime(post.createdAt),
+    (post.type === 'review' || post.type === 'story') && t(`types.${post.type}`),
+    post.editedAt && t('post.edited'),
+  ];
+  return (
+    <View>
+      <View className="flex-row items-center pl-4 pr-1">
+        <Touchable
+          onPress={() => router.push(routes.member(post.author.handle))}
+          className="min-h-12 flex-1 flex-row items-center gap-2.5 pr-2"
+        >
+          <Avatar member={post.author} size={AVATAR_SIZE} />
+          <View className="flex-1">
+            <Text variant="strong" numberOfLines={1}>
+              {post.author.displayName}
+            </Text>
+            <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+          </View>
+        </Touchable>
+        {!post.isFollowingAuthor && (
+          <FollowButton compact member={post.author} isFollowing={false} />
+        )}
+        <IconButton
+          icon="dots-horizontal"
+          color="muted"
+          label={t('menu.title')}
+          onPress={() => setMenu({ post, visible: true })}
+        />
+      </View>
+      {(post.place !== null || post.rating !== null) && (
+        <View className="-mb-1.5 flex-row items-center gap-2 px-4">
+          <PlaceLink post={post} />
+          {post.rating !== null && <Stars rating={post.rating} />}
+        </View>
+      )}
+      {menu && (
+        <PostMenuSheet
+          {...menu}
+          onClose={() => setMenu({ ...menu, visible: false })}
+          onRemoved={onRemoved}
+        />
+      )}
+    </View>
+  );
+}

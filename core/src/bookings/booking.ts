@@ -49,12 +49,16 @@ const staySchema = z.object({
 });
 export type Stay = z.output<typeof staySchema>;
 
+export function getStay({ startDate, endDate, divers }: Stay): Stay {
+  return { startDate, endDate, divers };
+}
+
 /** Counts the days from `startDate` to `endDate`, both included. */
 export function countStayDays({ startDate, endDate }: Omit<Stay, 'divers'>): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
 }
 
-/** The dates and party of a request, a change request or a walk-in. */
+/** The dates and party of a request or a change request. */
 export const stayInputSchema = staySchema
   .extend({
     party: z.array(partyMemberSchema).max(MAX_DIVERS).default([]),

@@ -140,3 +140,17 @@ export function canPerformAction(
 export function isLiveBooking({ state }: { state: BookingState }): boolean {
   return LIVE_STATES.includes(state);
 }
+
+/** Returns the action with which an operator can end `booking` early, if there is one. */
+export function findCancellingAction(booking: BookingStatus): 'cancel' | 'decline' | undefined {
+  return (['cancel', 'decline'] as const).find(
+    (action) => decideAction(booking, action, ['operator']).isAllowed,
+  );
+}
+
+/** Returns the action that the scheduled job must apply to `booking`, if one is due. */
+export function findDueAction(booking: BookingStatus): 'expire' | 'complete' | undefined {
+  return (['expire', 'complete'] as const).find(
+    (action) => decideAction(booking, action, ['system']).isAllowed,
+  );
+}

@@ -1,1 +1,3 @@
-export const desk = {};
+export const desk = {
+  title: 'Front desk',
+};

@@ -1,4 +1,6 @@
 import type { desk as english } from '../en/desk';
 import type { Translation } from '../translation';
 
-export const desk: Translation<typeof english> = {};
+export const desk: Translation<typeof english> = {
+  title: 'フロントデスク',
+};

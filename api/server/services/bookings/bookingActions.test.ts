@@ -1,0 +1,324 @@
+import type { Booking, ChangeRequest } from '@sumbi/core/bookings/booking';
+import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
+import { formatPassCode } from '@sumbi/core/bookings/pass';
+import { DAY_MS, MINUTE_MS } from '@sumbi/core/time/calendar';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import type { MemberCaller, MemberValues } from '../../../../dev/server/apiCaller';
+import { startSuiteServer } from '../../../../test/support/apiSuite';
+import {
+  createBookingScenario,
+  insertBooking,
+  performAction,
+} from '../../../../test/support/bookingFixtures';
+
+const server = await startSuiteServer();
+
+function getBooking(member: MemberCaller, id: string) {
+  return member.call(bookingEndpoints.getBooking, { params: { id } });
+}
+
+function listStamps(member: MemberCaller) {
+  return server.db
+    .selectFrom('stamps')
+    .select(['kind', 'refId'])
+    .where('userId', '=', member.id)
+    .execute();
+}
+
+function requestChange(member: MemberCaller, booking: Booking, values: Partial<ChangeRequest>) {
+  const { id, startDate, endDate, divers } = booking;
+  return member.call(bookingEndpoints.requestBookingChange, {
+    params: { id },
+    body: { id: randomUUID(), startDate, endDate, divers, ...values },
+  });
+}
+
+/** Returns the resulting state or the error code of each action, sorted. */
+async function collectOutcomes(actions: Promise<Booking>[]): Promise<string[]> {
+  const results = await Promise.allSettled(actions);
+  return results
+    .map((result) => (result.status === 'fulfilled' ? result.value.state : result.reason.code))
+    .sort();
+}
+
+describe('notifications', () => {
+  async function updateMember(member: MemberCaller, values: MemberValues) {
+    await server.db.updateTable('users').set(values).where('id', '=', member.id).execute();
+  }
+
+  async function listMails(member: MemberCaller) {
+    await server.runQueuedJobs();
+    return server.inbox.mails.filter((mail) => mail.to === member.email);
+  }
+
+  it('mails each side in its own language', async () => {
+    const { diver, operator, createConfirmedBooking } = await createBookingScenario(server);
+    await updateMember(diver, { locale: 'ja' });
+    await updateMember(operator, { locale: 'ko' });
+
+    const { code } = await createConfirmedBooking();
+
+    expect(await listMails(operator)).toMatchObject([
+      { subject: '새 예약 요청이 왔어요 · Test Divers' },
+    ]);
+    expect(await listMails(diver)).toMatchObject([
+      {
+        subject: '予約が確定しました · Test Divers',
+        text: expect.stringContaining(formatPassCode(code)),
+      },
+    ]);
+  });
+
+  it('mails no name or pass code to an unconfirmed address', async () => {
+    const { diver, createConfirmedBooking } = await createBookingScenario(server);
+    await updateMember(diver, { emailConfirmedAt: null });
+
+    const { id } = await createConfirmedBooking();
+
+    const [mail] = await listMails(diver);
+    expect(mail?.text).toContain(`/bookings/${id}`);
+    expect(mail?.text).not.toMatch(/Mina|Check-in code/);
+  });
+});
+
+describe('history', () => {
+  it('records who did what, with the reason', async () => {
+    const { operator, requestBooking } = await createBookingScenario(server);
+    const { id } = await requestBooking();
+
+    await performAction(operator, 'decline', id, { reason: 'full', note: 'Try Sunday' });
+
+    expect((await getBooking(operator, id)).history).toMatchObject([
+      { action: 'request', role: 'guest', actorName: 'Mina Park' },
+      {
+        action: 'decline',
+        role: 'operator',
+        actorName: 'Joon Ko',
+        reason: 'full',
+        note: 'Try Sunday',
+      },
+    ]);
+  });
+
+  it('stores a free-text reason as the note', async () => {
+    const { operator, requestBooking } = await createBookingScenario(server);
+    const { id } = await requestBooking();
+
+    const booking = await performAction(operator, 'decline', id, { reason: 'Boat in repair' });
+
+    expect(booking).toMatchObject({ reason: 'other', reasonNote: 'Boat in repair' });
+  });
+});
+
+describe('concurrent actions', () => {
+  it('never exceeds the capacity with 50 simultaneous confirmations', async () => {
+    const { resortId, operator } = await createBookingScenario(server, { dailyCapacity: 25 });
+    const ids = await Promise.all(
+      Array.from({ length: 50 }, () => insertBooking(server.db, { resortId, divers: 2 })),
+    );
+
+    const outcomes = await collectOutcomes(ids.map((id) => performAction(operator, 'confirm', id)));
+
+    expect(outcomes).toEqual([...Array(12).fill('confirmed'), ...Array(38).fill('resort_full')]);
+  });
+
+  it('gives one winner when two clerks answer one request', async () => {
+    const { resortId, operator, requestBooking } = await createBookingScenario(server);
+    const clerk = await server.createMember();
+    await server.db.insertInto('resortOperators').values({ resortId, userId: clerk.id }).execute();
+    const { id } = await requestBooking();
+
+    const outcomes = await collectOutcomes([
+      performAction(operator, 'confirm', id),
+      performAction(clerk, 'decline', id),
+    ]);
+
+    expect(outcomes).toEqual(['booking_state_changed', (await getBooking(operator, id)).state]);
+  });
+});
+
+describe.each([
+  ['Asia/Seoul', '2031-03-09T15:00:00Z'],
+  ['Pacific/Kiritimati', '2031-03-09T10:00:00Z'],
+  ['Pacific/Pago_Pago', '2031-03-10T11:00:00Z'],
+])('midnight in %s', (timeZone, midnight) => {
+  const [oldDay, newDay] = ['2031-03-09', '2031-03-10'];
+
+  function createScenarioBeforeMidnight() {
+    server.clock.setNow(new Date(Date.parse(midnight) - MINUTE_MS));
+    return createBookingScenario(server, { timeZone });
+  }
+
+  it('opens check-in', async () => {
+    const { operator, createConfirmedBooking } = await createScenarioBeforeMidnight();
+    const { id } = await createConfirmedBooking({ startDate: newDay });
+    await expect(performAction(operator, 'check_in', id)).rejects.toMatchObject({
+      code: 'booking_not_started',
+    });
+
+    server.clock.setNow(midnight);
+
+    expect((await performAction(operator, 'check_in', id)).state).toBe('checked_in');
+  });
+
+  it("ends the guest's right to cancel", async () => {
+    const { diver, requestBooking } = await createScenarioBeforeMidnight();
+    const first = await requestBooking({ startDate: newDay });
+    const second = await requestBooking({ startDate: newDay });
+    expect((await performAction(diver, 'cancel', first.id)).state).toBe('cancelled');
+
+    server.clock.setNow(midnight);
+
+    await expect(performAction(diver, 'cancel', second.id)).rejects.toMatchObject({
+      code: 'cancel_too_late',
+    });
+  });
+
+  it('closes the old day for requests', async () => {
+    const { requestBooking } = await createScenarioBeforeMidnight();
+    expect((await requestBooking({ startDate: oldDay })).state).toBe('requested');
+
+    server.clock.setNow(midnight);
+
+    await expect(requestBooking({ startDate: oldDay })).rejects.toMatchObject({
+      code: 'start_date_in_past',
+    });
+  });
+
+  it('completes a booking that ended on the old day', async () => {
+    const { diver, createConfirmedBooking } = await createScenarioBeforeMidnight();
+    const { id } = await createConfirmedBooking({ startDate: oldDay });
+    await server.runScheduledJob('settle_due_bookings');
+    expect((await getBooking(diver, id)).state).toBe('confirmed');
+
+    server.clock.setNow(midnight);
+    await server.runScheduledJob('settle_due_bookings');
+
+    expect((await getBooking(diver, id)).state).toBe('completed');
+  });
+});
+
+describe('the settling job', () => {
+  it('expires a request once after a month of downtime, with two workers', async () => {
+    const { diver, requestBooking } = await createBookingScenario(server);
+    const { id } = await requestBooking();
+    server.clock.advanceBy(30 * DAY_MS);
+
+    await Promise.all([
+      server.runScheduledJob('settle_due_bookings'),
+      server.runScheduledJob('settle_due_bookings'),
+    ]);
+
+    expect(await getBooking(diver, id)).toMatchObject({
+      state: 'declined',
+      reason: 'expired',
+      history: [{ action: 'request' }, { action: 'expire', role: 'system' }],
+    });
+  });
+});
+
+describe('the check-in stamp', () => {
+  async function createCheckInScenario() {
+    const scenario = await createBookingScenario(server);
+    async function checkInNewBooking(): Promise<string> {
+      const { id } = await scenario.createConfirmedBooking({ startDate: scenario.getDate(0) });
+      return (await performAction(scenario.operator, 'check_in', id)).id;
+    }
+    return { ...scenario, checkInNewBooking };
+  }
+
+  it('is awarded once per resort', async () => {
+    const { resortId, diver, checkInNewBooking } = await createCheckInScenario();
+
+    await checkInNewBooking();
+    await checkInNewBooking();
+
+    expect(await listStamps(diver)).toEqual([{ kind: 'resort_checkin', refId: resortId }]);
+  });
+
+  it('is removed when the check-in that awarded it is undone', async () => {
+    const { diver, operator, checkInNewBooking } = await createCheckInScenario();
+
+    await performAction(operator, 'undo_check_in', await checkInNewBooking());
+
+    expect(await listStamps(diver)).toEqual([]);
+  });
+
+  it.each([0, 1])(
+    'stays until both of two check-ins are undone, starting at index %i',
+    async (index) => {
+      const { diver, operator, checkInNewBooking } = await createCheckInScenario();
+      const ids = [await checkInNewBooking(), await checkInNewBooking()];
+
+      await performAction(operator, 'undo_check_in', ids[index]!);
+      expect(await listStamps(diver)).toHaveLength(1);
+
+      await performAction(operator, 'undo_check_in', ids[1 - index]!);
+      expect(await listStamps(diver)).toEqual([]);
+    },
+  );
+});
+
+describe('a change request', () => {
+  it('changes nothing until the resort accepts it', async () => {
+    const { diver, operator, getDate, createConfirmedBooking } =
+      await createBookingScenario(server);
+    const booking = await createConfirmedBooking();
+    const change = { endDate: getDate(3), divers: 2 };
+
+    expect(await requestChange(diver, booking, change)).toMatchObject({
+      divers: 1,
+      pendingChange: change,
+    });
+    expect(await performAction(operator, 'accept_change', booking.id)).toMatchObject({
+      ...change,
+      state: 'confirmed',
+      pendingChange: null,
+    });
+  });
+
+  it('keeps the booking when the resort declines it', async () => {
+    const { diver, operator, createConfirmedBooking } = await createBookingScenario(server);
+    const booking = await requestChange(diver, await createConfirmedBooking(), { divers: 4 });
+
+    expect(await performAction(operator, 'decline_change', booking.id)).toMatchObject({
+      state: 'confirmed',
+      divers: 1,
+      pendingChange: null,
+    });
+  });
+
+  it("does not count the booking's own divers against the capacity", async () => {
+    const { diver, operator, createConfirmedBooking } = await createBookingScenario(server, {
+      dailyCapacity: 4,
+    });
+    const booking = await requestChange(diver, await createConfirmedBooking({ divers: 3 }), {
+      divers: 4,
+    });
+
+    expect((await performAction(operator, 'accept_change', booking.id)).divers).toBe(4);
+  });
+
+  it('cannot be accepted after the capacity was taken', async () => {
+    const { diver, operator, createConfirmedBooking } = await createBookingScenario(server, {
+      dailyCapacity: 4,
+    });
+    const booking = await requestChange(diver, await createConfirmedBooking(), { divers: 4 });
+    await createConfirmedBooking();
+
+    await expect(performAction(operator, 'accept_change', booking.id)).rejects.toMatchObject({
+      code: 'resort_full',
+    });
+  });
+
+  it('cannot be accepted after the guest replaced it', async () => {
+    const { diver, operator, createConfirmedBooking } = await createBookingScenario(server);
+    const booking = await requestChange(diver, await createConfirmedBooking(), { divers: 2 });
+    await requestChange(diver, booking, { divers: 9 });
+
+    await expect(
+      performAction(operator, 'accept_change', booking.id, { changeId: booking.pendingChange!.id }),
+    ).rejects.toMatchObject({ code: 'change_not_pending' });
+  });
+});

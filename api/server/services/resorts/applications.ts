@@ -1,0 +1,190 @@
+import { ApiError } from '@sumbi/core/contract/errors';
+import type { Page, PageQuery } from '@sumbi/core/contract/paging';
+import type {
+  ApplicationDecision,
+  ResortApplication,
+  ResortApplicationInput,
+} from '@sumbi/core/resorts/application';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Schema } from '../../../db/schema';
+import type { ServerContext } from '../../lib/context';
+import { isUniqueViolation, type Database } from '../../lib/database';
+import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { selectMemberSummary } from '../accounts/users';
+import { recordModerationAction } from '../moderation/moderationActions';
+import { createNotification } from '../notifications/createNotification';
+import { estimateGeography } from '../places/geography';
+import { listOperatorIds } from './operators';
+import { lockResort } from './resortLock';
+
+type ApplicationQuery = SelectQueryBuilder<
+  Schema,
+  'resortApplications' | 'users',
+  ResortApplication
+>;
+type ApplicationSubject = Pick<ResortApplication, 'name' | 'lat' | 'lng' | 'timeZone'>;
+
+function selectApplications(db: Database): ApplicationQuery {
+  return db
+    .selectFrom('resortApplications')
+    .innerJoin('users', 'users.id', 'resortApplications.applicantId')
+    .select(['resortApplications.id', 'kind', 'resortId', 'name', 'lat', 'lng', 'timeZone'])
+    .select(['evidence', 'state', 'decisionNote', 'resortApplications.createdAt'])
+    .select(selectMemberSummary('users').as('applicant'))
+    .where('users.deletedRequestedAt', 'is', null);
+}
+
+async function fetchApplicationPage(
+  applications: ApplicationQuery,
+  direction: 'asc' | 'desc',
+  { cursor, limit }: PageQuery,
+): Promise<Page<ResortApplication>> {
+  const key = decodeCursor(cursor, timeAndIdKeySchema);
+  const remaining = key
+    ? applications.where(
+        sql`(resort_applications.created_at, resort_applications.id)`,
+        direction === 'asc' ? '>' : '<',
+        sql`(${key[0]}, ${key[1]})`,
+      )
+    : applications;
+  const rows = await remaining
+    .orderBy('resortApplications.createdAt', direction)
+    .orderBy('resortApplications.id', direction)
+    .limit(limit + 1)
+    .execute();
+  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+}
+
+export function listOwnApplications(
+  db: Database,
+  applicantId: string,
+  query: PageQuery,
+): Promise<Page<ResortApplication>> {
+  const applications = selectApplications(db).where('applicantId', '=', applicantId);
+  return fetchApplicationPage(applications, 'desc', query);
+}
+
+export function listOpenApplications(
+  db: Database,
+  query: PageQuery,
+): Promise<Page<ResortApplication>> {
+  return fetchApplicationPage(selectApplications(db).where('state', '=', 'open'), 'asc', query);
+}
+
+async function assertUnoperated(db: Database, resortId: string): Promise<void> {
+  const operatorIds = await listOperatorIds(db, resortId);
+  if (operatorIds.length > 0) throw new ApiError('resort_already_operated');
+}
+
+async function resolveSubject(
+  db: Database,
+  { listing, resortId = '' }: ResortApplicationInput,
+): Promise<ApplicationSubject> {
+  if (listing) {
+    return { ...listing, timeZone: listing.timeZone ?? estimateGeography(listing).timeZone };
+  }
+  await assertUnoperated(db, resortId);
+  return db
+    .selectFrom('resorts')
+    .select(['name', 'lat', 'lng', 'timeZone'])
+    .where('id', '=', resortId)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+}
+
+export async function createApplication(
+  { db, clock }: ServerContext,
+  applicantId: string,
+  input: ResortApplicationInput,
+): Promise<ResortApplication> {
+  const { id, resortId, evidence } = input;
+  const subject = await resolveSubject(db, input);
+  const kind = input.listing ? 'listing' : 'claim';
+  try {
+    await db
+      .insertInto('resortApplications')
+      .values({ ...subject, id, kind, applicantId, resortId, evidence, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .execute();
+  } catch (error) {
+    if (!isUniqueViolation(error, 'resort_applications_one_open')) throw error;
+    throw new ApiError('application_pending');
+  }
+  return selectApplications(db)
+    .where('resortApplications.id', '=', id)
+    .where('applicantId', '=', applicantId)
+    .executeTakeFirstOrThrow(() => new ApiError('id_taken'));
+}
+
+/** Returns the id of the claimed resort, or of the resort that it creates for a listing. */
+async function prepareResort(
+  transaction: Database,
+  application: ResortApplication,
+): Promise<string> {
+  const { resortId, name, lat, lng, timeZone } = application;
+  if (resortId) {
+    await lockResort(transaction, resortId);
+    await assertUnoperated(transaction, resortId);
+    await transaction
+      .updateTable('resorts')
+      .set({ followsSource: false })
+      .where('id', '=', resortId)
+      .execute();
+    return resortId;
+  }
+  const resort = await transaction
+    .insertInto('resorts')
+    .values({ name, lat, lng, timeZone })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return resort.id;
+}
+
+export function decideApplication(
+  { db, clock }: ServerContext,
+  moderatorId: string,
+  { id, decision, note }: ApplicationDecision & { id: string },
+): Promise<ResortApplication> {
+  return db.transaction().execute(async (transaction) => {
+    const application = await selectApplications(transaction)
+      .where('resortApplications.id', '=', id)
+      .forUpdate('resortApplications')
+      .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+    if (application.state !== 'open') throw new ApiError('application_decided');
+
+    const userId = application.applicant.id;
+    const grantedResortId =
+      decision === 'approved' ? await prepareResort(transaction, application) : null;
+    if (grantedResortId) {
+      await transaction
+        .insertInto('resortOperators')
+        .values({ resortId: grantedResortId, userId })
+        .execute();
+    }
+    const outcome = {
+      state: decision,
+      decisionNote: note,
+      resortId: grantedResortId ?? application.resortId,
+    };
+    await transaction
+      .updateTable('resortApplications')
+      .set({ ...outcome, decidedBy: moderatorId, decidedAt: clock.now() })
+      .where('id', '=', id)
+      .execute();
+    await recordModerationAction(transaction, {
+      moderatorId,
+      targetType: 'resort_application',
+      targetId: id,
+      action: decision === 'approved' ? 'approve' : 'reject',
+      subjectName: application.name,
+      createdAt: clock.now(),
+    });
+    await createNotification(transaction, {
+      userId,
+      actorId: null,
+      kind: `resort_application_${decision}`,
+      refId: grantedResortId ?? id,
+      subjectName: application.name,
+    });
+    return { ...application, ...outcome };
+  });
+}

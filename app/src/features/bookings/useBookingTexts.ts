@@ -1,0 +1,57 @@
+import type { DateRange } from '@sumbi/core/bookings/availability';
+import {
+  RENTAL_ITEMS,
+  type Booking,
+  type BookingReason,
+  type PartyMember,
+  type Stay,
+} from '@sumbi/core/bookings/booking';
+import { getPlaceName, type NamedPlace } from '@sumbi/core/places/placeName';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocale } from '../../hooks/useLocale';
+
+export interface BookingTexts {
+  getGuestName(booking: Booking): string;
+  getResortName(resort: NamedPlace): string;
+  formatDateRange(range: DateRange): string;
+  formatStay(stay: Stay): string;
+  formatReason(reason: BookingReason | null, note: string): string;
+  /** Returns the cert level and the rentals. */
+  formatPartyDetails(member: PartyMember): string;
+}
+
+/** Joins the texts that are present into one line. */
+export function joinFacts(facts: (string | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+export function useBookingTexts(): BookingTexts {
+  const { t } = useTranslation(['bookings', 'common']);
+  const { formatDate } = useFormatters();
+  const locale = useLocale();
+
+  function formatDateRange({ startDate, endDate }: DateRange): string {
+    if (startDate === endDate) return formatDate(startDate, 'weekday');
+    // The language decides which end of a range within one year carries the year.
+    const shortStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'monthDay' : 'medium';
+    return locale === 'en'
+      ? `${formatDate(startDate, shortStyle)} – ${formatDate(endDate)}`
+      : `${formatDate(startDate)} – ${formatDate(endDate, shortStyle)}`;
+  }
+
+  return {
+    formatDateRange,
+    getGuestName: ({ guest, walkInName }) => guest?.displayName ?? walkInName ?? t('formerMember'),
+    getResortName: (resort) => getPlaceName(resort, locale),
+    formatStay: (stay) =>
+      joinFacts([formatDateRange(stay), t('diverCount', { count: stay.divers })]),
+    formatReason: (reason, note) =>
+      joinFacts([reason && reason !== 'other' && t(`reasons.${reason}`), note]),
+    formatPartyDetails: ({ certLevel, rentals }) =>
+      joinFacts([
+        certLevel && t(`common:certLevels.${certLevel}`),
+        ...RENTAL_ITEMS.map((item) => rentals[item] && `${t(`rentals.${item}`)} ${rentals[item]}`),
+      ]),
+  };
+}

@@ -78,3 +78,22 @@ export function keepFirstPages(queryKey: QueryKey, { exact }: { exact: boolean }
 export function invalidateDerivedQueries(): void {
   void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'posts' });
 }
+
+/** Shows a post that the member has just published or edited, and reloads the lists that it affects. */
+export function cacheSubmittedPost(post: Post, { isNew }: { isNew: boolean }): void {
+  if (isNew) {
+    removeListedPost(post.id);
+    keepFirstPages(postKeys.lists, { exact: false });
+    queryClient.setQueryData<Pages<Post>>(postKeys.list({}), (data) =>
+      updatePages(data, (posts, pageIndex) => (pageIndex === 0 ? [post, ...posts] : posts)),
+    );
+  } else {
+    updateCachedPost(post.id, post);
+  }
+  // After an edit the reader returns to the same scroll position, so open lists stay as they are.
+  void queryClient.invalidateQueries({
+    queryKey: postKeys.lists,
+    refetchType: isNew ? 'active' : 'none',
+  });
+  invalidateDerivedQueries();
+}

@@ -3,6 +3,8 @@ import type { ServerContext } from '../lib/context';
 import { REALTIME_CHANNEL, type EventEnvelope } from '../services/realtime/publishEvent';
 
 const RECONNECT_DELAY_MS = 1000;
+const HEALTH_CHECK_INTERVAL_MS = 30_000;
+const RESPONSE_TIMEOUT_MS = 10_000;
 
 interface EventListenerCallbacks {
   onEnvelope(envelope: EventEnvelope): void;
@@ -15,34 +17,54 @@ export async function startEventListener(
   { settings, logger }: ServerContext,
   { onEnvelope, onReconnect }: EventListenerCallbacks,
 ): Promise<{ stop(): Promise<void> }> {
-  let client: pg.Client;
-  let reconnectTimer: NodeJS.Timeout | undefined;
-  let stopped = false;
+  let activeClient: pg.Client | null = null;
+  let timer: NodeJS.Timeout | undefined;
 
-  async function connectClient(): Promise<void> {
-    client = new pg.Client({ connectionString: settings.DATABASE_URL, keepAlive: true });
-    client.on('error', (error) => logger.warn({ reason: error.message }, 'event listener failed'));
-    client.on('end', scheduleReconnect);
+  function createClient(): pg.Client {
+    const client = new pg.Client({
+      connectionString: settings.DATABASE_URL,
+      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
+    });
+    client.on('error', (error) => replaceClient(client, error));
     client.on('notification', ({ payload }) => payload && onEnvelope(JSON.parse(payload)));
-    await client.connect();
-    await client.query(`LISTEN ${REALTIME_CHANNEL}`);
+    return client;
   }
 
-  function scheduleReconnect(): void {
-    clearTimeout(reconnectTimer);
-    if (stopped) return;
-    reconnectTimer = setTimeout(
-      () => connectClient().then(onReconnect, scheduleReconnect),
-      RECONNECT_DELAY_MS,
+  /** Repeats LISTEN as a health check, because a connection that is cut silently reports no error. */
+  async function listenForEvents(client: pg.Client): Promise<void> {
+    await client.query(`LISTEN ${REALTIME_CHANNEL}`);
+    if (client !== activeClient) return;
+    timer = setTimeout(
+      () => listenForEvents(client).catch((error: Error) => replaceClient(client, error)),
+      HEALTH_CHECK_INTERVAL_MS,
     );
   }
 
-  await connectClient();
-  return {
-    async stop() {
-      stopped = true;
-      clearTimeout(reconnectTimer);
-      await client.end();
-    },
-  };
+  async function activateClient(client: pg.Client): Promise<void> {
+    activeClient = client;
+    await client.connect();
+    await listenForEvents(client);
+  }
+
+  async function closeActiveClient(): Promise<void> {
+    const client = activeClient;
+    activeClient = null;
+    clearTimeout(timer);
+    await client?.end();
+  }
+
+  /** One failure can be reported several times, and only the first replaces the client. */
+  function replaceClient(failedClient: pg.Client, failure: Error): void {
+    if (failedClient !== activeClient) return;
+    logger.warn({ reason: failure.message }, 'event listener failed');
+    void closeActiveClient();
+    timer = setTimeout(() => {
+      const client = createClient();
+      activateClient(client).then(onReconnect, (error: Error) => replaceClient(client, error));
+    }, RECONNECT_DELAY_MS);
+  }
+
+  await activateClient(createClient());
+  return { stop: closeActiveClient };
 }

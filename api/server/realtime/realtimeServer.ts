@@ -59,6 +59,8 @@ function acceptSocket(context: ServerContext, registry: SocketRegistry, socket: 
       const viewer = await authenticateAccessToken(context, accessToken);
       if (socket.readyState !== socket.OPEN) return;
       registry.addSocket(viewer, socket);
+      // The end of the session may have been announced before the socket was registered.
+      await authenticateAccessToken(context, accessToken);
       sendFrame(socket, { type: 'ready' });
     } catch (error) {
       socket.close(

@@ -13,10 +13,10 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
 ]);
 export type ClientFrame = z.infer<typeof clientFrameSchema>;
 
-/** Events carry ids only. The client reads the item over REST, where access is checked. */
+/** Events carry no content. The client reads the item over REST, where access is checked. */
 export const realtimeEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.new'), threadId: idSchema, messageId: idSchema }),
-  z.object({ type: z.literal('notification.new'), notificationId: idSchema }),
+  z.object({ type: z.literal('notification.new'), notificationId: idSchema, kind: z.string() }),
   z.object({ type: z.literal('booking.updated'), bookingId: idSchema, resortId: idSchema }),
 ]);
 export type RealtimeEvent = z.infer<typeof realtimeEventSchema>;

@@ -1,12 +1,7 @@
 import { z } from 'zod';
 import { certLevelSchema, memberSummarySchema } from '../accounts/user';
 import { defineEndpoint } from '../contract/endpoint';
-import {
-  createTextSchema,
-  emptyResponseSchema,
-  idParamsSchema,
-  timestampSchema,
-} from '../contract/fields';
+import { createTextSchema, emptyResponseSchema, idParamsSchema } from '../contract/fields';
 import { createPageSchema, pageQuerySchema } from '../contract/paging';
 
 const MAX_QUERY_LENGTH = 100;
@@ -18,7 +13,6 @@ export type ListedMember = z.infer<typeof listedMemberSchema>;
 export const memberProfileSchema = listedMemberSchema.extend({
   bio: z.string(),
   certLevel: certLevelSchema,
-  joinedAt: timestampSchema,
   postCount: z.int(),
   followerCount: z.int(),
   followingCount: z.int(),

@@ -71,7 +71,6 @@ export function getMemberProfile(
       'membership',
       'bio',
       'certLevel',
-      'createdAt as joinedAt',
       postCount.as('postCount'),
       followerCount.as('followerCount'),
       followingCount.as('followingCount'),

@@ -38,6 +38,10 @@ export async function createNotification(
     RETURNING id`.execute(db);
   const [notification] = rows;
   if (!notification) return false;
-  await publishEvent(db, [userId], { type: 'notification.new', notificationId: notification.id });
+  await publishEvent(db, [userId], {
+    type: 'notification.new',
+    notificationId: notification.id,
+    kind,
+  });
   return true;
 }

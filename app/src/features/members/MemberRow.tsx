@@ -2,8 +2,11 @@ import type { MemberSummary } from '@sumbi/core/accounts/user';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
+import { Avatar } from '../../components/media/Avatar';
 import { routes } from '../../config/routes';
 import { FollowButton } from './FollowButton';
+
+const AVATAR_SIZE = 44;
 
 interface MemberRowProps {
   member: MemberSummary & { isFollowing?: boolean };
@@ -22,7 +25,7 @@ export function MemberRow({ member, onPress, trailing }: MemberRowProps): ReactE
     <ListRow
       title={member.displayName}
       subtitle={`@${member.handle}`}
-      icon="account-outline"
+      leading={<Avatar member={member} size={AVATAR_SIZE} />}
       trailing={trailing === undefined ? followButton : trailing}
       onPress={onPress ?? (() => router.push(routes.member(member.handle)))}
     />

@@ -41,6 +41,7 @@ export async function setFollowing(memberId: string, isFollowing: boolean): Prom
     acknowledgedStates.set(memberId, isFollowing);
     // An open list keeps the row of an unfollowed member, so that the change can be undone.
     void queryClient.invalidateQueries({ queryKey: MEMBERS_KEY, refetchType: 'none' });
+    void queryClient.invalidateQueries({ queryKey: ['posts'], refetchType: 'none' });
     void queryClient.invalidateQueries({ queryKey: [...MEMBERS_KEY, 'profile'] });
   } catch (error) {
     useFollowStore.setState({ [memberId]: acknowledgedStates.get(memberId) });

@@ -7,12 +7,15 @@ import { callApi } from '../../services/api/api';
 import { queryClient } from '../../services/queryClient';
 import { showToast } from '../../services/toast';
 import { runAsMember } from '../../stores/signInIntentStore';
+import { messageKeys } from '../messages/messageKeys';
 import { recordFollowEnded } from './followStore';
 
 type NamedMember = Pick<MemberSummary, 'id' | 'displayName'>;
 
 /** A block changes what almost every list shows. */
 function refreshAllQueries(): void {
+  // A refetch only adds to a loaded message history.
+  void queryClient.resetQueries({ queryKey: messageKeys.all });
   void queryClient.invalidateQueries();
 }
 

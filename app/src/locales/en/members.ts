@@ -17,6 +17,11 @@ export const members = {
       'You won’t see each other’s posts, comments or messages, and you’ll stop following each other. They aren’t notified.',
     blocked: 'Blocked {{name}}.',
     unblocked: 'Unblocked {{name}}.',
+    listTitle: 'Blocked members',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyHint: 'You can block someone from their profile, a post or a conversation.',
+    profileTitle: 'You blocked {{name}}',
+    profileHint: 'Unblock them to see their posts and messages again.',
   },
   picker: {
     title: 'Choose a diver',
@@ -25,5 +30,46 @@ export const members = {
     emptyHint: 'Divers you follow appear here. Search for anyone else.',
     noMatchTitle: 'No divers found',
     noMatchHint: 'Check the spelling, or try their handle.',
+  },
+  profile: {
+    message: 'Message',
+    followsYou: 'Follows you',
+    membershipBadge: 'Supporter',
+    media: 'Photos & videos',
+    posts: 'Posts',
+    noMedia: 'No photos or videos yet',
+    noPosts: 'No posts yet',
+    firstPostHint: 'Show other divers what you saw down there.',
+    writePost: 'Share a post',
+    options: 'Profile options',
+  },
+  shortcuts: {
+    saved: 'Saved',
+    stamps: 'Stamps',
+    training: 'Training',
+    membership: 'Membership',
+  },
+  guest: {
+    title: 'Dive in with your own profile',
+    hint: 'Sign in to log dives, share photos, follow divers and book resorts.',
+    settings: 'Language and theme',
+  },
+  followLists: {
+    followers: {
+      title: 'Followers',
+      emptyTitle: 'No followers yet',
+    },
+    following: {
+      title: 'Following',
+      emptyTitle: 'Not following anyone yet',
+    },
+    emptyHint: 'Divers find each other in the feed and through search.',
+  },
+  edit: {
+    title: 'Edit profile',
+    photo: 'Profile photo',
+    bio: 'Bio',
+    bioPlaceholder: 'Where you dive and what you look for',
+    saved: 'Your profile was saved.',
   },
 };

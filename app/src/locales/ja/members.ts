@@ -20,6 +20,11 @@ export const members: Translation<typeof english> = {
       'お互いの投稿、コメント、メッセージが表示されなくなり、フォローも解除されます。相手には通知されません。',
     blocked: '{{name}}さんをブロックしました。',
     unblocked: '{{name}}さんのブロックを解除しました。',
+    listTitle: 'ブロック中のメンバー',
+    emptyTitle: 'ブロック中のメンバーはいません',
+    emptyHint: 'プロフィール、投稿、会話からブロックできます。',
+    profileTitle: '{{name}}さんをブロック中です',
+    profileHint: 'ブロックを解除すると、投稿やメッセージが再び表示されます。',
   },
   picker: {
     title: 'ダイバーを選択',
@@ -28,5 +33,46 @@ export const members: Translation<typeof english> = {
     emptyHint: 'フォロー中のダイバーがここに表示されます。ほかの人は検索してください。',
     noMatchTitle: 'ダイバーが見つかりません',
     noMatchHint: 'つづりを確認するか、ユーザーIDで検索してください。',
+  },
+  profile: {
+    message: 'メッセージ',
+    followsYou: 'フォローされています',
+    membershipBadge: 'サポーター',
+    media: '写真・動画',
+    posts: '投稿',
+    noMedia: '写真や動画はまだありません',
+    noPosts: '投稿はまだありません',
+    firstPostHint: '海の中で見たものを、ほかのダイバーに見せましょう。',
+    writePost: '投稿する',
+    options: 'プロフィールのオプション',
+  },
+  shortcuts: {
+    saved: '保存済み',
+    stamps: 'スタンプ',
+    training: '講習・Cカード',
+    membership: 'メンバー',
+  },
+  guest: {
+    title: 'プロフィールを作りましょう',
+    hint: 'ログインすると、ログの記録、写真の共有、フォロー、リゾートの予約ができます。',
+    settings: '言語とテーマ',
+  },
+  followLists: {
+    followers: {
+      title: 'フォロワー',
+      emptyTitle: 'フォロワーはまだいません',
+    },
+    following: {
+      title: 'フォロー中',
+      emptyTitle: 'まだ誰もフォローしていません',
+    },
+    emptyHint: 'フィードや検索でほかのダイバーを見つけられます。',
+  },
+  edit: {
+    title: 'プロフィールを編集',
+    photo: 'プロフィール写真',
+    bio: '自己紹介',
+    bioPlaceholder: 'よく潜る海や好きな生きもの',
+    saved: 'プロフィールを保存しました。',
   },
 };

@@ -19,6 +19,11 @@ export const members: Translation<typeof english> = {
     confirmMessage: '你们将看不到彼此的帖子、评论和私信，并会互相取消关注。对方不会收到通知。',
     blocked: '已屏蔽{{name}}。',
     unblocked: '已取消屏蔽{{name}}。',
+    listTitle: '已屏蔽的用户',
+    emptyTitle: '你还没有屏蔽任何人',
+    emptyHint: '可以在对方的主页、帖子或对话中屏蔽对方。',
+    profileTitle: '你已屏蔽{{name}}',
+    profileHint: '取消屏蔽后可以重新看到对方的帖子和私信。',
   },
   picker: {
     title: '选择潜友',
@@ -27,5 +32,46 @@ export const members: Translation<typeof english> = {
     emptyHint: '你关注的潜友会显示在这里，也可以搜索其他人。',
     noMatchTitle: '没有找到潜友',
     noMatchHint: '请检查拼写，或试试用户名。',
+  },
+  profile: {
+    message: '私信',
+    followsYou: '关注了你',
+    membershipBadge: '支持者',
+    media: '照片和视频',
+    posts: '帖子',
+    noMedia: '还没有照片或视频',
+    noPosts: '还没有帖子',
+    firstPostHint: '把你在水下看到的分享给其他潜友吧。',
+    writePost: '发布帖子',
+    options: '主页选项',
+  },
+  shortcuts: {
+    saved: '收藏',
+    stamps: '印章',
+    training: '培训与证书',
+    membership: '会员',
+  },
+  guest: {
+    title: '创建你的潜水主页',
+    hint: '登录后即可记录日志、分享照片、关注潜友和预订潜店。',
+    settings: '语言和主题',
+  },
+  followLists: {
+    followers: {
+      title: '粉丝',
+      emptyTitle: '还没有粉丝',
+    },
+    following: {
+      title: '关注',
+      emptyTitle: '还没有关注任何人',
+    },
+    emptyHint: '可以在动态和搜索中找到其他潜友。',
+  },
+  edit: {
+    title: '编辑资料',
+    photo: '头像',
+    bio: '简介',
+    bioPlaceholder: '常去的海域、喜欢的生物',
+    saved: '资料已保存。',
   },
 };

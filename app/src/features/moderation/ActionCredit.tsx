@@ -1,0 +1,17 @@
+import type { ModerationAction } from '@sumbi/core/moderation/endpoints';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Says what was decided, by whom and when. */
+export function ActionCredit({ action }: { action: ModerationAction }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { formatDateTime } = useFormatters();
+  const name = action.moderator?.displayName ?? t('formerModerator');
+  return (
+    <Text variant="caption">
+      {t(`credits.${action.action}`, { name })} · {formatDateTime(action.createdAt)}
+    </Text>
+  );
+}

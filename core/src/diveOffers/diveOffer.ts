@@ -35,6 +35,6 @@ export const diveOfferSchema = z.object({
 export type DiveOffer = z.output<typeof diveOfferSchema>;
 
 /** Returns the fields that `offer` prefills, with its sender as the buddy. */
-export function getOfferedFields({ facts, sender }: DiveOffer): Partial<DiveFields> {
+export function getOfferedFields({ facts, sender }: DiveOffer): Partial<DiveFields> & SharedFacts {
   return { ...facts, buddyUserId: sender?.id ?? null, buddyName: sender?.displayName ?? null };
 }

@@ -1,5 +1,5 @@
 import { listChangedFields, type DiveFieldName } from './difference';
-import type { DiveFields } from './dive';
+import { diveFieldsSchema, type DiveFields } from './dive';
 
 /** The fields of one group only make sense together, so a conflict takes them from one side. */
 const FIELD_GROUPS = {
@@ -39,9 +39,11 @@ const FIELD_GROUPS = {
 
 export type FieldGroup = (typeof FIELD_GROUPS)[DiveFieldName];
 export type ConflictSide = 'local' | 'server';
-export type ConflictChoices = Partial<Record<FieldGroup, ConflictSide>>;
+/** `both` applies only to a group for which `canKeepBoth` is true. */
+export type ConflictChoice = ConflictSide | 'both';
+export type ConflictChoices = Partial<Record<FieldGroup, ConflictChoice>>;
 
-export const ALL_FIELD_GROUPS = [...new Set(Object.values(FIELD_GROUPS))];
+const ALL_FIELD_GROUPS = [...new Set(Object.values(FIELD_GROUPS))];
 
 export interface FieldDifference {
   group: FieldGroup;
@@ -88,5 +90,17 @@ export function mergeFields(
   const serverValues = listChangedFields(local, server)
     .filter((name) => choices[FIELD_GROUPS[name]] === 'server')
     .map((name) => [name, server[name]]);
-  return { ...local, ...Object.fromEntries(serverValues) };
+  const merged: DiveFields = { ...local, ...Object.fromEntries(serverValues) };
+  if (choices.notes === 'both') merged.notes = `${local.notes}\n\n${server.notes}`.trim();
+  if (choices.media === 'both') {
+    const photos = [...local.media, ...server.media];
+    merged.media = [...new Map(photos.map((photo) => [photo.key, photo])).values()];
+  }
+  return merged;
+}
+
+/** Notes and photos can be joined, as long as the result is within their limits. */
+export function canKeepBoth(group: FieldGroup, local: DiveFields, server: DiveFields): boolean {
+  if (group !== 'notes' && group !== 'media') return false;
+  return diveFieldsSchema.safeParse(mergeFields(local, server, { [group]: 'both' })).success;
 }

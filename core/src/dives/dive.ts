@@ -6,7 +6,7 @@ import {
   idSchema,
 } from '../contract/fields';
 import { mediaRefSchema } from '../media/mediaRef';
-import { getDateAtOffset } from '../time/calendar';
+import { isFutureDate, MAX_UTC_OFFSET_MIN } from '../time/calendar';
 
 export const DIVE_TYPES = [
   'boat',
@@ -21,9 +21,10 @@ export const DIVE_TYPES = [
 export const CURRENTS = ['none', 'light', 'moderate', 'strong'] as const;
 
 export const MAX_DIVE_PHOTOS = 20;
+export const MAX_TANK_COUNT = 20;
+export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 20_000;
 const MIN_UTC_OFFSET_MIN = -12 * 60;
-const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 function defaultToNull<Schema extends z.ZodType>(
   schema: Schema,
@@ -31,7 +32,7 @@ function defaultToNull<Schema extends z.ZodType>(
   return schema.nullable().default(null);
 }
 
-const nameSchema = createTextSchema(200);
+const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 const pressureSchema = z.number().min(0).max(450);
 
 export const tankSchema = z
@@ -51,7 +52,7 @@ export type Tank = z.output<typeof tankSchema>;
 
 export const buddySchema = z.object({
   userId: defaultToNull(idSchema),
-  name: createRequiredTextSchema(200),
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
 });
 export type Buddy = z.output<typeof buddySchema>;
 
@@ -76,8 +77,8 @@ export const diveFieldsSchema = z.object({
   buddyUserId: defaultToNull(idSchema),
   buddyName: defaultToNull(nameSchema),
   otherBuddies: z.array(buddySchema).max(20).default([]),
-  equipment: z.array(createRequiredTextSchema(200)).max(50).default([]),
-  tanks: z.array(tankSchema).max(20).default([]),
+  equipment: z.array(createRequiredTextSchema(MAX_NAME_LENGTH)).max(50).default([]),
+  tanks: z.array(tankSchema).max(MAX_TANK_COUNT).default([]),
   weightKg: defaultToNull(z.number().min(0).max(100)),
   suit: defaultToNull(nameSchema),
   diveType: defaultToNull(z.enum(DIVE_TYPES)),
@@ -103,7 +104,7 @@ export type DiveFieldsInput = z.input<typeof diveFieldsSchema>;
 
 /** Without a known offset, the date is judged where it is latest on Earth. */
 export function isFutureDive(dive: Pick<DiveFields, 'date' | 'utcOffsetMin'>, now: Date): boolean {
-  return dive.date > getDateAtOffset(now, dive.utcOffsetMin ?? MAX_UTC_OFFSET_MIN);
+  return isFutureDate(dive.date, now, dive.utcOffsetMin);
 }
 
 /** Validates a dive against the field limits and the rules that span fields or depend on `now`. */

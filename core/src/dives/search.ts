@@ -75,7 +75,6 @@ export function filterDives<Dive extends { fields: DiveFields }>(
   filter: DiveFilter,
   siteTexts: ReadonlyMap<string | null, string>,
 ): readonly Dive[] {
-  if (countActiveCriteria(filter) === 0) return dives;
   const words = normalizeSearchText(filter.text).split(' ');
   const place = normalizeSearchText(filter.place);
   const buddy = normalizeSearchText(filter.buddy);

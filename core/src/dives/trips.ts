@@ -24,3 +24,21 @@ export function listTrips<Dive extends { fields: DiveFields }>(
   }
   return [...tripsByName.values()].reverse();
 }
+
+type TripDates = Pick<Trip<unknown>, 'firstDate' | 'lastDate'>;
+
+export function isWithinTrip(date: string, { firstDate, lastDate }: TripDates): boolean {
+  return date >= firstDate && date <= lastDate;
+}
+
+/** Returns the dives within `dates` that are in no trip, or in the one named `tripName`. */
+export function listTripCandidates<Dive extends { fields: DiveFields }>(
+  dives: readonly Dive[],
+  dates: TripDates,
+  tripName: string | undefined,
+): Dive[] {
+  return dives.filter(
+    ({ fields }) =>
+      isWithinTrip(fields.date, dates) && (!fields.tripName || fields.tripName === tripName),
+  );
+}

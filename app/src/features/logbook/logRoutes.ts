@@ -8,6 +8,9 @@ export const logRoutes = {
   trip: (name: string): Href => ({ pathname: '/dives/trip', params: { name } }),
   editDive: (id: string): Href => `/dives/${id}/edit`,
   conflict: (id: string): Href => `/dives/${id}/conflict`,
-  nextDive: (previousId: string): Href => ({ pathname: '/dives/new', params: { previousId } }),
+  nextDive: (params: { previousId: string; date?: string }): Href => ({
+    pathname: '/dives/new',
+    params,
+  }),
   completeOffer: (offerId: string): Href => `/dives/offers/${offerId}`,
 } as const;

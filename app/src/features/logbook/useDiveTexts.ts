@@ -1,7 +1,11 @@
 import type { DiveFields } from '@sumbi/core/dives/dive';
+import { getPlaceName } from '@sumbi/core/places/placeName';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLocale } from '../../hooks/useLocale';
+import { formatPosition } from '../places/formatPosition';
+import { usePlaceLookup } from '../places/placeStore';
 
 type PlaceFields = Pick<DiveFields, 'siteId' | 'placeName'>;
 type PositionFields = Partial<Pick<DiveFields, 'lat' | 'lng'>>;
@@ -11,13 +15,14 @@ interface DiveTexts {
   formatPlace(fields: PlaceFields): string | null;
   formatTitle(fields: PlaceFields & PositionFields): string;
   formatStart(fields: Pick<DiveFields, 'date' | 'entryTime'>): string;
+  formatDateRange(firstDate: string, lastDate: string): string;
   formatMinutes(minutes: number): string;
   /** Adds hours from 60 minutes. */
   formatDuration(minutes: number): string;
 }
 
-export function formatPosition({ lat = null, lng = null }: PositionFields): string | null {
-  return lat === null || lng === null ? null : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+export function formatDivePosition({ lat = null, lng = null }: PositionFields): string | null {
+  return lat === null || lng === null ? null : formatPosition({ lat, lng });
 }
 
 /** Joins the texts that are present. */
@@ -28,19 +33,28 @@ export function joinTexts(texts: (string | null | false | undefined)[], separato
 export function useDiveTexts(): DiveTexts {
   const { t } = useTranslation(['logbook', 'common']);
   const { formatDate, formatNumber } = useFormatters();
+  const locale = useLocale();
+  const findPlace = usePlaceLookup();
   return useMemo(() => {
-    const formatPlace = (fields: PlaceFields): string | null => fields.placeName;
+    const formatPlace = (fields: PlaceFields): string | null => {
+      const site = findPlace(fields.siteId);
+      return site ? getPlaceName(site, locale) : fields.placeName;
+    };
     const formatMinutes = (minutes: number): string => t('common:duration.minutes', { minutes });
     return {
       formatPlace,
       formatMinutes,
-      formatTitle: (fields) => formatPlace(fields) || formatPosition(fields) || t('untitledDive'),
+      formatTitle: (fields) =>
+        formatPlace(fields) || formatDivePosition(fields) || t('untitledDive'),
       formatStart: ({ date, entryTime }) => joinTexts([formatDate(date, 'weekday'), entryTime]),
+      formatDateRange(firstDate, lastDate) {
+        return [...new Set([firstDate, lastDate])].map((date) => formatDate(date)).join(' – ');
+      },
       formatDuration(minutes) {
         if (minutes < 60) return formatMinutes(minutes);
         const hours = formatNumber(Math.floor(minutes / 60));
         return t('common:duration.hoursMinutes', { hours, minutes: minutes % 60 });
       },
     };
-  }, [t, formatDate, formatNumber]);
+  }, [t, formatDate, formatNumber, locale, findPlace]);
 }

@@ -15,3 +15,8 @@ export function useActiveLogbook(): ActiveLogbook | null {
 export function useLogbookState(): LogbookState {
   return useStore(useActiveLogbook()?.logbook.store ?? EMPTY_STORE);
 }
+
+/** True until the first sync ends. A new device cannot call a dive missing before then. */
+export function useIsFirstSyncPending({ sync }: ActiveLogbook): boolean {
+  return useStore(sync.status, (status) => !status.hasSucceeded && status.error === null);
+}

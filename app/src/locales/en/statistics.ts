@@ -1,1 +1,21 @@
-export const statistics = {};
+export const statistics = {
+  title: 'Statistics',
+  period: 'Period',
+  allYears: 'All time',
+  loggedDives: 'Logged',
+  averageTime: 'Average',
+  byMonth: 'Dives by month',
+  byYear: 'Dives by year',
+  byDepth: 'Max depth',
+  byTemperature: 'Water temperature',
+  topSites: 'Top sites',
+  topBuddies: 'Top buddies',
+  records: {
+    title: 'Records',
+    deepest: 'Deepest',
+    longest: 'Longest',
+    coldest: 'Coldest',
+    warmest: 'Warmest',
+    clearest: 'Best visibility',
+  },
+};

@@ -34,7 +34,7 @@ export interface LogbookDependencies {
   getNow(): Date;
 }
 
-type DiveContent = Pick<LocalDive, 'fields' | 'deletedAt'>;
+export type DiveContent = Pick<LocalDive, 'fields' | 'deletedAt'>;
 
 /** One account's dives on this device. Every write is durable before its promise resolves. */
 export class Logbook {

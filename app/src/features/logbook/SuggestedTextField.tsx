@@ -1,0 +1,25 @@
+import type { SuggestionSource } from '@sumbi/core/dives/suggestions';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TextField } from '../../components/fields/TextField';
+import { Suggestions } from './Suggestions';
+
+interface SuggestedTextFieldProps {
+  label: string;
+  source: SuggestionSource;
+  value: string;
+  onChange(value: string): void;
+  /** Replaces `onChange` for a suggestion. */
+  onSelect?(value: string): void;
+  error?: string;
+}
+
+export function SuggestedTextField(props: SuggestedTextFieldProps): ReactElement {
+  const { label, source, value, onChange, onSelect = onChange, error } = props;
+  return (
+    <View className="gap-1">
+      <TextField label={label} value={value} onChangeText={onChange} error={error} />
+      <Suggestions source={source} typedText={value} onSelect={onSelect} />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  findSuggestions,
+  listUsedValues,
+  type SuggestionSource,
+} from '@sumbi/core/dives/suggestions';
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Pill } from '../../components/Pill';
+import { useActiveLogbook } from './useLogbook';
+
+interface SuggestionsProps {
+  source: SuggestionSource;
+  typedText: string;
+  /** Values that are not offered. By default, the typed text. */
+  chosenValues?: string[];
+  onSelect(value: string): void;
+}
+
+/** A row of values from earlier dives that contain the typed text. */
+export function Suggestions(props: SuggestionsProps): ReactElement | null {
+  const { source, typedText, chosenValues = [typedText], onSelect } = props;
+  const active = useActiveLogbook();
+  // Read once, so that a sync in the background neither reorders the row nor slows typing.
+  const [usedValues] = useState(() =>
+    listUsedValues(active?.logbook.store.getState().orderedDives ?? [], source),
+  );
+  const suggestions = findSuggestions(usedValues, typedText, chosenValues);
+  if (suggestions.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2"
+    >
+      {suggestions.map((value) => (
+        <Pill key={value} icon="history" label={value} onPress={() => onSelect(value)} />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ProfilePoint } from '@sumbi/core/dives/profileAnalysis';
+import { area, line } from 'd3-shape';
+import { Fragment, memo, useId, type ReactElement } from 'react';
+import { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useTheme } from '../../../hooks/useTheme';
+import { listAxisTicks } from '../charts/axisTicks';
+import { ChartLabel } from '../charts/ChartCanvas';
+import { useDiveTexts } from '../useDiveTexts';
+import {
+  getTimeX,
+  PLOT_LEFT,
+  PLOT_RIGHT_MARGIN,
+  PLOT_TOP,
+  type ProfileLane,
+  type ProfileLayout,
+} from './profileLayout';
+
+interface ProfilePlotProps {
+  layout: ProfileLayout;
+  width: number;
+}
+
+/** The axes and curves, which do not render again while the cursor moves. */
+export const ProfilePlot = memo(function ProfilePlot({
+  layout,
+  width,
+}: ProfilePlotProps): ReactElement {
+  const { colors } = useTheme();
+  const { formatMeasurementValue } = useFormatters();
+  const { formatMinutes } = useDiveTexts();
+  const gradientId = useId();
+  const { depthLane, lanes, durationSec, plotBottom } = layout;
+  const getX = (point: ProfilePoint): number => getTimeX(point.timeSec, layout, width);
+  const buildWaterPath = area<ProfilePoint>(getX, PLOT_TOP, (point) => depthLane.getY(point.value));
+  const minuteTicks = listAxisTicks(durationSec / 60, 7).filter(
+    (minute) => minute * 60 <= durationSec,
+  );
+
+  function renderLane(lane: ProfileLane): ReactElement {
+    const buildCurvePath = line<ProfilePoint>(getX, (point) => lane.getY(point.value));
+    return (
+      <Fragment key={lane.name}>
+        {lane.ticks.map((tick) => {
+          const y = lane.getY(tick);
+          return (
+            <Fragment key={tick}>
+              <Line
+                x1={PLOT_LEFT}
+                x2={width - PLOT_RIGHT_MARGIN}
+                y1={y}
+                y2={y}
+                stroke={colors.border}
+              />
+              <ChartLabel x={PLOT_LEFT - 5} y={y + 4} textAnchor="end">
+                {formatMeasurementValue(tick, lane.quantity)}
+              </ChartLabel>
+            </Fragment>
+          );
+        })}
+        <Path
+          d={buildCurvePath(lane.drawnPoints) ?? ''}
+          fill="none"
+          stroke={colors[lane.color]}
+          strokeWidth={2}
+          strokeLinejoin="round"
+          strokeLinecap="round"
+        />
+      </Fragment>
+    );
+  }
+
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={colors.highlight} stopOpacity={0.08} />
+          <Stop offset="1" stopColor={colors.highlight} stopOpacity={0.6} />
+        </LinearGradient>
+      </Defs>
+      <Path d={buildWaterPath(depthLane.drawnPoints) ?? ''} fill={`url(#${gradientId})`} />
+      {lanes.map(renderLane)}
+      {minuteTicks.map((minute) => (
+        <ChartLabel
+          key={minute}
+          x={getTimeX(minute * 60, layout, width)}
+          y={plotBottom + 19}
+          textAnchor="middle"
+        >
+          {minute === 0 ? formatMinutes(0) : minute}
+        </ChartLabel>
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { useId, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirmAction } from '../../../components/ConfirmHost';
+import { Notice } from '../../../components/Notice';
+import { ErrorState } from '../../../components/states/ErrorState';
+import { LoadingState } from '../../../components/states/LoadingState';
+import { showErrorToast } from '../../../services/toast';
+import type { ActiveLogbook } from '../sync/activeLogbook';
+import { discardDraft, getDraftStorage, readDraft, type EditorTarget } from './diveDraft';
+import { DiveForm } from './DiveForm';
+import type { DiveFormOptions } from './useDiveForm';
+
+interface DiveEditorProps extends Pick<DiveFormOptions, 'onSaved'> {
+  active: ActiveLogbook;
+  target: EditorTarget;
+}
+
+/** Opens the form on the stored draft of `target` if there is one, and on `target` otherwise. */
+export function DiveEditor({ active, target, onSaved }: DiveEditorProps): ReactElement {
+  const { t } = useTranslation(['logbook', 'common']);
+  const storage = useMemo(() => getDraftStorage(active.userId, target.id), [active, target.id]);
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const draftQuery = useQuery({
+    queryKey: ['diveDraft', active.userId, useId()],
+    queryFn: () => readDraft(active, storage),
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+  });
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('common:discard.title'),
+      message: t('common:discard.message'),
+      confirmLabel: t('common:discard.confirm'),
+      cancelLabel: t('common:discard.keepEditing'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await discardDraft(storage).catch(showErrorToast);
+    setIsDiscarded(true);
+  }
+
+  if (draftQuery.error) return <ErrorState error={draftQuery.error} onRetry={draftQuery.refetch} />;
+  if (draftQuery.isPending) return <LoadingState />;
+  const storedDraft = isDiscarded ? null : draftQuery.data;
+  return (
+    <DiveForm
+      key={String(isDiscarded)}
+      active={active}
+      target={target}
+      storedDraft={storedDraft}
+      storage={storage}
+      onSaved={onSaved}
+    >
+      {storedDraft && (
+        <Notice
+          icon="history"
+          message={t('editor.draftRestored')}
+          action={{ label: t('common:discard.confirm'), onPress: confirmDiscard }}
+        />
+      )}
+    </DiveForm>
+  );
+}

@@ -19,6 +19,7 @@ export function buildUser(overrides = {}) {
     id: randomUUID(),
     email: 'mina@sumbi.test',
     emailConfirmed: true,
+    hasPassword: true,
     handle: 'mina',
     displayName: 'Mina',
     profileComplete: true,

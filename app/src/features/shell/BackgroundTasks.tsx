@@ -8,6 +8,7 @@ import { useBookingSync } from '../bookings/useBookingSync';
 import { useDivePhotoUploads } from '../logbook/photos/useDivePhotoUploads';
 import { useLogbookLifecycle } from '../logbook/sync/useLogbookLifecycle';
 import { useNotificationEvents } from '../notifications/useNotificationEvents';
+import { usePaymentOutbox } from '../payments/usePaymentOutbox';
 import { usePlaceSync } from '../places/usePlaceSync';
 import { useStampNotices } from '../stamps/useStampNotices';
 import { useTrainingSync } from '../training/useTrainingSync';
@@ -25,6 +26,7 @@ export function BackgroundTasks(): null {
   useNotificationEvents();
   useStampNotices();
   useTrainingSync();
+  usePaymentOutbox();
   usePrivateImageCleanup();
   return null;
 }

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../lib/context';
-import type { JobHandler } from '../lib/jobQueue';
+import { scheduleJob, type JobHandler } from '../lib/jobQueue';
+import { purgeDueAccounts } from '../services/privacy/purgeAccounts';
 
-export function createPrivacyJobs(_context: ServerContext): JobHandler[] {
-  return [];
+export function createPrivacyJobs(context: ServerContext): JobHandler[] {
+  return [scheduleJob('purge_due_accounts', '43 * * * *', () => purgeDueAccounts(context))];
 }

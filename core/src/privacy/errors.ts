@@ -1,3 +1,8 @@
 import type { ErrorCatalog } from '../contract/errorCatalog';
 
-export const privacyErrors = {} satisfies ErrorCatalog;
+export const privacyErrors = {
+  handover_required: {
+    status: 409,
+    message: 'The member is the only operator of a resort. Add another, or set leavesResorts.',
+  },
+} satisfies ErrorCatalog;

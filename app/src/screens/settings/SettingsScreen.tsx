@@ -7,6 +7,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/ListRow';
 import { routes } from '../../config/routes';
 import { useSignOutPrompt } from '../../features/accounts/useSignOutPrompt';
+import { DataDownloadRow } from '../../features/privacy/DataDownloadRow';
 import { AccountCard } from '../../features/settings/AccountCard';
 import { DisplayCard } from '../../features/settings/DisplayCard';
 import { EarlierDivesRow } from '../../features/settings/EarlierDivesRow';
@@ -35,6 +36,7 @@ function MemberSettings(): ReactElement {
           title={t('blockedMembers')}
           onPress={() => router.push(routes.blockedMembers)}
         />
+        <DataDownloadRow />
         <ListRow
           icon="trash-can-outline"
           tone="danger"

@@ -1,0 +1,74 @@
+import { groupBoardBookings, type Board } from '@sumbi/core/bookings/desk';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { BoatDivesCard } from './BoatDivesCard';
+import { GuestSection } from './GuestSection';
+import { HeadCountCard } from './HeadCountCard';
+
+interface BoardSectionsProps {
+  board: Board;
+  onDateChange(date: string): void;
+}
+
+export function BoardSections({ board, onDateChange }: BoardSectionsProps): ReactElement {
+  const { t } = useTranslation(['desk', 'bookings']);
+  const { formatDate } = useFormatters();
+  const { isSplit } = useWindowLayout();
+  const sections = groupBoardBookings(board);
+  const isFutureDay = board.date > board.today;
+
+  function getArrivingHint(): string | undefined {
+    if (sections.arriving.length === 0) return t('noArrivals');
+    return isFutureDay
+      ? t('bookings:checkInOpens', { date: formatDate(board.date, 'monthDay') })
+      : undefined;
+  }
+
+  const arriving = (
+    <GuestSection name="arriving" bookings={sections.arriving} hint={getArrivingHint()} />
+  );
+  const awaiting = <GuestSection name="awaiting" bookings={sections.awaiting} />;
+  const checkedIn = (
+    <>
+      <GuestSection
+        name="here"
+        bookings={sections.here}
+        hint={sections.here.length === 0 ? t('noCheckIns') : undefined}
+      />
+      <GuestSection name="leaving" bookings={sections.leaving} />
+    </>
+  );
+  const records = (
+    <>
+      <BoatDivesCard board={board} />
+      <GuestSection name="cancelled" bookings={sections.cancelled} />
+    </>
+  );
+  return (
+    <>
+      <HeadCountCard board={board} sections={sections} onDateChange={onDateChange} />
+      {isSplit ? (
+        <View className="flex-row items-start gap-4">
+          <View className="flex-1 gap-4">
+            {arriving}
+            {records}
+          </View>
+          <View className="flex-1 gap-4">
+            {awaiting}
+            {checkedIn}
+          </View>
+        </View>
+      ) : (
+        <View className="gap-4">
+          {arriving}
+          {awaiting}
+          {checkedIn}
+          {records}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,10 +1,8 @@
-import { getPlaceName } from '@sumbi/core/places/placeName';
 import type { Post } from '@sumbi/core/posts/post';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Avatar } from '../../components/media/Avatar';
 import { Stars } from '../../components/Stars';
@@ -12,43 +10,11 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { routes } from '../../config/routes';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLocale } from '../../hooks/useLocale';
 import { FollowButton } from '../members/FollowButton';
+import { PlaceLink } from './PlaceLink';
 import { PostMenuSheet } from './PostMenuSheet';
 
 const AVATAR_SIZE = 42;
-
-function getPlaceHref({ siteId, resortId }: Post): Href | null {
-  if (siteId) return routes.site(siteId);
-  return resortId ? routes.resort(resortId) : null;
-}
-
-function PlaceLink({ post }: { post: Post }): ReactElement | null {
-  const locale = useLocale();
-  if (!post.place) return null;
-  const href = getPlaceHref(post);
-  const linkColor = post.resortId ? 'resort' : 'accent';
-  const color = href ? linkColor : 'muted';
-  const className = 'min-h-8 shrink flex-row items-center gap-1';
-  const content = (
-    <>
-      <Icon
-        name={post.resortId ? 'home-variant-outline' : 'map-marker-outline'}
-        size={16}
-        color={color}
-      />
-      <Text variant="label" color={color} numberOfLines={1} className="shrink">
-        {getPlaceName(post.place, locale)}
-      </Text>
-    </>
-  );
-  if (!href) return <View className={className}>{content}</View>;
-  return (
-    <Touchable hitSlop={8} onPress={() => router.push(href)} className={className}>
-      {content}
-    </Touchable>
-  );
-}
 
 export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?(): void }): ReactElement {
   const { t } = useTranslation('feed');

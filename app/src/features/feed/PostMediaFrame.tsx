@@ -63,6 +63,8 @@ function Slides({ post, size, isActive, onLike }: SlidesProps): ReactElement {
         />
       );
     }
+    // A placeholder's shape is approximate, so `contain` would draw bars beside it.
+    const fitsFrame = Math.abs((size.width * item.height) / item.width - size.height) < 1;
     return (
       <Pressable
         role="button"
@@ -70,7 +72,12 @@ function Slides({ post, size, isActive, onLike }: SlidesProps): ReactElement {
         tabIndex={isCurrent ? 0 : -1}
         onPress={handlePress}
       >
-        <MediaImage media={item} width={size.width} contentFit="contain" style={size} />
+        <MediaImage
+          media={item}
+          width={size.width}
+          contentFit={fitsFrame ? 'cover' : 'contain'}
+          style={size}
+        />
       </Pressable>
     );
   }

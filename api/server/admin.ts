@@ -1,4 +1,6 @@
+import { ADD_RESORT_USAGE, addResort } from './commands/addResort';
 import { grantRole } from './commands/grantRole';
+import { IMPORT_USAGE, importFile } from './commands/importFile';
 import { runCommand } from './lib/command';
 import { createDatabase, createPool, type Database } from './lib/database';
 import { createLogger } from './lib/logger';
@@ -8,10 +10,16 @@ import { prepareDatabase } from './prepareDatabase';
 /** Returns the text to print. */
 type AdminCommand = (db: Database, args: string[]) => Promise<string>;
 
-const COMMANDS = new Map<string, AdminCommand>([['grant', grantRole]]);
+const COMMANDS = new Map<string, AdminCommand>([
+  ['grant', grantRole],
+  ['add-resort', addResort],
+  ['import', importFile],
+]);
 
 const USAGE = `Usage: npm run admin -- COMMAND
-  grant HANDLE moderator`;
+  grant HANDLE moderator
+  ${ADD_RESORT_USAGE}
+  ${IMPORT_USAGE}`;
 
 runCommand(async () => {
   const [commandName = '', ...args] = process.argv.slice(2);

@@ -15,6 +15,9 @@ export const SAMPLE_RESORT_IDS = {
   bomok: '5a3b1e00-0000-4000-8000-000000000005',
 };
 
+/** A private site of `diver`. */
+export const SAMPLE_PRIVATE_SITE_ID = '5a3b1e00-0000-4000-8000-000000000101';
+
 /** Returns a starter site by its slug in api/content/sites. */
 export function getSampleSite(db: Database, slug: string): Promise<Site> {
   return getVisibleSite(db, getStarterSiteId(slug), null);

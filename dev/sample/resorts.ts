@@ -11,6 +11,7 @@ export interface SampleResort
     Partial<ContactFields> {
   names: Record<Locale, string>;
   operator: SampleHandle | null;
+  photoCount: number;
   currency: string;
   courses: [name: string, agency: string, priceMinor: number][];
 }
@@ -19,6 +20,7 @@ export const SAMPLE_RESORTS: SampleResort[] = [
   {
     id: SAMPLE_RESORT_IDS.jeju,
     operator: 'operator',
+    photoCount: 3,
     names: {
       en: 'Tangerine Tide Divers',
       ko: '귤빛바다 다이버스',
@@ -56,6 +58,7 @@ export const SAMPLE_RESORTS: SampleResort[] = [
   {
     id: SAMPLE_RESORT_IDS.kerama,
     operator: 'umi',
+    photoCount: 1,
     names: {
       en: 'Slow Turtle Dive House',
       ko: '느린거북 다이브 하우스',
@@ -79,6 +82,7 @@ export const SAMPLE_RESORTS: SampleResort[] = [
   {
     id: SAMPLE_RESORT_IDS.moalboal,
     operator: 'marco',
+    photoCount: 1,
     names: {
       en: 'Silver Swirl Dive Lodge',
       ko: '실버 스월 다이브 로지',
@@ -113,6 +117,7 @@ export const SAMPLE_RESORTS: SampleResort[] = [
   {
     id: SAMPLE_RESORT_IDS.goseong,
     operator: 'doyun',
+    photoCount: 0,
     names: {
       en: 'Cold Anemone Dive Base',
       ko: '찬물말미잘 다이브 베이스',
@@ -133,6 +138,7 @@ export const SAMPLE_RESORTS: SampleResort[] = [
   {
     id: SAMPLE_RESORT_IDS.bomok,
     operator: null,
+    photoCount: 0,
     names: {
       en: 'Basalt Bubble Scuba',
       ko: '현무암버블 스쿠버',

@@ -4,6 +4,12 @@ import * as Location from 'expo-location';
 
 const FIX_TIMEOUT_MS = 20_000;
 const MAX_LAST_FIX_AGE_MS = 2 * MINUTE_MS;
+const FIX_OPTIONS = {
+  // High accuracy uses GPS. The default relies on Wi-Fi and cell towers, which are absent at sea.
+  accuracy: Location.Accuracy.High,
+  // Only browsers read this. Without it they may return a fix of any age.
+  maximumAge: MAX_LAST_FIX_AGE_MS,
+};
 
 export type PositionResult =
   | { status: 'granted'; position: Position }
@@ -17,8 +23,7 @@ async function waitForFix(): Promise<Location.LocationObject | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     return await Promise.race([
-      // High accuracy uses GPS. The default relies on Wi-Fi and cell towers, which are absent at sea.
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      Location.getCurrentPositionAsync(FIX_OPTIONS),
       new Promise<null>((resolve) => {
         timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
       }),
@@ -31,8 +36,8 @@ async function waitForFix(): Promise<Location.LocationObject | null> {
 /** Returns the device's position, asking for permission if needed. It never rejects. */
 export async function getCurrentPosition(): Promise<PositionResult> {
   try {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { status: 'denied' };
+    const { status } = await Location.requestForegroundPermissionsAsync();
+    if (status !== Location.PermissionStatus.GRANTED) return { status: 'denied' };
     const fix =
       (await waitForFix()) ??
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_LAST_FIX_AGE_MS }));

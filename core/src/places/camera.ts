@@ -19,7 +19,7 @@ export interface Bounds {
 }
 
 export const WORLD_BOUNDS: Bounds = { west: -180, south: -90, east: 180, north: 90 };
-export const MIN_ZOOM = 1;
+export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 17;
 export const TILE_SIZE = 256;
 const MAX_MERCATOR_LATITUDE = 85.0511;

@@ -1,3 +1,5 @@
+import { roundToDigits } from '../text/decimal';
+
 export interface Position {
   lat: number;
   lng: number;
@@ -15,6 +17,11 @@ export function getDistanceKm(from: Position, to: Position): number {
       Math.cos(to.lat * RADIANS_PER_DEGREE) *
       Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Rounds to five decimal places, which is about one metre. */
+export function roundPosition({ lat, lng }: Position): Position {
+  return { lat: roundToDigits(lat, 5), lng: roundToDigits(lng, 5) };
 }
 
 /** Returns the equivalent of `lng` that is within 180 degrees of `referenceLng`. */

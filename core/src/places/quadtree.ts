@@ -9,9 +9,17 @@ export interface QuadtreeNode<Item extends Position> {
   items: readonly Item[];
   /** The smallest bounds around `items`. */
   bounds: Bounds;
-  /** The longer side of `bounds`, as a fraction of the world's width. */
   extent: number;
   children?: QuadtreeNode<Item>[];
+}
+
+export function getBoundsCenter({ west, south, east, north }: Bounds): Position {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+/** Returns the longer side of the bounds on the map, as a fraction of the world's width. */
+export function getBoundsExtent({ west, south, east, north }: Bounds): number {
+  return Math.max((east - west) / 360, projectLatitude(south) - projectLatitude(north));
 }
 
 export function createQuadtree<Item extends Position>(items: readonly Item[]): QuadtreeNode<Item> {
@@ -22,8 +30,8 @@ export function createQuadtree<Item extends Position>(items: readonly Item[]): Q
     if (lat < south) south = lat;
     if (lat > north) north = lat;
   }
-  const extent = Math.max((east - west) / 360, projectLatitude(south) - projectLatitude(north));
-  return { items, bounds: { west, south, east, north }, extent };
+  const bounds = { west, south, east, north };
+  return { items, bounds, extent: getBoundsExtent(bounds) };
 }
 
 // About 4 cm. Halving smaller bounds could fail to separate items, because of rounding.
@@ -81,9 +89,10 @@ export function countItems(node: QuadtreeNode<Position>, view: Bounds): number {
 }
 
 /** Returns a distance that no position in `bounds` undercuts, by the triangle inequality. */
-function getMinDistanceKm(origin: Position, { west, south, east, north }: Bounds): number {
+function getMinDistanceKm(origin: Position, bounds: Bounds): number {
+  const { west, south, east, north } = bounds;
   if (east - west > 180) return 0;
-  const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  const center = getBoundsCenter(bounds);
   const radiusKm = Math.max(
     getDistanceKm(center, { lat: south, lng: west }),
     getDistanceKm(center, { lat: north, lng: west }),

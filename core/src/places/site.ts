@@ -17,6 +17,7 @@ import { getPlaceName } from './placeName';
 import { resortSchema } from './resort';
 
 export const MAX_PRIVATE_SITES = 500;
+export const MIN_SITE_DEPTH_M = 1;
 export const MAX_SITE_DEPTH_M = 330;
 
 /** What a member enters for a site, in one language. Null means unknown. */
@@ -24,7 +25,7 @@ export const siteFieldsSchema = z.object({
   name: createRequiredTextSchema(120),
   lat: latitudeSchema,
   lng: longitudeSchema,
-  maxDepthM: z.number().min(1).max(MAX_SITE_DEPTH_M).nullable(),
+  maxDepthM: z.number().min(MIN_SITE_DEPTH_M).max(MAX_SITE_DEPTH_M).nullable(),
   difficulty: difficultySchema.nullable(),
   description: createTextSchema(1000).nullable(),
 });

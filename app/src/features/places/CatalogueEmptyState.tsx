@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { EmptyState, type EmptyStateProps } from '../../components/states/EmptyState';
 import { QueryFallback } from '../../components/states/QueryContent';
-import { useCatalogueStore } from './sync/catalogue';
+import { useIsCatalogueLoaded } from './sync/catalogue';
 import { refreshCatalogue, useCatalogueError } from './sync/syncTasks';
 
 /** The empty state of a list of places, or the state of the catalogue's first download. */
 export function CatalogueEmptyState(props: EmptyStateProps): ReactElement {
-  const isLoaded = useCatalogueStore((state) => state.cursor !== null);
+  const isLoaded = useIsCatalogueLoaded();
   const error = useCatalogueError();
   if (isLoaded) return <EmptyState {...props} />;
   return <QueryFallback query={{ data: undefined, error, refetch: refreshCatalogue }} />;

@@ -1,1 +1,47 @@
-export const map = {};
+export const map = {
+  canvas: 'Map of dive sites and resorts',
+  kinds: {
+    site: 'Sites',
+    resort: 'Resorts',
+    dives: 'My dives',
+  },
+  lists: {
+    visited: 'Visited',
+    wishList: 'Wish list',
+  },
+  cluster: '{{total}} places around {{name}}',
+  samePosition: '{{total}} places here',
+  diveCount_one: '{{count}} dive',
+  diveCount_other: '{{count}} dives',
+  myPosition: 'My position',
+  locateMe: 'Locate me',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  noDives: 'Log a dive with a site or a GPS point, and it will appear here.',
+  unavailable: 'The map isn’t available in this version of the app.',
+  list: {
+    inView_one: '{{total}} place in view',
+    inView_other: '{{total}} places in view',
+    matches_one: '{{total}} place worldwide',
+    matches_other: '{{total}} places worldwide',
+    notLoaded: 'Places not loaded yet',
+    fromMe: 'From you',
+    fromCenter: 'From the map’s centre',
+    showMap: 'Show map',
+    emptyTitle: 'No places found',
+    emptyHint: 'Zoom out or move the map to see more.',
+    filteredHint: 'Try another name or fewer filters.',
+    clearFilters: 'Clear filters',
+  },
+  add: {
+    title: 'Add a place',
+    siteHint: 'Only you see it. Works offline.',
+    resort: 'List my resort',
+    resortHint: 'For operators who want to take bookings.',
+  },
+  positionPicker: {
+    title: 'Pick a position',
+    hint: 'Move the map under the mark.',
+    confirm: 'Use this position',
+  },
+};

@@ -23,6 +23,10 @@ export const useCatalogueStore = create<CatalogueState>(() => ({
   hasStorageFailed: false,
 }));
 
+export function useIsCatalogueLoaded(): boolean {
+  return useCatalogueStore((state) => state.cursor !== null);
+}
+
 function reportStorageFailure(error: unknown): null {
   console.warn('The place catalogue could not be stored', error);
   useCatalogueStore.setState({ hasStorageFailed: true });

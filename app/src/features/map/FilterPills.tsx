@@ -1,0 +1,63 @@
+import { PERSONAL_LISTS, type PlaceFilter } from '@sumbi/core/places/mapItems';
+import { DIFFICULTIES, PLACE_KINDS } from '@sumbi/core/places/place';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/Pill';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { PLACE_KIND_STYLES } from '../places/placeKinds';
+
+const LIST_ICONS = { visited: 'check-circle-outline', wishList: 'heart-outline' } as const;
+
+interface FilterPillsProps {
+  filter: PlaceFilter;
+  onChange(filter: PlaceFilter): void;
+}
+
+/** The pills of the map's filters, for a row that the parent lays out. */
+export function FilterPills({ filter, onChange }: FilterPillsProps): ReactElement {
+  const { t } = useTranslation(['map', 'places']);
+  const isMember = useCurrentUser() !== null;
+
+  function getToggleProps<Field extends 'kinds' | 'difficulties' | 'lists'>(
+    field: Field,
+    value: PlaceFilter[Field][number],
+  ): { role: 'checkbox'; selected: boolean; onPress(): void } {
+    const values: string[] = filter[field];
+    const selected = values.includes(value);
+    const toggledValues = selected ? values.filter((other) => other !== value) : [...values, value];
+    return {
+      role: 'checkbox',
+      selected,
+      onPress: () => onChange({ ...filter, [field]: toggledValues }),
+    };
+  }
+
+  return (
+    <>
+      {PLACE_KINDS.map((kind) => (
+        <Pill
+          key={kind}
+          label={t(`kinds.${kind}`)}
+          icon={PLACE_KIND_STYLES[kind].icon}
+          {...getToggleProps('kinds', kind)}
+        />
+      ))}
+      {DIFFICULTIES.map((difficulty) => (
+        <Pill
+          key={difficulty}
+          label={t(`places:difficulties.${difficulty}`)}
+          {...getToggleProps('difficulties', difficulty)}
+        />
+      ))}
+      {isMember &&
+        PERSONAL_LISTS.map((list) => (
+          <Pill
+            key={list}
+            label={t(`lists.${list}`)}
+            icon={LIST_ICONS[list]}
+            {...getToggleProps('lists', list)}
+          />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { clsx } from 'clsx';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { SearchField } from '../../components/fields/SearchField';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { FilterPills } from './FilterPills';
+import { MapItemList, useListingTitle, type MapItemListProps } from './MapItemList';
+import type { MapListing } from './useMapExplorer';
+
+interface ListOverlayProps extends MapItemListProps {
+  isOpen: boolean;
+  onOpenChange(isOpen: boolean): void;
+}
+
+/** The filters floating over the map of a narrow window. While open, the list covers the map. */
+export function ListOverlay({
+  isOpen,
+  onOpenChange,
+  ...listProps
+}: ListOverlayProps): ReactElement {
+  const { t } = useTranslation('places');
+  const { filter, setFilter } = listProps.explorer;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOpen || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onOpenChange(false);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isOpen, onOpenChange]),
+  );
+
+  function changeQuery(query: string): void {
+    setFilter({ ...filter, query });
+    if (query !== '') onOpenChange(true);
+  }
+
+  return (
+    <View
+      pointerEvents={isOpen ? 'auto' : 'box-none'}
+      className={clsx('z-10 pt-3', isOpen && 'flex-1 bg-card')}
+    >
+      <SearchField
+        label={t('nameFilter')}
+        value={filter.query}
+        onChange={changeQuery}
+        className="mx-3"
+      />
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="flex-row gap-2 px-3 pt-1">
+            <FilterPills filter={filter} onChange={setFilter} />
+          </View>
+        </ScrollView>
+      </View>
+      {isOpen && <MapItemList {...listProps} />}
+    </View>
+  );
+}
+
+interface ListToggleBarProps {
+  listing: MapListing;
+  isOpen: boolean;
+  onPress(): void;
+}
+
+export function ListToggleBar({ listing, isOpen, onPress }: ListToggleBarProps): ReactElement {
+  const { t } = useTranslation('map');
+  const title = useListingTitle(listing);
+  return (
+    <Touchable
+      aria-expanded={isOpen}
+      onPress={() => onPress()}
+      className="min-h-12 flex-row items-center gap-2.5 border-t border-border bg-card px-4"
+    >
+      <Icon name={isOpen ? 'map-outline' : 'format-list-bulleted'} size={20} color="accent" />
+      <Text variant="strong" className="flex-1">
+        {isOpen ? t('list.showMap') : title}
+      </Text>
+      <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} color="muted" />
+    </Touchable>
+  );
+}

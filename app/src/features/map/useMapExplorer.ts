@@ -1,0 +1,82 @@
+import {
+  getCameraBounds,
+  WORLD_BOUNDS,
+  type Bounds,
+  type MapCamera,
+  type MapSize,
+} from '@sumbi/core/places/camera';
+import { frameBounds } from '@sumbi/core/places/clustering';
+import { findNearest, type Position } from '@sumbi/core/places/distance';
+import { EMPTY_PLACE_FILTER, type MapItem, type PlaceFilter } from '@sumbi/core/places/mapItems';
+import { countItems, createQuadtree, type QuadtreeNode } from '@sumbi/core/places/quadtree';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../services/toast';
+import { PLACE_ZOOM, setMapCamera } from './cameraStore';
+import { useDiveGroups, useMapIndex } from './useMapIndex';
+
+/** What the list beside or above the map shows. */
+export interface MapListing {
+  index: QuadtreeNode<MapItem>;
+  bounds: Bounds;
+  /** True if the list ignores the view: for a name or a personal list, and without a map. */
+  isWorldwide: boolean;
+  itemCount: number;
+}
+
+export interface MapExplorer {
+  filter: PlaceFilter;
+  setFilter(filter: PlaceFilter): void;
+  showsDives: boolean;
+  toggleDives(): void;
+  listing: MapListing;
+  /** Moves the map to the listed items if none of them is in view. */
+  revealListing(): void;
+}
+
+/** The state of the Map tab. `size` is null while there is no map on screen. */
+export function useMapExplorer(camera: MapCamera, size: MapSize | null): MapExplorer {
+  const { t } = useTranslation('map');
+  const [filter, setFilter] = useState(EMPTY_PLACE_FILTER);
+  const [showsDives, setShowsDives] = useState(false);
+  // Typing and pills respond first, and the pins follow.
+  const appliedFilter = useDeferredValue(filter);
+  const diveGroups = useDiveGroups();
+  const index = useMapIndex(appliedFilter, showsDives ? diveGroups : null);
+
+  const isWorldwide = !size || appliedFilter.query.trim() !== '' || appliedFilter.lists.length > 0;
+  const listing = useMemo(() => {
+    const bounds = isWorldwide ? WORLD_BOUNDS : getCameraBounds(camera, size);
+    return { index, bounds, isWorldwide, itemCount: countItems(index, bounds) };
+  }, [index, isWorldwide, camera, size]);
+
+  function revealItems(items: QuadtreeNode<Position>): void {
+    const nearestItem = findNearest(items.items, camera, Infinity);
+    if (!size || !nearestItem) return;
+    const showsAnyItem = (candidate: MapCamera): boolean =>
+      countItems(items, getCameraBounds(candidate, size)) > 0;
+    if (showsAnyItem(camera)) return;
+    const overview = frameBounds(items.bounds, size, PLACE_ZOOM);
+    // Items on several continents do not fit a phone even at the lowest zoom.
+    setMapCamera(
+      showsAnyItem(overview)
+        ? overview
+        : { ...overview, lat: nearestItem.lat, lng: nearestItem.lng },
+    );
+  }
+
+  function toggleDives(): void {
+    if (!showsDives && diveGroups.length === 0) {
+      showToast(t('noDives'));
+      return;
+    }
+    setShowsDives(!showsDives);
+    if (!showsDives) revealItems(createQuadtree(diveGroups));
+  }
+
+  function revealListing(): void {
+    if (isWorldwide) revealItems(index);
+  }
+
+  return { filter, setFilter, showsDives, toggleDives, listing, revealListing };
+}

@@ -1,0 +1,111 @@
+import { getStarterSiteId } from '@sumbi/api/server/services/places/starterSites';
+import type { Page } from 'playwright-core';
+import { SAMPLE_PRIVATE_SITE_ID, SAMPLE_RESORT_IDS } from '../../../dev/sample/places';
+import type { Scene, Translate } from '../scene';
+
+const MUNSEOM_PATH = `/sites/${getStarterSiteId('munseom')}`;
+const RESORT_PATH = `/resorts/${SAMPLE_RESORT_IDS.jeju}`;
+
+async function selectOnlyMatch(page: Page, query: string): Promise<void> {
+  await page.getByRole('searchbox').fill(query);
+  const rows = page.getByTestId('place-list').getByRole('button');
+  await rows.nth(1).waitFor({ state: 'detached' });
+  await rows.first().click();
+}
+
+async function showJeju(page: Page, t: Translate): Promise<void> {
+  await page.getByRole('button', { name: t('places:showOnMap') }).click();
+  await page.getByTestId('map').getByRole('button').first().waitFor();
+  await page
+    .locator('.leaflet-tile:not(.leaflet-tile-loaded)')
+    .first()
+    .waitFor({ state: 'detached' });
+}
+
+function scrollToHeading(key: string): Scene['prepare'] {
+  return (page, t) =>
+    page.getByRole('heading', { name: t(key), exact: true }).evaluate((heading) => {
+      heading.style.scrollMarginTop = '32px';
+      heading.scrollIntoView();
+    });
+}
+
+function pressButton(key: string): Scene['prepare'] {
+  return (page, t) => page.getByRole('button', { name: t(key) }).click();
+}
+
+export default [
+  { name: 'map', viewer: 'guest', path: '/map' },
+  { name: 'map-close', viewer: 'diver', path: MUNSEOM_PATH, prepare: showJeju },
+  {
+    name: 'map-my-dives',
+    viewer: 'diver',
+    path: '/map',
+    prepare: (page) => page.getByRole('switch').click(),
+  },
+  {
+    name: 'map-list',
+    viewer: 'diver',
+    path: '/map',
+    prepare: (page) => page.getByRole('searchbox').fill('jeju'),
+  },
+  {
+    name: 'map-no-match',
+    viewer: 'guest',
+    path: '/map',
+    prepare: (page) => page.getByRole('searchbox').fill('atlantis'),
+  },
+  {
+    name: 'map-site-sheet',
+    viewer: 'diver',
+    path: '/map',
+    prepare: (page) => selectOnlyMatch(page, 'blue corner'),
+  },
+  {
+    name: 'map-resort-sheet',
+    viewer: 'diver',
+    path: '/map',
+    prepare: (page) => selectOnlyMatch(page, 'tangerine'),
+  },
+  { name: 'map-add-menu', viewer: 'diver', path: '/map', prepare: pressButton('map:add.title') },
+  { name: 'site', viewer: 'diver', path: MUNSEOM_PATH },
+  {
+    name: 'site-conditions',
+    viewer: 'diver',
+    path: MUNSEOM_PATH,
+    prepare: scrollToHeading('places:conditions.title'),
+  },
+  {
+    name: 'site-reviews',
+    viewer: 'diver',
+    path: MUNSEOM_PATH,
+    prepare: scrollToHeading('places:reviews.title'),
+  },
+  {
+    name: 'site-without-posts',
+    viewer: 'moderator',
+    path: `/sites/${getStarterSiteId('biyangdo')}`,
+  },
+  { name: 'site-private', viewer: 'diver', path: `/sites/${SAMPLE_PRIVATE_SITE_ID}` },
+  {
+    name: 'site-photos',
+    viewer: 'guest',
+    path: `/places/posts?view=photos&siteId=${getStarterSiteId('munseom')}`,
+  },
+  { name: 'site-new', viewer: 'newcomer', path: '/sites/new' },
+  {
+    name: 'site-position-picker',
+    viewer: 'diver',
+    path: `${MUNSEOM_PATH}/edit`,
+    prepare: pressButton('places:editor.pickOnMap'),
+  },
+  { name: 'site-correction', viewer: 'diver', path: `${MUNSEOM_PATH}/edit` },
+  { name: 'resort', viewer: 'diver', path: RESORT_PATH },
+  {
+    name: 'resort-courses',
+    viewer: 'operator',
+    path: RESORT_PATH,
+    prepare: scrollToHeading('places:resort.courses'),
+  },
+  { name: 'resort-directory-entry', viewer: 'guest', path: `/resorts/${SAMPLE_RESORT_IDS.bomok}` },
+] satisfies Scene[];

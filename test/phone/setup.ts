@@ -24,6 +24,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-sqlite', () => require('./sqliteDouble'));
+jest.mock('expo-video', () => require('./videoDouble'));
+jest.mock('expo-file-system', () => require('./fileSystemDouble'));
+jest.mock('expo-image-manipulator', () => require('./imageManipulatorDouble'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined }));
 jest.mock('expo-secure-store', () => {

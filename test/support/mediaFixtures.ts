@@ -1,4 +1,6 @@
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import type { ApiCaller } from '../../dev/server/apiCaller';
 import { uploadMediaFile } from '../../dev/server/uploadMedia';
@@ -22,4 +24,22 @@ export async function uploadTestImage(
   options?: TestImageOptions,
 ): Promise<MediaRef> {
   return uploadMediaFile(member, await createTestImage(options), 'image/jpeg');
+}
+
+/** `name` is a file in test/fixtures/clips. */
+export function getTestClipPath(name: string): string {
+  return fileURLToPath(new URL(`../fixtures/clips/${name}`, import.meta.url));
+}
+
+/** Uploads a clip with a poster. The default is four seconds of H.264, which every browser plays. */
+export async function uploadTestClip(member: ApiCaller, name = 'silent.mp4'): Promise<MediaRef> {
+  const contentType = name.endsWith('.mov') ? 'video/quicktime' : 'video/mp4';
+  const clip = await readFile(getTestClipPath(name));
+  return uploadMediaFile(member, clip, contentType, await createTestImage());
+}
+
+export async function downloadMedia(caller: ApiCaller, key: string, query = ''): Promise<Buffer> {
+  const response = await caller.fetch(`/media/${key}${query}`);
+  if (!response.ok) throw new Error(`GET /media/:key${query} answered ${response.status}`);
+  return Buffer.from(await response.arrayBuffer());
 }

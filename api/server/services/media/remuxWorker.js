@@ -14,6 +14,7 @@ import {
 import { parentPort, workerData } from 'node:worker_threads';
 
 const BUFFER_BYTES = 1024 * 1024;
+const MAX_MISSING_SEC = 0.5;
 
 /**
  * @param {Input} input
@@ -23,13 +24,17 @@ async function probeVideo(input) {
   const track = await input.getPrimaryVideoTrack();
   const codec = await track?.getCodec();
   if (!track || (codec !== 'avc' && codec !== 'hevc')) throw new Error('No H.264 or HEVC track');
-  const lastPacket = await new EncodedPacketSink(track).getPacket(Infinity);
-  if (!lastPacket) throw new Error('The file ends before its last video packet');
+  // The demuxer silently ends a track where a truncated file ends.
+  const missingSec =
+    ((await track.getDurationFromMetadata()) ?? 0) - (await track.computeDuration());
+  if (missingSec > MAX_MISSING_SEC) throw new Error('The media data is truncated');
+  const audioCodec = await (await input.getPrimaryAudioTrack())?.getCodec();
   return {
     width: await track.getDisplayWidth(),
     height: await track.getDisplayHeight(),
     durationSec: await input.computeDuration(),
     codecString: (await track.getCodecParameterString()) ?? '',
+    audioCodec: audioCodec ?? null,
     isHdr: await track.hasHighDynamicRange(),
   };
 }
@@ -47,7 +52,10 @@ async function writeFastStartMp4(input, outputPath) {
     target: new FilePathTarget(outputPath, { chunkSize: BUFFER_BYTES }),
   });
   const options = { input, output, tags: {}, showWarnings: false };
-  await (await Conversion.init({ ...options, tracks: 'primary' })).execute();
+  const conversion = await Conversion.init({ ...options, tracks: 'primary' });
+  const hasVideo = conversion.utilizedTracks.some((track) => track.isVideoTrack());
+  if (!hasVideo) throw new Error('The video track cannot be copied');
+  await conversion.execute();
 }
 
 const input = new Input({

@@ -21,6 +21,7 @@ const PORTABLE_H264_CODEC = /^avc1\.(42|4d|64)/i;
 export interface VideoProbe extends Size {
   durationSec: number;
   codecString: string;
+  audioCodec: string | null;
   isHdr: boolean;
 }
 
@@ -54,6 +55,7 @@ async function remuxInWorker(inputPath: string, outputPath: string): Promise<Vid
 function isAlreadyLight(probe: VideoProbe, bytes: number): boolean {
   return (
     PORTABLE_H264_CODEC.test(probe.codecString) &&
+    (probe.audioCodec === null || probe.audioCodec === 'aac') &&
     !probe.isHdr &&
     Math.max(probe.width, probe.height) <= LIGHT_MAX_EDGE_PX &&
     (bytes * 8) / probe.durationSec <= LIGHT_MAX_BITS_PER_SEC

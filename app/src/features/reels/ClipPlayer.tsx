@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../components/media/MediaImage';
 import { VideoSurface, type PlaybackProps } from '../../components/media/VideoSurface';
+import { useSustainedCondition } from '../../hooks/useSustainedCondition';
 import { useTheme } from '../../hooks/useTheme';
 import { subscribeToResume } from '../../services/connectivity/connectivity';
 import { ClipProblemNotice } from './ClipProblemNotice';
-import { useClipSource, useHasHeld } from './useClipSource';
+import { useClipSource } from './useClipSource';
 
 const SPINNER_DELAY_MS = 500;
 
@@ -30,7 +31,10 @@ function PlaybackAttempt({ mediaKey, onRetry, ...playback }: PlaybackAttemptProp
   const { colors } = useTheme();
   const { source, isLoading, problem, reportStatus } = useClipSource(mediaKey, playback.isPlaying);
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
-  const hasSpinner = useHasHeld(playback.isPlaying && isLoading && !problem, SPINNER_DELAY_MS);
+  const hasSpinner = useSustainedCondition(
+    playback.isPlaying && isLoading && !problem,
+    SPINNER_DELAY_MS,
+  );
   useEffect(() => {
     if (problem) return subscribeToResume(onRetry);
   }, [problem, onRetry]);

@@ -1,8 +1,9 @@
 import { mediaEndpoints } from '@sumbi/core/media/endpoints';
 import { useMutation } from '@tanstack/react-query';
 import type { VideoSource } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { VideoStatus } from '../../components/media/VideoSurface';
+import { useSustainedCondition } from '../../hooks/useSustainedCondition';
 import { callApi } from '../../services/api/api';
 import { hasErrorCode } from '../../services/api/apiClient';
 import { getMediaUrl } from '../../services/media/mediaUrl';
@@ -19,18 +20,8 @@ interface ClipSource {
   reportStatus(status: VideoStatus): void;
 }
 
-/** Returns true once `condition` has held for `delayMs`. */
-export function useHasHeld(condition: boolean, delayMs: number): boolean {
-  const [hasHeld, setHasHeld] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timer = setTimeout(() => setHasHeld(true), delayMs);
-    return () => {
-      clearTimeout(timer);
-      setHasHeld(false);
-    };
-  }, [condition, delayMs]);
-  return hasHeld;
+function isFailure(status: VideoStatus): boolean {
+  return status === 'error' || status === 'undecodable';
 }
 
 /**
@@ -43,7 +34,7 @@ export function useClipSource(key: string, isPlaying: boolean): ClipSource {
     mutationFn: () => callApi(mediaEndpoints.getMediaAccess, { params: { key } }),
     meta: { handlesError: true },
   });
-  const isStalled = useHasHeld(isPlaying && status === 'loading', STALL_TIMEOUT_MS);
+  const isStalled = useSustainedCondition(isPlaying && status === 'loading', STALL_TIMEOUT_MS);
 
   function getSource(): VideoSource {
     if (access.isIdle) return { uri: getMediaUrl(key, { rendition: 'light' }), useCaching: true };
@@ -70,8 +61,4 @@ export function useClipSource(key: string, isPlaying: boolean): ClipSource {
     isLoading: status === 'loading',
     reportStatus,
   };
-}
-
-function isFailure(status: VideoStatus): boolean {
-  return status === 'error' || status === 'undecodable';
 }

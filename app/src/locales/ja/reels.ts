@@ -9,4 +9,15 @@ export const reels: Translation<typeof english> = {
     unsupported: 'この端末では再生できない形式です。変換した動画はまだ準備できていません。',
     removed: 'この動画はご覧いただけなくなりました。',
   },
+  postReel: 'リールを投稿',
+  turnSoundOn: '音声をオンにする',
+  turnSoundOff: '音声をオフにする',
+  previous: '前のリール',
+  next: '次のリール',
+  caughtUp: 'すべてのリールを見ました。',
+  underReview: '確認中',
+  empty: {
+    title: 'リールはまだありません',
+    hint: '最近のダイビングを60秒以内の動画でシェアしましょう。',
+  },
 };

@@ -9,4 +9,15 @@ export const reels: Translation<typeof english> = {
     unsupported: '이 기기에서 재생할 수 없는 형식이에요. 변환된 영상은 아직 준비되지 않았어요.',
     removed: '더 이상 볼 수 없는 영상이에요.',
   },
+  postReel: '릴스 올리기',
+  turnSoundOn: '소리 켜기',
+  turnSoundOff: '소리 끄기',
+  previous: '이전 릴스',
+  next: '다음 릴스',
+  caughtUp: '모든 릴스를 다 봤어요.',
+  underReview: '검토 중',
+  empty: {
+    title: '아직 릴스가 없어요',
+    hint: '지난 다이빙의 순간을 60초 영상으로 나눠 보세요.',
+  },
 };

@@ -9,4 +9,15 @@ export const reels: Translation<typeof english> = {
     unsupported: '此设备无法播放该格式，转换后的版本尚未就绪。',
     removed: '该视频已无法观看。',
   },
+  postReel: '发布短视频',
+  turnSoundOn: '打开声音',
+  turnSoundOff: '关闭声音',
+  previous: '上一个视频',
+  next: '下一个视频',
+  caughtUp: '已经看完全部短视频了。',
+  underReview: '审核中',
+  empty: {
+    title: '还没有短视频',
+    hint: '用 60 秒以内的视频分享你最近的一次潜水。',
+  },
 };

@@ -1,0 +1,103 @@
+import { fitInside, type Size } from '@sumbi/core/media/sizes';
+import type { PostMedia } from '@sumbi/core/posts/post';
+import { useIsFocused } from 'expo-router';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { SeekBar } from '../../components/media/SeekBar';
+import type { VideoHandle } from '../../components/media/VideoSurface';
+import { useDoubleTap } from '../../hooks/useDoubleTap';
+import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
+import { getClipFit } from './clipFit';
+import { ClipPlayer } from './ClipPlayer';
+import { useSoundStore } from './soundStore';
+import { useIsScreenVisible } from './useIsScreenVisible';
+
+interface ReelPlaybackProps {
+  media: PostMedia;
+  frame: Size;
+  bottomInset: number;
+  isActive: boolean;
+  onDoubleTap(): void;
+  /** Drawn above the seek bar while the reel is active. */
+  children: ReactNode;
+}
+
+/** A reel's video with its playback controls. An inactive reel only preloads. */
+export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
+  const { media, frame, isActive, onDoubleTap } = props;
+  const { t } = useTranslation('media');
+  const isFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
+  const isMuted = useSoundStore((state) => state.isMuted);
+  const containerRef = useRef<View>(null);
+  const videoRef = useRef<VideoHandle>(null);
+  const [isPaused, setIsPaused] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
+  const [timeSec, setTimeSec] = useState(0);
+  const isOnScreen = isActive && isScreenVisible;
+  const contentFit = getClipFit(media, frame);
+
+  // A reel that was paused plays again when the viewer returns to it.
+  if (!isActive && (isPaused || isDragging)) {
+    setIsPaused(false);
+    setIsDragging(false);
+  }
+
+  const togglePause = (): void => setIsPaused(!isPaused);
+  const handlePress = useDoubleTap({ onSingleTap: togglePause, onDoubleTap });
+  useKeyboardShortcuts(containerRef, isOnScreen ? { ' ': togglePause } : {});
+
+  function seekTo(targetSec: number): void {
+    setTimeSec(targetSec);
+    videoRef.current?.seekTo(targetSec);
+  }
+
+  return (
+    <View ref={containerRef} className="flex-1 justify-end">
+      <ClipPlayer
+        ref={videoRef}
+        media={media}
+        width={contentFit === 'cover' ? frame.width : fitInside(media, frame).width}
+        contentFit={contentFit}
+        // A covered screen releases its players, so stacked screens hold three in all.
+        hasPlayer={isFocused}
+        isPlaying={isOnScreen && !isPaused && !isDragging}
+        isMuted={isMuted}
+        onTimeUpdate={setTimeSec}
+      >
+        <Pressable
+          role="button"
+          aria-label={t(isPaused ? 'player.play' : 'player.pause')}
+          accessibilityHint={media.alt}
+          disabled={!isActive}
+          onPress={handlePress}
+          className="flex-1"
+        />
+      </ClipPlayer>
+      {isActive && (
+        <>
+          {props.children}
+          <View className="px-4" style={{ marginBottom: props.bottomInset }}>
+            <SeekBar
+              color="onMedia"
+              timeSec={timeSec}
+              durationSec={media.durationSec ?? 0}
+              hasThumb={isPaused || isDragging}
+              onSeek={seekTo}
+              onDraggingChange={setIsDragging}
+            />
+          </View>
+        </>
+      )}
+      {isPaused && (
+        <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+          <View className="rounded-full bg-scrim p-4">
+            <Icon name="play" size={44} color="onMedia" />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

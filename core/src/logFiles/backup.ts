@@ -42,7 +42,7 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch {
     if (!text.includes(BACKUP_FORMAT)) throw new LogFileError('foreign_format', 'JSON');
-    throw /\]\s*\}$/.test(text.trimEnd().slice(-100))
+    throw /[[}]\s*\]\s*\}$/.test(text.trimEnd().slice(-100))
       ? new LogFileError('malformed', 'JSON')
       : new LogFileError('truncated');
   }

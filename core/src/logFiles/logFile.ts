@@ -8,8 +8,7 @@ export type LogFormat = 'subsurface' | 'uddf' | 'fit' | 'csv' | 'backup';
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export const REQUIRED_FIELD_NAMES = ['date', 'bottomMin', 'maxDepthM'] as const;
-type RequiredFieldName = (typeof REQUIRED_FIELD_NAMES)[number];
+type RequiredFieldName = 'date' | 'bottomMin' | 'maxDepthM';
 
 /** A dive as its file states it. A required value can be missing, and any value out of limits. */
 export type DraftFields = Omit<DiveFields, RequiredFieldName> & {
@@ -73,6 +72,8 @@ export interface ByteSource {
 export type ProgressListener = (fraction: number) => void | Promise<void>;
 
 export interface CsvOptions {
+  /** The diver's choice, for a file with too little non-ASCII text to detect it from. */
+  encoding?: string;
   /** Used only if the file does not settle the order. */
   dateOrder?: DateOrder;
   /** Replaces the recognized fields and units, by column index. */
@@ -83,8 +84,4 @@ export interface CsvOptions {
 
 export interface ReadOptions extends CsvOptions {
   onProgress?: ProgressListener;
-}
-
-export function createByteSource(bytes: Uint8Array): ByteSource {
-  return { byteCount: bytes.length, readBytes: async (start, end) => bytes.subarray(start, end) };
 }

@@ -85,6 +85,8 @@ function fitsValues(field: ColumnField, header: string, values: string[]): boole
   if (durationUnit === 'min' || durationUnit === 's') return false;
   // Under these headers, 200 is a pressure and not 2:00.
   if (isNumberColumn && ['start', 'end', 'in', 'out'].includes(name)) return false;
+  // Nobody enters at 1:05, but a dive can last 105 minutes.
+  if (isMostly(values, (value) => /^[1-3]\d\d$/.test(value))) return false;
   return isClockColumn || isMostly(values, (value) => parseDate(value)?.time);
 }
 

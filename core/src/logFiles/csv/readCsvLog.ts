@@ -75,7 +75,7 @@ function isDiveRow({ fields }: ImportedDive, { cells }: CsvRow): boolean {
 export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promise<LogFile> {
   const { onProgress } = options;
   const problems: LogProblem[] = [];
-  const text = decodeText(bytes);
+  const text = decodeText(bytes, options.encoding);
   await onProgress?.(0.2);
   const table = parseCsvTable(text);
   await onProgress?.(0.3);

@@ -3,8 +3,6 @@ import { roundToDigits } from '../../text/decimal';
 
 export const KELVIN_AT_ZERO_CELSIUS = 273.15;
 export const PASCALS_PER_BAR = 100_000;
-// A size in cubic feet is the gas that the tank holds at its working pressure, usually 3000 psi.
-const WORKING_PRESSURE_ATM = 204.14;
 
 /** The units that a file can use. The first of each dimension is the default. */
 export const DIMENSION_UNITS = {
@@ -32,8 +30,7 @@ const CONVERTERS: Record<Unit, (value: number) => number> = {
   kg: (value) => value,
   lb: (value) => convertToMetric(value, 'weight', 'imperial'),
   L: (value) => value,
-  cuft: (value) =>
-    roundToDigits(convertToMetric(value, 'volume', 'imperial') / WORKING_PRESSURE_ATM, 1),
+  cuft: (value) => convertToMetric(value, 'tankSize', 'imperial'),
   min: (value) => value * 60,
   s: (value) => value,
   h: (value) => value * 3600,

@@ -1,102 +1,127 @@
 import type { ProfileBuilder } from '../profileBuilder';
 import { parseDuration, parseNumber, parseQuantity } from '../values/measurement';
-import { KELVIN_AT_ZERO_CELSIUS, PASCALS_PER_BAR, type Dimension } from '../values/units';
-import type { SampleReader } from './parseXml';
-import { createElement, findElement } from './xmlElement';
+import { convertUddfPressure, convertUddfTemperature } from './uddfConventions';
+import { createElement, type XmlAttributes, type XmlElement } from './xmlElement';
 
-// These run for every sample, so each tries the exporter's usual spelling before the general parser.
-
-function parseSampleQuantity(
-  text: string | undefined,
-  usualSuffix: string,
-  dimension: Dimension,
-): number {
-  if (text === undefined) return NaN;
-  const value = text.endsWith(usualSuffix) ? Number(text.slice(0, -usualSuffix.length)) : NaN;
-  return Number.isNaN(value) ? (parseQuantity(text, dimension) ?? NaN) : value;
+/** Reads the sample elements of one format, which are nearly all of a file. */
+export interface SampleReader {
+  elementName: string;
+  startSample(profile: ProfileBuilder, getAttributes: () => XmlAttributes): void;
+  /** Returns true if `readChildText` needs the text of this child. */
+  startChild?(name: string, getAttributes: () => XmlAttributes, container: XmlElement): boolean;
+  readChildText?(text: string): void;
+  endSample?(profile: ProfileBuilder): void;
+  /**
+   * Reads the samples at `index` that are spelled in the usual way, and returns the index after
+   * them. A regular expression is several times faster than the parser, above all without a JIT.
+   */
+  readPlainSamples(
+    text: string,
+    index: number,
+    profile: ProfileBuilder,
+    container: XmlElement,
+  ): number;
 }
 
-function parseSampleTime(text = ''): number {
-  const colonIndex = text.length - ':00 min'.length;
-  const timeSec =
-    text[colonIndex] === ':' && text.endsWith(' min')
-      ? Number(text.slice(0, colonIndex)) * 60 + Number(text.slice(colonIndex + 1, colonIndex + 3))
-      : NaN;
-  return Number.isNaN(timeSec) ? (parseDuration(text) ?? NaN) : timeSec;
-}
+const PLAIN_SUBSURFACE_SAMPLE =
+  /<sample time='(\d+):([0-5]\d) min' depth='([\d.]+) m'(?: temp='(-?[\d.]+) C')?(?: pressure0?='([\d.]+) bar')?(?: (?!temp=|pressure0?=)\w+='[^'<]*')* ?\/>\s*/y;
 
 export function createSubsurfaceSampleReader(): SampleReader {
   return {
     elementName: 'sample',
-    startSample(getAttributes, profile) {
-      const { time, depth, temp, pressure, pressure0 } = getAttributes();
+    startSample(profile, getAttributes) {
+      const { time = '', depth, temp, pressure0, pressure = pressure0 } = getAttributes();
       profile.addSample(
-        parseSampleTime(time),
-        depth === undefined ? profile.lastDepthM : parseSampleQuantity(depth, ' m', 'length'),
-        parseSampleQuantity(temp, ' C', 'temperature'),
-        parseSampleQuantity(pressure ?? pressure0, ' bar', 'pressure'),
+        parseDuration(time) ?? NaN,
+        depth ? (parseQuantity(depth, 'length') ?? NaN) : profile.lastDepthM,
+        temp ? (parseQuantity(temp, 'temperature') ?? NaN) : NaN,
+        pressure ? (parseQuantity(pressure, 'pressure') ?? NaN) : NaN,
       );
+    },
+    readPlainSamples(text, startIndex, profile) {
+      PLAIN_SUBSURFACE_SAMPLE.lastIndex = startIndex;
+      for (;;) {
+        const index = PLAIN_SUBSURFACE_SAMPLE.lastIndex;
+        const match = PLAIN_SUBSURFACE_SAMPLE.exec(text);
+        if (!match) return index;
+        const timeSec = Number(match[1]) * 60 + Number(match[2]);
+        profile.addSample(timeSec, Number(match[3]), Number(match[4]), Number(match[5]));
+      }
     },
   };
 }
 
-// No water is this cold in kelvin, and no tank this empty in pascals: the exporter used °C or bar.
-const MIN_KELVIN = 200;
-const MIN_PASCALS = 1000;
-
-/** Returns NaN for 0 and for exactly 273.15 K, which exporters write for "unknown". */
-export function convertUddfTemperature(value: number): number {
-  if (value === 0 || Math.abs(value - KELVIN_AT_ZERO_CELSIUS) < 0.0005) return NaN;
-  return value < MIN_KELVIN ? value : value - KELVIN_AT_ZERO_CELSIUS;
-}
-
-export function convertUddfPressure(value: number): number {
-  return value < MIN_PASCALS ? value : value / PASCALS_PER_BAR;
-}
-
+const WAYPOINT_START_TAG = '<waypoint>';
+/** Matches the end of a waypoint, or a child as its name, first attribute and text. */
+const PLAIN_WAYPOINT_PART =
+  /\s*<(?:\/waypoint>\s*|(\w+)(?: (\w+)="([^"<]*)"(?: \w+="[^"<]*")*)?(?:>([^<&]*)<\/\1>| ?\/>))/y;
 const WAYPOINT_VALUE_NAMES = ['divetime', 'depth', 'temperature', 'tankpressure'];
 
-export function createUddfSampleReader(): SampleReader {
-  // In the order of WAYPOINT_VALUE_NAMES.
-  const values: [number, number, number, number] = [NaN, NaN, NaN, NaN];
-  let valueIndex = -1;
-  let currentProfile: ProfileBuilder | undefined;
-  // A profile has one pressure column, which follows the first tank that reports.
-  let tankRef: string | undefined;
-  return {
-    elementName: 'waypoint',
-    startSample(_getAttributes, profile) {
-      if (profile !== currentProfile) tankRef = undefined;
-      currentProfile = profile;
-      values[0] = values[2] = values[3] = NaN;
-      values[1] = profile.lastDepthM;
-    },
-    startChild(name, getAttributes, container) {
-      valueIndex = WAYPOINT_VALUE_NAMES.indexOf(name);
-      if (valueIndex === -1) {
-        // The first of these describes the whole dive, so it becomes a child of <samples>.
-        if ((name === 'switchmix' || name === 'divemode') && !findElement(container, name)) {
-          container.children.push(createElement(name, getAttributes()));
-        }
-        return false;
-      }
-      if (name !== 'tankpressure') return true;
+class UddfSampleReader implements SampleReader {
+  readonly elementName = 'waypoint';
+  /** In the order of WAYPOINT_VALUE_NAMES. */
+  private readonly values: [number, number, number, number] = [NaN, NaN, NaN, NaN];
+  private valueIndex = -1;
+  private profile: ProfileBuilder | undefined;
+  /** A profile has one pressure column, which follows the first tank that reports. */
+  private tankRef: string | undefined;
+
+  startSample(profile: ProfileBuilder): void {
+    if (profile !== this.profile) this.tankRef = undefined;
+    this.profile = profile;
+    this.values[0] = this.values[2] = this.values[3] = NaN;
+    this.values[1] = profile.lastDepthM;
+  }
+
+  startChild(name: string, getAttributes: () => XmlAttributes, container: XmlElement): boolean {
+    this.valueIndex = WAYPOINT_VALUE_NAMES.indexOf(name);
+    if (name === 'tankpressure') {
       const ref = getAttributes().ref ?? '';
-      tankRef ??= ref;
-      return ref === tankRef;
-    },
-    readChildText(text) {
-      const value = Number(text);
-      if (value) values[valueIndex] = value;
-      else if (text.trim() !== '') values[valueIndex] = parseNumber(text) ?? NaN;
-    },
-    endSample(profile) {
-      profile.addSample(
-        values[0],
-        values[1],
-        convertUddfTemperature(values[2]),
-        convertUddfPressure(values[3]),
-      );
-    },
-  };
+      return ref === (this.tankRef ??= ref);
+    }
+    // The first of these describes the whole dive, so it becomes a child of <samples>.
+    if (name === 'switchmix' || name === 'divemode') {
+      const isFirst = !container.children.some((child) => child.name === name);
+      if (isFirst) container.children.push(createElement(name, getAttributes()));
+    }
+    return this.valueIndex !== -1;
+  }
+
+  readChildText(text: string): void {
+    const value = Number(text);
+    if (value) this.values[this.valueIndex] = value;
+    else if (text.trim() !== '') this.values[this.valueIndex] = parseNumber(text) ?? NaN;
+  }
+
+  endSample(profile: ProfileBuilder): void {
+    const { values } = this;
+    const tempC = convertUddfTemperature(values[2]);
+    profile.addSample(values[0], values[1], tempC, convertUddfPressure(values[3]));
+  }
+
+  readPlainSamples(
+    text: string,
+    startIndex: number,
+    profile: ProfileBuilder,
+    container: XmlElement,
+  ): number {
+    let index = startIndex;
+    let part: RegExpExecArray | null = null;
+    const getAttributes = (): XmlAttributes => (part?.[2] ? { [part[2]]: part[3] } : {});
+    while (text.startsWith(WAYPOINT_START_TAG, index)) {
+      this.startSample(profile);
+      PLAIN_WAYPOINT_PART.lastIndex = index + WAYPOINT_START_TAG.length;
+      while ((part = PLAIN_WAYPOINT_PART.exec(text)) && part[1]) {
+        if (this.startChild(part[1], getAttributes, container)) this.readChildText(part[4] ?? '');
+      }
+      if (!part) break;
+      this.endSample(profile);
+      index = PLAIN_WAYPOINT_PART.lastIndex;
+    }
+    return index;
+  }
+}
+
+export function createUddfSampleReader(): SampleReader {
+  return new UddfSampleReader();
 }

@@ -11,8 +11,9 @@ import { parseDuration, parseMeasurement, parseNumber, parseQuantity } from '../
 import { parseCoordinate } from '../values/position';
 import { convertToBaseUnit, type Dimension } from '../values/units';
 import { createValueReader, type ValueReader } from '../values/valueReader';
-import { convertUddfPressure, convertUddfTemperature } from './sampleReaders';
 import {
+  convertUddfPressure,
+  convertUddfTemperature,
   LITERS_PER_CUBIC_METER,
   RATING_POINTS_PER_STAR,
   UNTIMED_ID_SUFFIX,

@@ -1,0 +1,149 @@
+import { describe, expect, test } from 'vitest';
+import { readLogContent, readLogFixture } from '../../../../test/support/logFileFixtures';
+
+const SUBSURFACE_LOG = readLogFixture('jeju.ssrf');
+const UDDF_LOG = readLogFixture('palau.uddf');
+const LONG_PROFILE_INDEXES = [...Array(4000).keys()];
+
+async function readFirstDive(content) {
+  return (await readLogContent(content)).dives[0];
+}
+
+function wrapSubsurfaceDive(content) {
+  return `<divelog program='subsurface'><dives><dive date='2024-03-15' duration='40:00 min'>${content}</dive></dives></divelog>`;
+}
+
+describe('Subsurface', () => {
+  test('reads every field of a dive', async () => {
+    const { fields, profile, problems } = await readFirstDive(SUBSURFACE_LOG);
+    expect(fields).toMatchObject({
+      date: '2024-03-15',
+      entryTime: '09:30',
+      bottomMin: 45,
+      durationSec: 2712,
+      maxDepthM: 31.7,
+      avgDepthM: 17.25,
+      waterTempC: 16.5,
+      visibilityM: null,
+      placeName: 'Munseom',
+      lat: 33.2261,
+      lng: 126.5653,
+      buddyName: 'Mina',
+      otherBuddies: [{ userId: null, name: 'Jun' }],
+      tanks: [{ sizeL: 12, o2Percent: 32, hePercent: null, startBar: 210, endBar: 60 }],
+      weightKg: 6.5,
+      suit: 'Drysuit',
+      diveType: 'boat',
+      current: 'moderate',
+      tags: ['boat', 'wall'],
+      rating: 4,
+      tripName: 'Jeju in March',
+      importedNo: 598,
+      computerModel: 'Shearwater Perdix 2',
+    });
+    expect(profile.tempC).toEqual([18, null, 16.5, null, null, null]);
+    expect(problems).toEqual([]);
+  });
+
+  test("prefers the diver's temperature to the computer's", async () => {
+    const { dives } = await readLogContent(SUBSURFACE_LOG);
+    expect(dives[1].fields.waterTempC).toBe(18);
+  });
+
+  test('takes the profile from the first computer and reports the others', async () => {
+    const computers = [10, 11].map(
+      (depth) => `<divecomputer><sample time='1:00 min' depth='${depth} m'/></divecomputer>`,
+    );
+    const { profile, problems } = await readFirstDive(wrapSubsurfaceDive(computers.join('')));
+    expect(profile.depthM).toEqual([10]);
+    expect(problems).toEqual([{ code: 'extra_computers' }]);
+  });
+
+  test('reads version 1, which has no computers or site table', async () => {
+    const { fields } = await readFirstDive(
+      "<!-- old --><dives><dive date='2012-02-21' duration='62:00 min'><depth max='28.29 m'/><location>Ari Atoll</location></dive></dives>",
+    );
+    expect(fields).toMatchObject({ maxDepthM: 28.29, placeName: 'Ari Atoll', bottomMin: 62 });
+  });
+
+  test('decodes character references beyond the basic plane', async () => {
+    const { fields } = await readFirstDive(wrapSubsurfaceDive('<notes>&#x1F419; &amp;lt;</notes>'));
+    expect(fields.notes).toBe('🐙 &lt;');
+  });
+
+  const samples = LONG_PROFILE_INDEXES.map(
+    (index) =>
+      `<sample time='${index}:05 min' depth='${index / 100} m'${index % 3 ? " ndl='9:00 min'" : " temp='-1.5 C'"} pressure0='${index % 200} bar' />\n`,
+  ).join('');
+
+  test('reads a long profile the same in its usual spelling and in another', async () => {
+    const log = wrapSubsurfaceDive(samples);
+    const dive = await readFirstDive(log);
+    expect(dive.profile.timeSec).toHaveLength(LONG_PROFILE_INDEXES.length);
+    expect(await readFirstDive(log.replaceAll("'", '"'))).toEqual(dive);
+  });
+
+  test('ignores samples inside a comment', async () => {
+    const dive = await readFirstDive(wrapSubsurfaceDive(`${samples}<!-- ${samples} -->`));
+    expect(dive.profile.timeSec).toHaveLength(LONG_PROFILE_INDEXES.length);
+  });
+});
+
+describe('UDDF', () => {
+  test('resolves untyped links, converts SI units and skips the placeholder dive', async () => {
+    const { dives } = await readLogContent(UDDF_LOG);
+    expect(dives).toHaveLength(1);
+    expect(dives[0].fields).toMatchObject({
+      durationSec: 3005.5,
+      maxDepthM: 28.4,
+      waterTempC: 27.5,
+      visibilityM: 30.48,
+      placeName: 'Blue Corner',
+      buddyName: 'Mina Kim',
+      computerModel: 'Teric',
+      tanks: [{ sizeL: null, o2Percent: 32, hePercent: null, startBar: 205, endBar: null }],
+      notes: 'Hooked in at the corner\nGrey reef sharks',
+    });
+  });
+
+  test("follows the first tank and drops a silent transmitter's code", async () => {
+    expect((await readFirstDive(UDDF_LOG)).profile.pressureBar).toEqual([205, null, 60]);
+  });
+
+  test.each([
+    ['2024-05-20T09:30:59Z', '09:30', null],
+    ['2024-05-20T09:30:00.000+00:07', '09:30', null],
+    ['2024-05-20T09:30:00-03:30', '09:30', -210],
+    ['20240520T0930', '09:30', null],
+    ['2024-05-20T', '00:00', null],
+    ['2024-05-20', null, null],
+  ])('takes the clock digits of %s as written', async (dateTime, entryTime, utcOffsetMin) => {
+    const { fields } = await readFirstDive(UDDF_LOG.replace('2024-05-20T09:30:59Z', dateTime));
+    expect(fields).toMatchObject({ date: '2024-05-20', entryTime, utcOffsetMin });
+  });
+
+  test('reads a document with namespace prefixes', async () => {
+    const prefixedLog = UDDF_LOG.replace(/<(\/?)(?=\w)/g, '<$1u:').replace('xmlns=', 'xmlns:u=');
+    expect(await readFirstDive(prefixedLog)).toEqual(await readFirstDive(UDDF_LOG));
+  });
+
+  test.each([
+    ['ISO-8859-1', 'latin1', ''],
+    ['UTF-16', 'utf16le', '\ufeff'],
+  ])('reads a document in %s', async (name, encoding, byteOrderMark) => {
+    const log = UDDF_LOG.replace('utf-8', name).replace('>Blue Corner<', '>Le Sec Pâté<');
+    const { fields } = await readFirstDive(Buffer.from(byteOrderMark + log, encoding));
+    expect(fields.placeName).toBe('Le Sec Pâté');
+  });
+
+  test('reads a long profile the same in its usual spelling and in another', async () => {
+    const waypoints = LONG_PROFILE_INDEXES.map(
+      (index) =>
+        `<waypoint>\n <alarm/><depth>${index / 100}</depth><divetime>${index}</divetime><tankpressure ref="a">1E+07</tankpressure><tankpressure ref="b">5</tankpressure>${index % 3 ? '' : '<temperature>290</temperature>'}${index % 50 ? '' : '<!-- note -->'}</waypoint>\n`,
+    );
+    const log = UDDF_LOG.replace(/<waypoint>.*<\/waypoint>/s, waypoints.join(''));
+    const dive = await readFirstDive(log);
+    expect(dive.profile.pressureBar).toEqual(LONG_PROFILE_INDEXES.map(() => 100));
+    expect(await readFirstDive(log.replaceAll('<waypoint>', '<waypoint >'))).toEqual(dive);
+  });
+});

@@ -91,7 +91,7 @@ describe('the purge of a member who has used every feature', () => {
     const { items } = await friend.call(allEndpoints.pullDiveChanges, {
       query: { cursor: beforePurge.friendSync.nextCursor },
     });
-    expect(items.find((change) => change.id === friendDiveId).version.fields).toMatchObject({
+    expect(items.find((change) => change.id === friendDiveId).serverCopy.fields).toMatchObject({
       maxDepthM: 18,
       notes: 'Two turtles',
       buddyUserId: null,

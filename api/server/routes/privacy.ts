@@ -1,7 +1,7 @@
 import { privacyEndpoints } from '@sumbi/core/privacy/endpoints';
-import { pipeline } from 'node:stream/promises';
 import type { ServerContext } from '../lib/context';
 import { handleEndpoint, type Route } from '../lib/route';
+import { streamResponse } from '../lib/streamResponse';
 import { createDataArchive } from '../services/privacy/dataArchive';
 import { listSoleOperatedResorts, requestDeletion } from '../services/privacy/deletionRequest';
 import { signDataExport, verifyExportSignature } from '../services/privacy/exportSignature';
@@ -14,7 +14,7 @@ export function createPrivacyRoutes(context: ServerContext): Route[] {
     handleEndpoint(privacyEndpoints.downloadDataExport, async ({ query, response }) => {
       const { id, handle } = await verifyExportSignature(context, query.signature);
       response.attachment(`sumbi-${handle}.zip`).set('Cache-Control', 'no-store');
-      await pipeline(createDataArchive(context, id), response);
+      await streamResponse(createDataArchive(context, id), response);
     }),
     handleEndpoint(privacyEndpoints.previewDeletion, async ({ viewer }) => ({
       soleOperatedResorts: await listSoleOperatedResorts(context.db, viewer.id),

@@ -1,18 +1,18 @@
 import { parseDecimal, roundToDigits } from '@sumbi/core/text/decimal';
 import { getMinorUnitScale } from './formatters';
 
-const GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+// No offered currency has three decimals, so a separator before three digits groups thousands.
+const GROUP_SEPARATOR = /[,. ](?=\d{3}(\D|$))/g;
+// Removes the floating-point error of the scaling, and keeps a real fraction.
+const SCALED_FRACTION_DIGITS = 4;
 
 /**
- * Parses a typed amount into minor units. `10,000` is ten thousand and `2,50` is two and a half.
- * Returns null for blank text, and NaN for other text or a fraction of a minor unit.
+ * Parses a typed amount into minor units. Returns null for blank text, and NaN for other text or a
+ * fraction of a minor unit.
  */
 export function parseMoney(text: string, currency: string): number | null {
-  const normalized = text.normalize('NFKC').trim();
-  const amount = parseDecimal(
-    GROUPED_NUMBER.test(normalized) ? normalized.replace(/,/g, '') : normalized,
-  );
+  const amount = parseDecimal(text.normalize('NFKC').replace(GROUP_SEPARATOR, ''));
   if (amount === null) return null;
-  const amountMinor = roundToDigits(amount * getMinorUnitScale(currency), 4);
+  const amountMinor = roundToDigits(amount * getMinorUnitScale(currency), SCALED_FRACTION_DIGITS);
   return Number.isInteger(amountMinor) ? amountMinor : NaN;
 }

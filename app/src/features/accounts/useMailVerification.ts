@@ -29,7 +29,7 @@ export function useMailVerification<Request extends MailProof & AddressClaim>(
   });
   return {
     isPending,
-    error,
+    error: hasErrorCode(error, 'address_unconfirmed') ? null : error,
     needsAddressClaim: refusedRequest !== null,
     submitRequest: mutate,
     submitClaim: (claim) => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../components/ConfirmHost';
 import { showErrorToast } from '../../services/toast';
+import { useCurrentUser } from '../../stores/sessionStore';
 import { useLogbookState } from '../logbook/useLogbook';
 import { signOut } from './useAccountSync';
 
@@ -14,10 +15,13 @@ export function useUnsyncedDiveCount(): number {
 export function useSignOutPrompt(): () => Promise<void> {
   const { t } = useTranslation('accounts');
   const count = useUnsyncedDiveCount();
+  const lacksAddress = useCurrentUser()?.email === null;
+  const message = count > 0 ? t('signOut.unsyncedDives', { count }) : t('signOut.message');
   return async () => {
     const isConfirmed = await confirmAction({
       title: t('signOut.title'),
-      message: count > 0 ? t('signOut.unsyncedDives', { count }) : t('signOut.message'),
+      message: lacksAddress ? t('signOut.noAddress') : message,
+      destructive: lacksAddress,
       confirmLabel: t('signOut.action'),
     });
     if (isConfirmed) await signOut().catch(showErrorToast);

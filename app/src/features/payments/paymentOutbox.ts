@@ -40,7 +40,10 @@ function updateOutbox(
   update: (reports: PaymentReport[]) => PaymentReport[],
 ): Promise<void> {
   const outbox = getOutbox(userId);
-  return runInOrder(async () => outbox.write(update((await outbox.read()) ?? [])));
+  // Full storage must not keep a paid receipt from being sent.
+  return runInOrder(async () => outbox.write(update((await outbox.read()) ?? []))).catch(
+    (error: unknown) => console.warn('The payment outbox could not be written', error),
+  );
 }
 
 /** Returns null if the server could not answer. The report then stays in the outbox. */

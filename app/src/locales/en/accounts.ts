@@ -51,6 +51,8 @@ export const accounts = {
       '{{count}} dive hasn’t synced yet. It stays on this device, hidden from others, and syncs when you next sign in here.',
     unsyncedDives_other:
       '{{count}} dives haven’t synced yet. They stay on this device, hidden from others, and sync when you next sign in here.',
+    noAddress:
+      'Your account has no e-mail address, so you won’t be able to sign in again. Add one in Settings first.',
   },
   mail: {
     title: 'Check your inbox',

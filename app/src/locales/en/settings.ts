@@ -45,8 +45,6 @@ export const settings = {
   },
   credits: {
     title: 'Credits and licenses',
-    nameOrigin:
-      'Named after sumbisori, the whistling breath of Jeju’s haenyeo divers as they surface.',
     contentTitle: 'Starter content',
     content:
       'The starter guides, species list, site descriptions and translations were written by a language model and have not been reviewed by a dive professional. They don’t replace training, a briefing or medical advice.',
@@ -56,6 +54,7 @@ export const settings = {
     pretendard: 'Typeface © Kil Hyung-jin, SIL Open Font License 1.1',
     icons: 'Icons by Pictogrammers, Apache License 2.0',
     librariesTitle: 'Open-source libraries',
+    tagline: 'Your dive log, your buddies and your next trip.',
   },
   validation: {
     invalid_dive_count: 'Enter a whole number, or 0.',

@@ -51,6 +51,8 @@ export const accounts: Translation<typeof english> = {
     message: 'ログはアカウントに残り、この端末からは削除されます。',
     unsyncedDives_other:
       '未同期のログが{{count}}件あります。他の人には見えない状態でこの端末に残り、次にここでログインしたときに同期されます。',
+    noAddress:
+      'アカウントにメールアドレスがないため、再ログインできなくなります。先に設定で追加してください。',
   },
   mail: {
     title: 'メールをご確認ください',

@@ -47,7 +47,6 @@ export const settings: Translation<typeof english> = {
   },
   credits: {
     title: 'クレジットとライセンス',
-    nameOrigin: '済州の海女が水面で吐く口笛のような息「スンビソリ」にちなんだ名前です。',
     contentTitle: '初期コンテンツ',
     content:
       '初期のガイド、生物リスト、ポイントの説明、翻訳は言語モデルが作成したもので、ダイビングの専門家による確認は受けていません。講習、ブリーフィング、医師の助言の代わりにはなりません。',
@@ -57,6 +56,7 @@ export const settings: Translation<typeof english> = {
     pretendard: 'フォント © Kil Hyung-jin、SIL Open Font License 1.1',
     icons: 'アイコン：Pictogrammers、Apache License 2.0',
     librariesTitle: 'オープンソースライブラリ',
+    tagline: 'ログも、バディも、次のダイビング旅行も。',
   },
   validation: {
     invalid_dive_count: '0以上の整数を入力してください。',

@@ -50,6 +50,8 @@ export const accounts: Translation<typeof english> = {
     message: '로그는 계정에 그대로 남고, 이 기기에서만 지워져요.',
     unsyncedDives_other:
       '아직 동기화되지 않은 로그가 {{count}}개 있어요. 다른 사람에게 보이지 않게 이 기기에 보관했다가, 여기서 다시 로그인하면 동기화해요.',
+    noAddress:
+      '계정에 이메일 주소가 없어서 다시 로그인할 수 없어요. 먼저 설정에서 주소를 추가해 주세요.',
   },
   mail: {
     title: '메일함을 확인해 주세요',

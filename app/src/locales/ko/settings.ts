@@ -47,7 +47,6 @@ export const settings: Translation<typeof english> = {
   },
   credits: {
     title: '크레딧 및 라이선스',
-    nameOrigin: '제주 해녀가 물 위로 올라와 내쉬는 숨, 숨비소리에서 따온 이름이에요.',
     contentTitle: '기본 콘텐츠',
     content:
       '기본 가이드, 생물 목록, 포인트 설명과 번역은 언어 모델이 작성했으며 다이빙 전문가의 검토를 거치지 않았어요. 교육, 브리핑, 의학적 조언을 대신할 수 없어요.',
@@ -57,6 +56,7 @@ export const settings: Translation<typeof english> = {
     pretendard: '글꼴 © 길형진, SIL Open Font License 1.1',
     icons: '아이콘: Pictogrammers, Apache License 2.0',
     librariesTitle: '오픈소스 라이브러리',
+    tagline: '나의 로그, 버디, 그리고 다음 다이빙 여행.',
   },
   validation: {
     invalid_dive_count: '0 이상의 정수를 입력해 주세요.',

@@ -50,6 +50,7 @@ export const accounts: Translation<typeof english> = {
     message: '日志会保留在你的账号中，并从此设备移除。',
     unsyncedDives_other:
       '还有 {{count}} 条日志未同步。它们会留在此设备上且对他人不可见，下次在此登录时自动同步。',
+    noAddress: '你的账号没有邮箱，退出后将无法再次登录。请先在设置中添加邮箱。',
   },
   mail: {
     title: '请查收邮件',

@@ -46,7 +46,6 @@ export const settings: Translation<typeof english> = {
   },
   credits: {
     title: '致谢与许可',
-    nameOrigin: '名字源自 sumbisori——济州海女浮出水面时如口哨般的呼吸声。',
     contentTitle: '初始内容',
     content:
       '初始指南、物种列表、潜点介绍及翻译由语言模型撰写，未经潜水专业人士审核，不能替代培训、潜前简报或医疗建议。',
@@ -56,6 +55,7 @@ export const settings: Translation<typeof english> = {
     pretendard: '字体 © Kil Hyung-jin，SIL Open Font License 1.1',
     icons: '图标：Pictogrammers，Apache License 2.0',
     librariesTitle: '开源库',
+    tagline: '你的潜水日志、潜伴和下一次旅程。',
   },
   validation: {
     invalid_dive_count: '请输入 0 或正整数。',

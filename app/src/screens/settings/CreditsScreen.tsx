@@ -53,7 +53,7 @@ export default function CreditsScreen(): ReactElement {
           <Text variant="title">
             {t('common:appName')} {Constants.expoConfig?.version}
           </Text>
-          <Text className="text-center">{t('credits.nameOrigin')}</Text>
+          <Text className="text-center">{t('credits.tagline')}</Text>
         </Card>
         <Card title={t('credits.contentTitle')}>
           <Text>{t('credits.content')}</Text>

@@ -24,6 +24,7 @@ CREATE TABLE dive_logs (
 );
 CREATE INDEX dive_logs_by_change ON dive_logs (owner_id, change_no);
 CREATE INDEX dive_logs_by_ordinal ON dive_logs (owner_id, ordinal);
+CREATE INDEX dive_logs_by_date ON dive_logs (owner_id, date) WHERE deleted_at IS NULL;
 CREATE INDEX dive_logs_restorable ON dive_logs (deleted_at)
   WHERE deleted_at IS NOT NULL AND fields IS NOT NULL;
 

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { listChangedFields } from './difference';
 import type { DiveFields } from './dive';
 import {
@@ -105,7 +106,8 @@ export function applyPushResult(
   const laterEditIds = dive.editIds.slice(sentIndex + 1);
 
   if (result.status === 'refused') {
-    return laterEditIds.length > 0 ? dive : { ...dive, refusal: result.error };
+    if (laterEditIds.length > 0 || dequal(dive.refusal, result.error)) return dive;
+    return { ...dive, refusal: result.error };
   }
   const { serverCopy } = result;
   if (result.status === 'conflict') {

@@ -8,10 +8,12 @@ import { createSampleProfile } from '../diveProfiles';
 import { SAMPLE_TRIPS, type SampleTrip } from '../diveTrips';
 import type { SampleContext } from '../loadSampleContent';
 import type { SampleHandle } from '../members';
+import { uploadSamplePicture } from '../pictures';
 import { getSampleSite } from '../places';
 import { createSeededRandom } from '../seededRandom';
 
 const ENTRY_HOURS = ['08', '11', '14'];
+const PHOTO_SUBJECTS = ['coral', 'octopus', 'school'] as const;
 const DRY_SUIT_BELOW_C = 19;
 /** Older dives were logged by hand and have no profile. */
 const COMPUTER_AGE_DAYS = 800;
@@ -74,6 +76,14 @@ export default async function loadSampleDives(sample: SampleContext): Promise<vo
         dives.push(createSampleDive(sample, trip, sites[index % sites.length]!, index));
       }
     }
-    await pushNewDives(sample.members[handle as SampleHandle], dives);
+    const member = sample.members[handle as SampleHandle];
+    if (handle === 'diver') {
+      dives.at(-1)!.fields.media = await Promise.all(
+        PHOTO_SUBJECTS.map((subject) =>
+          uploadSamplePicture(member, `dive:${subject}`, { subject }),
+        ),
+      );
+    }
+    await pushNewDives(member, dives);
   }
 }

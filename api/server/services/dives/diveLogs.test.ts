@@ -1,10 +1,12 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { diveEndpoints } from '@sumbi/core/dives/endpoints';
+import { sortDives } from '@sumbi/core/dives/order';
 import { DAY_MS } from '@sumbi/core/time/calendar';
 import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import { insertSite } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { createSeededRandom } from '../../../../dev/sample/seededRandom';
 
 const server = await startSuiteServer();
 const BASIC_DIVE = { date: '2026-03-01', bottomMin: 45, maxDepthM: 18 };
@@ -98,6 +100,27 @@ describe('numbering', () => {
     const member = await server.createMember();
     await member.call(accountEndpoints.updateMe, { body: { earlierDiveCount: 597 } });
     expect((await putDive(member)).diveNo).toBe(598);
+  });
+
+  test('random edits across the date line keep the order that a device computes', async () => {
+    const member = await server.createMember();
+    const random = createSeededRandom(1);
+    let dives = [];
+    for (let step = 0; step < 80; step += 1) {
+      const editedDive = step % 3 === 2 ? random.pickItem(dives) : undefined;
+      const fields = {
+        updatedAt: editedDive?.updatedAt,
+        date: `2026-03-${random.nextInteger(10, 19)}`,
+        entryTime: random.pickItem([null, '00:30', '23:30']),
+        utcOffsetMin: random.pickItem([null, -720, -720, 840, 840]),
+      };
+      await putDive(member, fields, editedDive?.id);
+      dives = (await listDives(member)).toReversed();
+      const deviceOrder = sortDives(dives.map((dive) => ({ id: dive.id, fields: dive })));
+      expect(dives.map(({ id, diveNo }) => [id, diveNo])).toEqual(
+        deviceOrder.map(({ id }, index) => [id, index + 1]),
+      );
+    }
   });
 
   test('concurrent writes get distinct consecutive numbers', async () => {

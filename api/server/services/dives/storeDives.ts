@@ -117,7 +117,13 @@ export async function storeDives(
   await storeProfiles(transaction, accepted);
   await updateBuddyOffers(transaction, ownerId, accepted.map(convertToTransition), now);
 
-  const diveCount = accepted.some(affectsOrder) ? await renumberDives(transaction, ownerId) : 0;
+  const [earliestChangedDate] = accepted
+    .filter(affectsOrder)
+    .flatMap(({ write, stored }) => [write.fields.date, stored?.fields?.date ?? write.fields.date])
+    .toSorted();
+  const diveCount = earliestChangedDate
+    ? await renumberDives(transaction, ownerId, earliestChangedDate)
+    : 0;
   const siteIds = versions.flatMap(({ fields, deletedAt }) =>
     fields.siteId && !deletedAt ? [fields.siteId] : [],
   );

@@ -1,13 +1,12 @@
 import type { LocalDive } from '@sumbi/core/dives/localDive';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingState } from '../../components/states/LoadingState';
 import { routes } from '../../config/routes';
 import { openTab } from '../../lib/navigation';
 import type { ActiveLogbook } from './sync/activeLogbook';
-import { useIsFirstSyncPending } from './useLogbook';
+import { useDive, useIsFirstSyncPending } from './useLogbook';
 
 interface DiveGateProps {
   active: ActiveLogbook;
@@ -18,7 +17,7 @@ interface DiveGateProps {
 /** Renders `children` once the dive with `id` is on this device. */
 export function DiveGate({ active, id, children }: DiveGateProps): ReactNode {
   const { t } = useTranslation('logbook');
-  const dive = useStore(active.logbook.store, (state) => state.divesById.get(id));
+  const dive = useDive(id);
   const isFirstSyncPending = useIsFirstSyncPending(active);
   if (dive) return children(dive);
   if (isFirstSyncPending) return <LoadingState />;

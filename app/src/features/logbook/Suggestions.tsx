@@ -3,10 +3,10 @@ import {
   listUsedValues,
   type SuggestionSource,
 } from '@sumbi/core/dives/suggestions';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Pill } from '../../components/Pill';
-import { useActiveLogbook } from './useLogbook';
+import { useLogbookState } from './useLogbook';
 
 interface SuggestionsProps {
   source: SuggestionSource;
@@ -19,11 +19,9 @@ interface SuggestionsProps {
 /** A row of values from earlier dives that contain the typed text. */
 export function Suggestions(props: SuggestionsProps): ReactElement | null {
   const { source, typedText, chosenValues = [typedText], onSelect } = props;
-  const active = useActiveLogbook();
-  // Read once, so that a sync in the background neither reorders the row nor slows typing.
-  const [usedValues] = useState(() =>
-    listUsedValues(active?.logbook.store.getState().orderedDives ?? [], source),
-  );
+  // Deferred, so that a save closes the editor without rebuilding its suggestions first.
+  const dives = useDeferredValue(useLogbookState().orderedDives);
+  const usedValues = useMemo(() => listUsedValues(dives, source), [dives, source]);
   const suggestions = findSuggestions(usedValues, typedText, chosenValues);
   if (suggestions.length === 0) return null;
   return (

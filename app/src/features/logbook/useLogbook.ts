@@ -1,3 +1,4 @@
+import type { LocalDive } from '@sumbi/core/dives/localDive';
 import { createStore, useStore } from 'zustand';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { useActiveLogbookStore, type ActiveLogbook } from './sync/activeLogbook';
@@ -14,6 +15,12 @@ export function useActiveLogbook(): ActiveLogbook | null {
 /** Returns the dives on this device. They are empty for a guest and while the logbook opens. */
 export function useLogbookState(): LogbookState {
   return useStore(useActiveLogbook()?.logbook.store ?? EMPTY_STORE);
+}
+
+/** Returns one dive, deleted or not. Changes to other dives cause no render. */
+export function useDive(id: string | undefined): LocalDive | undefined {
+  const store = useActiveLogbook()?.logbook.store ?? EMPTY_STORE;
+  return useStore(store, (state) => (id ? state.divesById.get(id) : undefined));
 }
 
 /** True until the first sync ends. A new device cannot call a dive missing before then. */

@@ -199,7 +199,7 @@ export const logbook = {
     placeholderHint: 'Its profile and details open here.',
     missingTitle: 'This dive isn’t in your log',
     missingHint: 'It was deleted, or it hasn’t reached this device yet.',
-    refused: 'This dive is only on this device, because it wasn’t accepted.',
+    refused: 'This version wasn’t accepted, so it’s only on this device.',
     surfaceInterval: 'Surface interval',
     consumption: {
       volume: 'Gas use (RMV)',
@@ -209,7 +209,7 @@ export const logbook = {
   profile: {
     title: 'Depth profile',
     hint: 'Drag to read',
-    time: 'Time',
+    time: 'Elapsed',
     depthM: 'Depth',
     tempC: 'Temp',
     pressureBar: 'Pressure',

@@ -192,7 +192,7 @@ export const logbook: Translation<typeof english> = {
     placeholderHint: 'プロファイルと詳細がここに表示されます。',
     missingTitle: 'このダイブはログにありません',
     missingHint: '削除されたか、まだこの端末に同期されていません。',
-    refused: 'サーバーに受け付けられなかったため、この端末にのみ保存されています。',
+    refused: 'この内容はサーバーに受け付けられず、この端末にのみ保存されています。',
     surfaceInterval: '水面休息',
     consumption: {
       volume: 'ガス消費（RMV）',
@@ -202,7 +202,7 @@ export const logbook: Translation<typeof english> = {
   profile: {
     title: '水深プロファイル',
     hint: 'なぞって確認',
-    time: '時間',
+    time: '経過',
     depthM: '水深',
     tempC: '水温',
     pressureBar: '残圧',

@@ -192,7 +192,7 @@ export const logbook: Translation<typeof english> = {
     placeholderHint: '수심 프로파일과 자세한 내용이 여기에 보여요.',
     missingTitle: '로그에 없는 다이빙이에요',
     missingHint: '삭제됐거나 아직 이 기기로 동기화되지 않았어요.',
-    refused: '서버가 받지 않아서 이 기기에만 저장돼 있어요.',
+    refused: '서버가 받지 않아서 이 내용은 이 기기에만 있어요.',
     surfaceInterval: '수면 휴식',
     consumption: {
       volume: '기체 소모율(RMV)',
@@ -202,7 +202,7 @@ export const logbook: Translation<typeof english> = {
   profile: {
     title: '수심 프로파일',
     hint: '밀어서 보기',
-    time: '시간',
+    time: '경과',
     depthM: '수심',
     tempC: '수온',
     pressureBar: '잔압',

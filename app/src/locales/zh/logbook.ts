@@ -191,7 +191,7 @@ export const logbook: Translation<typeof english> = {
     placeholderHint: '深度曲线和详情会显示在这里。',
     missingTitle: '日志中没有这次潜水',
     missingHint: '它已被删除，或尚未同步到本机。',
-    refused: '服务器未接受这条日志，它只保存在本机。',
+    refused: '服务器未接受这个版本，它只保存在本机。',
     surfaceInterval: '水面休息',
     consumption: {
       volume: '耗气量（RMV）',
@@ -201,7 +201,7 @@ export const logbook: Translation<typeof english> = {
   profile: {
     title: '深度曲线',
     hint: '滑动查看',
-    time: '时间',
+    time: '已用时',
     depthM: '深度',
     tempC: '水温',
     pressureBar: '气压',

@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 import { typeScale } from '../../../config/tokens';
+import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { useTheme } from '../../../hooks/useTheme';
 import { FONT_FAMILY } from '../../../services/fonts';
 
@@ -14,7 +15,7 @@ interface ChartCanvasProps {
 
 /** An SVG as wide as its parent, with one unit per dp. */
 export function ChartCanvas({ label, height, children }: ChartCanvasProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasuredWidth();
   return (
     <View
       accessible
@@ -22,8 +23,7 @@ export function ChartCanvas({ label, height, children }: ChartCanvasProps): Reac
       aria-label={label}
       className="overflow-hidden"
       style={{ height }}
-      // A screen that is covered on the web measures 0, which must not discard the drawing.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      onLayout={measureWidth}
     >
       {width > 0 && (
         <Svg width={width} height={height}>

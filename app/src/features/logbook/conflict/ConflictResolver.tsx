@@ -14,8 +14,8 @@ import { FactCard } from '../detail/FactCard';
 import { FIELD_ICONS } from '../fieldIcons';
 import type { DiveContent, Logbook } from '../sync/logbook';
 import { useDiveTexts } from '../useDiveTexts';
-import { useFieldFormatter } from '../useFieldFormatter';
 import { DifferenceCard } from './DifferenceCard';
+import { FieldValue } from './FieldValue';
 
 interface ConflictProps {
   dive: LocalDive;
@@ -87,14 +87,16 @@ function EditConflict({ dive, serverCopy, onResolve }: ConflictProps): ReactElem
 
 function DeletionConflict({ dive, serverCopy, onResolve }: ConflictProps): ReactElement {
   const { t } = useTranslation(['logbook', 'common']);
-  const formatField = useFieldFormatter();
   const [deleted, edited] = dive.deletedAt ? [dive, serverCopy] : [serverCopy, dive];
   const changes = listDifferences(deleted.fields, edited.fields, null).map(({ group }) => ({
     icon: FIELD_ICONS[group],
     label: t(`fields.${group}`),
-    value: [deleted, edited]
-      .map(({ fields }) => formatField(group, fields) ?? t('common:states.notSet'))
-      .join(' → '),
+    value: (
+      <>
+        <FieldValue isReplaced group={group} fields={deleted.fields} />
+        <FieldValue group={group} fields={edited.fields} />
+      </>
+    ),
     isWide: true,
   }));
   const footer = (

@@ -14,7 +14,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useFieldFormatter } from '../useFieldFormatter';
+import { FieldValue } from './FieldValue';
 
 interface DifferenceCardProps {
   difference: FieldDifference;
@@ -30,8 +30,7 @@ export function DifferenceCard({
   choice,
   onChoose,
 }: DifferenceCardProps): ReactElement {
-  const { t } = useTranslation(['logbook', 'common']);
-  const formatField = useFieldFormatter();
+  const { t } = useTranslation('logbook');
   const title = t(`fields.${group}`);
 
   function renderOption(
@@ -68,8 +67,7 @@ export function DifferenceCard({
   }
 
   function renderSide(side: ConflictSide): ReactElement {
-    const text = formatField(group, versions[side]);
-    const value = <Text color={text ? 'title' : 'muted'}>{text ?? t('common:states.notSet')}</Text>;
+    const value = <FieldValue group={group} fields={versions[side]} />;
     return renderOption(side, changedBy === side || changedBy === 'both', value);
   }
 

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../config/tokens';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useKeyboardShortcuts } from '../../../hooks/useKeyboardShortcuts';
+import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { useTheme } from '../../../hooks/useTheme';
 import { usePreference } from '../../../stores/preferenceStore';
 import { ChartCanvas } from '../charts/ChartCanvas';
@@ -51,7 +52,7 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
   const units = usePreference('units');
   const layout = useMemo(() => buildProfileLayout(profile, units), [profile, units]);
   const [cursorSec, setCursorSec] = useState(layout.deepestPoint.timeSec);
-  const [chartWidth, setChartWidth] = useState(0);
+  const [chartWidth, measureChartWidth] = useMeasuredWidth();
   const [isFocused, setIsFocused] = useState(false);
   const sliderRef = useRef<View>(null);
   // The cursor snaps to a sample, so that it never shows a depth that was not recorded.
@@ -152,7 +153,7 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
           }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
+          onLayout={measureChartWidth}
         >
           <ChartCanvas label={t('profile.title')} height={layout.height}>
             {(width) => (

@@ -1,9 +1,10 @@
 import type { ProfilePoint } from '@sumbi/core/dives/profileAnalysis';
-import { area, line } from 'd3-shape';
+import { getUnitSymbol } from '@sumbi/core/dives/units';
 import { Fragment, memo, useId, type ReactElement } from 'react';
-import { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Defs, Line, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../hooks/useTheme';
+import { usePreference } from '../../../stores/preferenceStore';
 import { listAxisTicks } from '../charts/axisTicks';
 import { ChartLabel } from '../charts/ChartCanvas';
 import { useDiveTexts } from '../useDiveTexts';
@@ -29,16 +30,23 @@ export const ProfilePlot = memo(function ProfilePlot({
   const { colors } = useTheme();
   const { formatMeasurementValue } = useFormatters();
   const { formatMinutes } = useDiveTexts();
+  const units = usePreference('units');
   const gradientId = useId();
   const { depthLane, lanes, durationSec, plotBottom } = layout;
-  const getX = (point: ProfilePoint): number => getTimeX(point.timeSec, layout, width);
-  const buildWaterPath = area<ProfilePoint>(getX, PLOT_TOP, (point) => depthLane.getY(point.value));
+  const formatPoints = (lane: ProfileLane, points = lane.drawnPoints): string =>
+    points
+      .map((point) => `${getTimeX(point.timeSec, layout, width)},${lane.getY(point.value)}`)
+      .join(' ');
+  const waterOutline: ProfilePoint[] = [
+    { timeSec: depthLane.points[0]!.timeSec, value: 0 },
+    ...depthLane.drawnPoints,
+    { timeSec: durationSec, value: 0 },
+  ];
   const minuteTicks = listAxisTicks(durationSec / 60, 7).filter(
     (minute) => minute * 60 <= durationSec,
   );
 
   function renderLane(lane: ProfileLane): ReactElement {
-    const buildCurvePath = line<ProfilePoint>(getX, (point) => lane.getY(point.value));
     return (
       <Fragment key={lane.name}>
         {lane.ticks.map((tick) => {
@@ -52,14 +60,21 @@ export const ProfilePlot = memo(function ProfilePlot({
                 y2={y}
                 stroke={colors.border}
               />
-              <ChartLabel x={PLOT_LEFT - 5} y={y + 4} textAnchor="end">
+              <ChartLabel x={PLOT_LEFT - 5} y={y + 4} textAnchor="end" fill={colors[lane.color]}>
                 {formatMeasurementValue(tick, lane.quantity)}
               </ChartLabel>
             </Fragment>
           );
         })}
-        <Path
-          d={buildCurvePath(lane.drawnPoints) ?? ''}
+        <ChartLabel
+          x={PLOT_LEFT + 2}
+          y={lane.getY(lane.ticks.at(-1)!) - 4}
+          fill={colors[lane.color]}
+        >
+          {getUnitSymbol(lane.quantity, units)}
+        </ChartLabel>
+        <Polyline
+          points={formatPoints(lane)}
           fill="none"
           stroke={colors[lane.color]}
           strokeWidth={2}
@@ -78,7 +93,7 @@ export const ProfilePlot = memo(function ProfilePlot({
           <Stop offset="1" stopColor={colors.highlight} stopOpacity={0.6} />
         </LinearGradient>
       </Defs>
-      <Path d={buildWaterPath(depthLane.drawnPoints) ?? ''} fill={`url(#${gradientId})`} />
+      <Polygon points={formatPoints(depthLane, waterOutline)} fill={`url(#${gradientId})`} />
       {lanes.map(renderLane)}
       {minuteTicks.map((minute) => (
         <ChartLabel

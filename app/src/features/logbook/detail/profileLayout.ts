@@ -15,9 +15,9 @@ import type { ColorName } from '../../../config/tokens';
 import { listAxisTicks } from '../charts/axisTicks';
 
 const BUCKET_COUNT = 200;
-const DEPTH_LANE_HEIGHT = 176;
+const DEPTH_LANE_HEIGHT = 168;
 const SIDE_LANE_HEIGHT = 36;
-const LANE_GAP = 20;
+const LANE_GAP = 26;
 const TIME_AXIS_HEIGHT = 24;
 export const PLOT_TOP = 8;
 export const PLOT_LEFT = 34;

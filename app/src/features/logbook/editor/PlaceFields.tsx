@@ -1,3 +1,4 @@
+import type { PlaceSummary } from '@sumbi/core/places/place';
 import { getPlaceName } from '@sumbi/core/places/placeName';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
@@ -14,6 +15,7 @@ import { useDiveTexts } from '../useDiveTexts';
 import type { DiveFormValues } from './diveFormValues';
 import { NameField } from './NameField';
 import { PositionFields } from './PositionFields';
+import { SiteMatches } from './SiteMatches';
 import { useLatestDiveFinder } from './useLatestDiveFinder';
 
 /** A catalogue site or a free name, with or without a GPS point. All of it is optional. */
@@ -33,6 +35,10 @@ export function PlaceFields(): ReactElement {
   function setPlace(siteId: string | null, placeName: string): void {
     setValue('placeName', placeName, { shouldValidate: true });
     field.onChange(siteId);
+  }
+
+  function selectSite(site: PlaceSummary): void {
+    setPlace(site.id, getPlaceName(site, locale));
   }
 
   function selectEarlierPlace(placeName: string): void {
@@ -61,6 +67,7 @@ export function PlaceFields(): ReactElement {
         <NameField name="placeName" onSelect={selectEarlierPlace} />
       )}
       <View className="flex-row flex-wrap gap-x-2">
+        {!field.value && <SiteMatches onSelect={selectSite} />}
         <Pill
           icon="map-search-outline"
           label={t('editor.chooseSite')}
@@ -80,7 +87,7 @@ export function PlaceFields(): ReactElement {
         kinds={['site']}
         visible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={(site) => setPlace(site.id, getPlaceName(site, locale))}
+        onSelect={selectSite}
       />
     </View>
   );

@@ -3,14 +3,14 @@ import { buildNextDive } from '@sumbi/core/dives/nextDive';
 import { getDateInZone } from '@sumbi/core/time/timeZone';
 import { getDeviceDate } from '../../../lib/deviceDate';
 import { usePlace } from '../../places/placeStore';
-import { useLogbookState } from '../useLogbook';
+import { useDive } from '../useLogbook';
 import type { DiveBase } from './diveFormValues';
 
 export type NewDiveParams = { siteId?: string; previousId?: string; date?: string };
 
 /** Returns the prefilled fields of a new dive. An invalid parameter is ignored. */
 export function useNewDiveBase(params: NewDiveParams): DiveBase {
-  const previous = useLogbookState().divesById.get(params.previousId ?? '')?.fields;
+  const previous = useDive(params.previousId)?.fields;
   const siteId = idSchema.safeParse(params.siteId).data ?? previous?.siteId;
   const timeZone = usePlace(siteId)?.timeZone;
   const deviceDate = getDeviceDate();

@@ -9,7 +9,7 @@ export function EmptyLog(): ReactElement {
   const { t } = useTranslation('logbook');
   return (
     <EmptyState
-      icon="diving-scuba-mask"
+      icon="diving-scuba"
       title={t('empty.title')}
       hint={t('empty.hint')}
       action={{

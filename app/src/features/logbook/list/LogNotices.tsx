@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { routes } from '../../../config/routes';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { describeError } from '../../../lib/errorMessages';
+import { ConnectionError } from '../../../services/api/apiClient';
 import { useDiveOffers } from '../../diveOffers/diveOfferQueries';
 import { logRoutes } from '../logRoutes';
 import type { ActiveLogbook } from '../sync/activeLogbook';
@@ -15,7 +16,10 @@ import { useUnsyncedDives } from './useUnsyncedDives';
 export function LogNotices({ active: { sync } }: { active: ActiveLogbook }): ReactElement {
   const { t } = useTranslation(['logbook', 'common', 'diveOffers']);
   const isOnline = useIsOnline();
-  const syncError = useStore(sync.status, (status) => (status.isRunning ? null : status.error));
+  // The error from being offline is out of date once the device has reconnected and syncs again.
+  const syncError = useStore(sync.status, ({ isRunning, error }) =>
+    isRunning && error instanceof ConnectionError ? null : error,
+  );
   const { openOffers } = useDiveOffers();
   const unsyncedDives = useUnsyncedDives();
   const conflicts = unsyncedDives.filter((dive) => dive.syncState === 'conflict');

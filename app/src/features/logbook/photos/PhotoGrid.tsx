@@ -7,6 +7,7 @@ import { MediaBadge } from '../../../components/media/MediaBadge';
 import { MediaImage } from '../../../components/media/MediaImage';
 import { Touchable } from '../../../components/Touchable';
 import { radii } from '../../../config/tokens';
+import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { findFileUri } from '../../../services/media/deviceFiles';
 import { showErrorToast } from '../../../services/toast';
 import { LocalMediaThumbnail } from '../../media/LocalMediaThumbnail';
@@ -29,7 +30,7 @@ async function resolveViewerImage({ id, local, uploaded }: DivePhoto): Promise<V
 /** Square tiles that fill their rows and open the full-screen viewer. */
 export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement {
   const { t } = useTranslation('logbook');
-  const [width, setWidth] = useState(MAX_TILE_SIZE);
+  const [width, measureWidth] = useMeasuredWidth();
   const [viewer, setViewer] = useState<{ images: ViewerImage[]; initialIndex: number } | null>(
     null,
   );
@@ -77,12 +78,8 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactElement {
   }
 
   return (
-    <View
-      className="flex-row flex-wrap"
-      style={{ gap: GAP }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
-      {photos.map(renderTile)}
+    <View className="flex-row flex-wrap" style={{ gap: GAP }} onLayout={measureWidth}>
+      {width > 0 && photos.map(renderTile)}
       {viewer && <ImageViewer isPrivate keepOffline {...viewer} onClose={() => setViewer(null)} />}
     </View>
   );

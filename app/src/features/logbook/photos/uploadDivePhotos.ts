@@ -95,19 +95,19 @@ async function uploadPhotosOfDive(
   const items = dependencies
     .listPhotos()
     .filter((photo) => photo.diveId === diveId && photo.failureCode === null)
-    .map((photo) => photo.media);
-  const uploads = await uploadFiles(
-    dependencies,
-    items.filter(({ id }) => !holdsPhoto(dive, id)),
-  );
+    .map((photo) => photo.media)
+    .filter(({ id }) => !holdsPhoto(dive, id));
+  const uploads = await uploadFiles(dependencies, items);
   if (uploads.length > 0) await attachUploads(dependencies, diveId, uploads);
+}
 
-  // The server omits a key that it no longer has, so only a synced dive proves a photo safe.
-  const updatedDive = getDive(dependencies, diveId);
-  if (updatedDive?.syncState !== 'synced') return;
-  for (const { id } of items.filter((media) => holdsPhoto(updatedDive, media.id))) {
-    await dependencies.keepOffline(id);
-    await dependencies.deletePhotos([id]);
+/** The server omits a key that it no longer has, so only a synced dive proves a photo stored. */
+async function deleteSyncedPhotos(dependencies: PhotoUploadDependencies): Promise<void> {
+  for (const { diveId, media } of dependencies.listPhotos()) {
+    const dive = getDive(dependencies, diveId);
+    if (dive?.syncState !== 'synced' || !holdsPhoto(dive, media.id)) continue;
+    await dependencies.keepOffline(media.id);
+    await dependencies.deletePhotos([media.id]);
   }
 }
 
@@ -126,5 +126,6 @@ async function deleteOrphanedPhotos(dependencies: PhotoUploadDependencies): Prom
 export async function uploadDivePhotos(dependencies: PhotoUploadDependencies): Promise<void> {
   const diveIds = new Set(dependencies.listPhotos().map((photo) => photo.diveId));
   for (const diveId of diveIds) await uploadPhotosOfDive(dependencies, diveId);
+  await deleteSyncedPhotos(dependencies);
   await deleteOrphanedPhotos(dependencies);
 }

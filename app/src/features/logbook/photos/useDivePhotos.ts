@@ -1,7 +1,7 @@
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import type { LocalMedia } from '../../../services/media/localMedia';
 import { useCurrentUser } from '../../../stores/sessionStore';
-import { useLogbookState } from '../useLogbook';
+import { useDive } from '../useLogbook';
 import { usePendingPhotoStore } from './pendingPhotos';
 
 export type DivePhoto = { id: string; failureCode?: string | null } & (
@@ -12,7 +12,7 @@ export type DivePhoto = { id: string; failureCode?: string | null } & (
 export function useDivePhotos(diveId: string): DivePhoto[] {
   const userId = useCurrentUser()?.id ?? '';
   const allPendingPhotos = usePendingPhotoStore((state) => state[userId]) ?? [];
-  const diveMedia = useLogbookState().divesById.get(diveId)?.fields.media ?? [];
+  const diveMedia = useDive(diveId)?.fields.media ?? [];
   const localPhotos = allPendingPhotos
     .filter((photo) => photo.diveId === diveId)
     .map(({ media, failureCode }) => ({ id: media.id, local: media, failureCode }));

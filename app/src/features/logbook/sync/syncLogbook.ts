@@ -48,7 +48,8 @@ async function pushBatch(
     for (const result of response.results) {
       const dive = current.get(result.id);
       const sent = sentById.get(result.id);
-      if (dive && sent) dives.set(result.id, applyPushResult(dive, sent, result));
+      const updated = dive && sent && applyPushResult(dive, sent, result);
+      if (updated && updated !== dive) dives.set(result.id, updated);
     }
     return { dives, cursor: response.cursor ?? undefined };
   });

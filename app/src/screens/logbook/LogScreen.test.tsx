@@ -1,0 +1,116 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { buildUser } from '../../../../test/phone/renderApp';
+import { buildLocalDive, renderLogbook } from '../../../../test/phone/renderLogbook';
+import ConflictScreen from './ConflictScreen';
+import DiveScreen from './DiveScreen';
+import LogScreen from './LogScreen';
+import TripsScreen from './TripsScreen';
+
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn(), back: jest.fn(), canGoBack: () => true },
+  useLocalSearchParams: jest.fn(),
+  usePathname: () => '/log',
+}));
+
+const DIVES = [
+  buildLocalDive({ placeName: 'Munseom', maxDepthM: 31.7, bottomMin: 40 }),
+  buildLocalDive({ placeName: 'Osezaki', date: '2026-04-02', notes: 'Frogfish' }),
+];
+
+beforeEach(() => useLocalSearchParams.mockReturnValue({}));
+
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+function renderWithDive(element, dive) {
+  useLocalSearchParams.mockReturnValue({ id: dive.id });
+  return renderLogbook(element, { dives: [dive] });
+}
+
+function listDives(logbook) {
+  return logbook.store.getState().orderedDives;
+}
+
+test('an empty log offers an import', async () => {
+  await renderLogbook(<LogScreen />);
+  await pressButton('Import dives');
+  expect(router.push).toHaveBeenCalledWith('/dives/import');
+});
+
+test('numbers and totals continue from the earlier dives', async () => {
+  await renderLogbook(<LogScreen />, { dives: DIVES, user: buildUser({ earlierDiveCount: 100 }) });
+  const [latestCard] = await screen.findAllByTestId('dive-card');
+  expect(latestCard).toHaveTextContent(/#102.*Osezaki/);
+  for (const label of ['Dives: 102', 'Total bottom time: 1 h 25 min', 'Deepest: 31.7 m']) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+});
+
+test('a found dive keeps its number', async () => {
+  await renderLogbook(<LogScreen />, { dives: DIVES });
+  await fireEventAsync.changeText(await screen.findByLabelText('Search your dives'), 'frog');
+  expect(screen.getByTestId('dive-card')).toHaveTextContent(/#2.*Osezaki/);
+});
+
+test('a refused dive says why', async () => {
+  const refusal = { code: 'invalid_input', fields: { date: 'date_in_future' } };
+  await renderWithDive(<DiveScreen />, buildLocalDive({}, { refusal }));
+  expect(
+    await screen.findByText(/Date and time: The date can’t be in the future/),
+  ).toBeOnTheScreen();
+});
+
+test('a screen reader steps through the profile', async () => {
+  const [dive] = DIVES;
+  const logbook = await renderWithDive(<DiveScreen />, dive);
+  const profile = {
+    timeSec: [0, 60, 120],
+    depthM: [0, 12, 5],
+    tempC: null,
+    pressureBar: [200, 190, 185],
+  };
+  await act(() => logbook.saveDives([{ ...dive, profile }]));
+  const chart = await screen.findByRole('slider');
+  await fireEventAsync(screen.getByRole('img', { name: 'Depth profile' }), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
+  await fireEventAsync(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(chart).toHaveAccessibilityValue({ text: '2:00, 5 m, 185 bar' });
+});
+
+test('a deletion is undone from its toast', async () => {
+  const logbook = await renderWithDive(<DiveScreen />, DIVES[0]);
+  await pressButton('Dive options');
+  await pressButton('Delete');
+  await waitFor(() => expect(listDives(logbook)).toHaveLength(0));
+  await pressButton('Undo');
+  await waitFor(() => expect(listDives(logbook)).toHaveLength(1));
+});
+
+test("an edit can be kept against another device's deletion", async () => {
+  const [dive] = DIVES;
+  const logbook = await renderWithDive(<ConflictScreen />, {
+    ...dive,
+    fields: { ...dive.fields, notes: 'Octopus' },
+    syncState: 'conflict',
+    serverCopy: { ...dive, deletedAt: dive.updatedAt },
+  });
+  await pressButton('Keep the edited dive');
+  await waitFor(() =>
+    expect(listDives(logbook)).toMatchObject([
+      { syncState: 'local', fields: { notes: 'Octopus' } },
+    ]),
+  );
+});
+
+test('a new trip takes the dives between its dates', async () => {
+  const logbook = await renderLogbook(<TripsScreen />, { dives: DIVES });
+  await pressButton('New trip');
+  await fireEventAsync.changeText(await screen.findByLabelText('Trip name'), 'Izu');
+  await pressButton('Save');
+  await waitFor(() =>
+    expect(listDives(logbook).map((dive) => dive.fields.tripName)).toEqual([null, 'Izu']),
+  );
+});

@@ -41,6 +41,13 @@ export default [
     name: 'guest-details',
     viewer: 'operator',
     path: `/bookings?selected=${SAMPLE_BOOKING_IDS.confirmed}`,
+    prepare: (page) => page.getByTestId('booking-summary').waitFor(),
+  },
+  {
+    name: 'shared-license',
+    viewer: 'operator',
+    path: BOOKING_PATH,
+    prepare: scrollToHeading('bookings:sharing.operatorTitle'),
   },
   { name: 'pass', viewer: 'diver', path: BOOKING_PATH },
   {

@@ -11,6 +11,7 @@ import type { SplitSelection } from '../../hooks/useSplitSelection';
 import { openTab } from '../../lib/navigation';
 import { BookingCard } from './BookingCard';
 import { useBookings } from './bookingQueries';
+import { joinFacts } from './useBookingTexts';
 
 const OWN_FILTERS: BookingFilter[] = ['live', ...BOOKING_STATES];
 // For a resort, change requests need an answer as much as new requests do.
@@ -23,9 +24,16 @@ interface BookingListProps {
   resortId?: string;
   selection: SplitSelection;
   header?: ReactNode;
+  /** Shown on the filter of the bookings that need an answer. */
+  awaitingCountText?: string;
 }
 
-export function BookingList({ resortId, selection, header }: BookingListProps): ReactElement {
+export function BookingList({
+  resortId,
+  selection,
+  header,
+  awaitingCountText,
+}: BookingListProps): ReactElement {
   const { t } = useTranslation('bookings');
   const [filter, setFilter] = useState<BookingFilter>('live');
   const query = useBookings(filter, resortId);
@@ -65,7 +73,7 @@ export function BookingList({ resortId, selection, header }: BookingListProps): 
           <Pill
             key={option}
             role="radio"
-            label={t(`states.${option}`)}
+            label={joinFacts([t(`states.${option}`), option === 'awaiting' && awaitingCountText])}
             selected={option === filter}
             onPress={() => setFilter(option)}
           />

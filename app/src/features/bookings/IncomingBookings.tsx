@@ -8,6 +8,7 @@ import { routes } from '../../config/routes';
 import type { SplitSelection } from '../../hooks/useSplitSelection';
 import { usePlaces } from '../places/placeStore';
 import { BookingList } from './BookingList';
+import { useBookings } from './bookingQueries';
 import { useBookingTexts } from './useBookingTexts';
 
 interface IncomingBookingsProps {
@@ -26,7 +27,11 @@ export function IncomingBookings({
     .filter((place) => resortIds.includes(place.id))
     .map((place) => ({ value: place.id, label: getResortName(place) }));
   const resortId = resortIds.find((id) => id === chosenId) ?? resortIds[0];
+  const { data: awaitingBookings = [], hasNextPage } = useBookings('awaiting', resortId);
   if (!resortId) return null;
+
+  const awaitingCountText =
+    awaitingBookings.length > 0 ? `${awaitingBookings.length}${hasNextPage ? '+' : ''}` : undefined;
 
   const header = (
     <>
@@ -49,5 +54,12 @@ export function IncomingBookings({
       </Card>
     </>
   );
-  return <BookingList resortId={resortId} selection={selection} header={header} />;
+  return (
+    <BookingList
+      resortId={resortId}
+      selection={selection}
+      header={header}
+      awaitingCountText={awaitingCountText}
+    />
+  );
 }

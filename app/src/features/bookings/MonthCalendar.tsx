@@ -12,7 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 const DAYS_PER_WEEK = 7;
 // A cell is a seventh of the width, so its text cannot grow as far as other text.
-const MAX_CELL_FONT_SCALE = 1.3;
+const MAX_CELL_FONT_SCALE = 1.2;
 
 const CELL_TONES = {
   ...TONES,
@@ -62,7 +62,7 @@ function DayCell({
     >
       <View
         className={clsx(
-          'min-h-12 grow items-center justify-center rounded-xl border',
+          'min-h-[52px] grow items-center justify-center rounded-xl border',
           background,
           isToday ? 'border-accent' : 'border-transparent',
         )}
@@ -81,6 +81,7 @@ function DayCell({
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            className="absolute inset-x-0 bottom-0.5 text-center"
             style={{ fontWeight: '400' }}
           >
             {caption}

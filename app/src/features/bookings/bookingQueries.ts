@@ -3,10 +3,15 @@ import type { Booking, BookingDetail } from '@sumbi/core/bookings/booking';
 import { bookingEndpoints, type BookingFilter } from '@sumbi/core/bookings/endpoints';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@sumbi/core/contract/paging';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
 import { callApi } from '../../services/api/api';
-import { queryClient } from '../../services/queryClient';
+import { ESSENTIAL_QUERY, queryClient } from '../../services/queryClient';
 import { useCurrentUser } from '../../stores/sessionStore';
 
 /** The first element of every query key that a booking change can affect. */
@@ -14,6 +19,13 @@ export const BOOKINGS_KEY = 'bookings';
 
 /** No event marks the resort's midnight, which changes the allowed actions. */
 export const DATE_REFRESH_INTERVAL_MS = MINUTE_MS;
+
+function getListKey(state: BookingFilter, resortId?: string): QueryKey {
+  return [BOOKINGS_KEY, 'list', state, resortId ?? null];
+}
+
+// The member's live bookings hold their passes.
+queryClient.setQueryDefaults(getListKey('live'), ESSENTIAL_QUERY);
 
 export function refreshBookings(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [BOOKINGS_KEY] });
@@ -24,11 +36,11 @@ export function useBookings(state: BookingFilter, resortId?: string): PagedQuery
   // One page holds all of the member's passes, so that each opens offline.
   const limit = state === 'live' && !resortId ? MAX_PAGE_SIZE : DEFAULT_PAGE_SIZE;
   return usePagedQuery({
-    queryKey: [BOOKINGS_KEY, 'list', state, resortId ?? null],
+    queryKey: getListKey(state, resortId),
     fetchPage: (cursor) =>
       callApi(bookingEndpoints.listBookings, { query: { state, resortId, cursor, limit } }),
     enabled: useCurrentUser() !== null,
-    persisted: !resortId,
+    persisted: !resortId && state !== 'live',
   });
 }
 

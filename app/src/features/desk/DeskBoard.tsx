@@ -53,17 +53,19 @@ export function DeskBoard({ board, fetchedAtMs, onDateChange }: DeskBoardProps):
   );
   return (
     <>
-      <View
-        className="w-full flex-row gap-2 self-center px-4 pb-1 pt-3"
-        style={{ maxWidth: BOARD_MAX_WIDTH }}
-      >
-        <SearchField
-          label={t('search.label')}
-          value={searchText}
-          onChange={setSearchText}
-          className="flex-1"
-        />
-        {isWide && mainButtons}
+      <View className="border-b border-border bg-bar">
+        <View
+          className="w-full flex-row gap-2 self-center px-4 py-2"
+          style={{ maxWidth: BOARD_MAX_WIDTH }}
+        >
+          <SearchField
+            label={t('search.label')}
+            value={searchText}
+            onChange={setSearchText}
+            className="flex-1"
+          />
+          {isWide && mainButtons}
+        </View>
       </View>
       <ScrollContent maxWidth={BOARD_MAX_WIDTH} footer={!isWide && query === '' && mainButtons}>
         {!isOnline && (

@@ -68,7 +68,7 @@ function GuestFacts({ booking, isExpanded }: GuestRowProps): ReactElement {
       </Text>
       <Text variant="caption">{mainFacts}</Text>
       {extraFacts ? (
-        <Text variant="caption" color="accent" numberOfLines={isExpanded ? 3 : 1}>
+        <Text variant="caption" color="title" numberOfLines={isExpanded ? 3 : 1}>
           {extraFacts}
         </Text>
       ) : null}

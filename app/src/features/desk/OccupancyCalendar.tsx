@@ -36,12 +36,13 @@ export function OccupancyCalendar({
   function buildCell(day: DayOccupancy, { today, dailyCapacity }: Occupancy): CalendarCell {
     const { date, isClosed, bookedDivers, requestedDivers } = day;
     const closedText = isClosed ? t('bookings:calendar.closed') : null;
+    const countText =
+      dailyCapacity === null ? `${bookedDivers}` : `${bookedDivers}/${dailyCapacity}`;
+    const tone = getDayTone(day);
     return {
       date,
-      tone: getDayTone(day),
-      caption:
-        closedText ??
-        (dailyCapacity === null ? `${bookedDivers}` : `${bookedDivers}/${dailyCapacity}`),
+      tone,
+      caption: tone === 'plain' ? undefined : (closedText ?? countText),
       description: joinFacts([
         closedText,
         t('month.dayDescription', { bookedDivers, requestedDivers }),

@@ -13,6 +13,7 @@ import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { callApi } from '../../services/api/api';
+import { markModerationStale } from '../moderation/moderationQueries';
 import { refreshResorts } from './resortQueries';
 
 export interface PendingDecision {
@@ -32,7 +33,10 @@ function DecisionForm({ application, decision, onClose }: DecisionSheetProps): R
   const request = useMutation({
     mutationFn: (body: ApplicationDecision) =>
       callApi(resortEndpoints.decideResortApplication, { params: { id: application.id }, body }),
-    onSuccess: onClose,
+    onSuccess: () => {
+      markModerationStale();
+      onClose();
+    },
     onSettled: refreshResorts,
   });
   const isApproval = decision === 'approved';

@@ -19,7 +19,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { applyServerFieldErrors, useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../lib/navigation';
-import { showToast } from '../../services/toast';
+import { showErrorToast, showToast } from '../../services/toast';
 import { toggleItem } from '../../lib/toggleItem';
 import { PositionField } from './PositionField';
 import { ResortPhotosCard } from './ResortPhotosCard';
@@ -93,15 +93,18 @@ export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactEle
   const { control } = form;
   const releaseGuard = useDiscardGuard(form.formState.isDirty || isUploading);
   const update = useUpdateResort(resort.id);
-  const submitForm = form.handleSubmit((values) =>
-    update.mutate(values, {
-      onSuccess: () => {
-        showToast(t('page.saved'));
-        releaseGuard();
-        goBack(routes.manageResort(resort.id));
-      },
-      onError: (error) => applyServerFieldErrors(form, error),
-    }),
+  const submitForm = form.handleSubmit(
+    (values) =>
+      update.mutate(values, {
+        onSuccess: () => {
+          showToast(t('page.saved'));
+          releaseGuard();
+          goBack(routes.manageResort(resort.id));
+        },
+        onError: (error) => applyServerFieldErrors(form, error),
+      }),
+    // The invalid field may be scrolled out of view.
+    () => showErrorToast(t('common:errors.invalid_input')),
   );
   return (
     <FormProvider {...form}>
@@ -122,6 +125,7 @@ export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactEle
             name="description"
             label={t('page.description')}
             multiline
+            numberOfLines={7}
           />
         </Card>
         <ResortPhotosCard onPendingChange={setIsUploading} />

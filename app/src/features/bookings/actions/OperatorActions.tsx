@@ -12,9 +12,8 @@ function CheckInAction({ booking }: { booking: Booking }): ReactElement | null {
   const { t } = useTranslation('bookings');
   const { formatDate } = useFormatters();
   const decision = decideAction(booking, 'check_in', booking.viewerRoles);
-  const isTooEarly = !decision.isAllowed && decision.refusal === 'booking_not_started';
-  if (!decision.isAllowed && !isTooEarly) return null;
-  if (!isTooEarly) return <ActionButton booking={booking} action="check_in" />;
+  if (decision.isAllowed) return <ActionButton booking={booking} action="check_in" />;
+  if (decision.refusal !== 'booking_not_started' || booking.pendingChange) return null;
   return (
     <View className="flex-row items-center gap-3">
       <Text variant="caption" className="flex-1">

@@ -19,7 +19,9 @@ export const VIEWPORTS = {
 };
 
 export function getLaunchOptions(): LaunchOptions {
-  const executablePath = process.env.CHROMIUM_PATH || findProgram('chromium', 'chromium-browser');
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    findProgram('chromium-headless-shell', 'chromium', 'chromium-browser');
   return {
     ...(executablePath ? { executablePath } : { channel: 'chrome' }),
     args: ['--disable-gpu', '--disable-quic'],

@@ -5,7 +5,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { PERSISTED_QUERY } from '../services/queryClient';
+import { ESSENTIAL_QUERY, PERSISTED_QUERY } from '../services/queryClient';
 
 /** `data` holds the items of all loaded pages. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -15,7 +15,7 @@ interface PagedQueryOptions<Item> {
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
   enabled?: boolean;
   /** Keeps the first pages readable offline after a restart. */
-  persisted?: boolean;
+  persisted?: boolean | 'essential';
 }
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -31,6 +31,7 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuer
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
-    ...(persisted ? PERSISTED_QUERY : {}),
+    ...(persisted === true && PERSISTED_QUERY),
+    ...(persisted === 'essential' && ESSENTIAL_QUERY),
   });
 }

@@ -1,0 +1,79 @@
+import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
+import { REALTIME_PATH } from '@sumbi/core/contract/realtime';
+import { postEndpoints } from '@sumbi/core/posts/endpoints';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { WebSocket } from 'ws';
+import { createApiCaller } from '../../dev/server/apiCaller';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../../dev/server/databases';
+import { startSuiteServer } from '../support/apiSuite';
+import { createTestPost } from '../support/postFixtures';
+import { spawnServerProcess } from '../support/serverProcess';
+
+const PASSWORD = 'correct horse battery';
+
+// Two API processes and a worker start together on an empty database.
+const { environment, inbox } = await startSuiteServer();
+const DATABASE_URL = replaceDatabaseName(
+  environment.DATABASE_URL,
+  `sumbi_test_${randomBytes(6).toString('hex')}`,
+);
+await createDatabaseIfMissing(DATABASE_URL);
+const processes = await Promise.all(
+  ['api', 'api', 'worker'].map((PROCESS_ROLE) =>
+    spawnServerProcess({ ...environment, DATABASE_URL, PROCESS_ROLE }),
+  ),
+);
+const [firstApi, secondApi] = processes;
+
+afterAll(async () => {
+  await Promise.all(processes.map((serverProcess) => serverProcess.sendSignal('SIGTERM')));
+  await dropDatabase(DATABASE_URL);
+});
+
+async function signUp({ origin }) {
+  const body = { email: `${randomUUID()}@sumbi.test`, password: PASSWORD };
+  const { accessToken } = await createApiCaller(origin).call(accountEndpoints.signUp, { body });
+  return { ...createApiCaller(origin, () => accessToken), accessToken, email: body.email };
+}
+
+test('the worker sends the mail of both API processes once', async () => {
+  const emails = [(await signUp(firstApi)).email, (await signUp(secondApi)).email].sort();
+  const listRecipients = () =>
+    inbox.mails
+      .map(({ to }) => to)
+      .filter((to) => emails.includes(to))
+      .sort();
+  await expect.poll(listRecipients, { timeout: 30_000 }).toEqual(emails);
+});
+
+test("a write on one process reaches the other's socket", async () => {
+  const [author, reader] = [await signUp(firstApi), await signUp(secondApi)];
+  const { id } = await createTestPost(author);
+  const socket = new WebSocket(firstApi.origin + REALTIME_PATH);
+  onTestFinished(() => socket.close());
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ type: 'authenticate', accessToken: author.accessToken }));
+  await once(socket, 'message');
+
+  const [[frame]] = await Promise.all([
+    once(socket, 'message'),
+    reader.call(postEndpoints.likePost, { params: { id } }),
+  ]);
+  expect(JSON.parse(frame).type).toBe('notification.new');
+});
+
+test('wrong passwords on one process count against the limit on the other', async () => {
+  const body = { email: (await signUp(firstApi)).email, password: 'wrong password' };
+  const getStatus = ({ origin }) =>
+    createApiCaller(origin)
+      .call(accountEndpoints.signIn, { body })
+      .catch((error) => error.status);
+  for (let attempt = 0; attempt < 10; attempt += 1) expect(await getStatus(firstApi)).toBe(401);
+  expect(await getStatus(secondApi)).toBe(429);
+});

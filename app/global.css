@@ -21,3 +21,8 @@ input.system-picker {
 input.system-picker:focus-within {
   opacity: 1;
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -94,7 +94,7 @@ export async function captureScene(
   } catch (error) {
     problems.push(String(error));
   }
-  await page.screenshot({ path: outputPath });
+  await page.screenshot({ path: outputPath, animations: 'disabled' });
   if (capture.runsAxe) problems.push(...(await findAccessibilityProblems(page)));
   await page.context().close();
   return problems;

@@ -29,7 +29,7 @@ export const routes = {
   exportDives: '/dives/export',
   diveOffers: '/dives/offers',
 
-  search: (params: { q?: string } = {}): Href => ({ pathname: '/search', params }),
+  search: (params: { q?: string; tab?: string } = {}): Href => ({ pathname: '/search', params }),
   newDive: (params: { siteId?: string } = {}): Href => ({ pathname: '/dives/new', params }),
   dive: (id: string): Href => `/dives/${id}`,
   compose: (

@@ -1,11 +1,13 @@
 import type { ReactElement, Ref } from 'react';
-import type { TextInput as NativeTextInput } from 'react-native';
+import { View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { layout, radii } from '../../config/tokens';
 import { useTheme } from '../../hooks/useTheme';
+import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
 
 const MULTILINE_MIN_HEIGHT = 112;
+const SUFFIX_WIDTH = 44;
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, keyof FieldProps | 'mode' | 'theme' | 'ref'> & {
@@ -22,20 +24,28 @@ export function TextField(props: TextFieldProps): ReactElement {
     : { height: layout.touchTarget };
   return (
     <Field label={label} hint={hint} error={error} className={className}>
-      <TextInput
-        ref={ref as Ref<never>}
-        mode="outlined"
-        aria-label={label}
-        error={Boolean(error)}
-        placeholderTextColor={colors.muted}
-        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
-        outlineStyle={{ borderRadius: radii.control }}
-        contentStyle={
-          inputProps.multiline ? { paddingTop: 12, paddingBottom: 12 } : { minWidth: 0 }
-        }
-        style={[{ backgroundColor: colors.card }, sizeStyle]}
-        {...inputProps}
-      />
+      <View className="justify-center">
+        <TextInput
+          ref={ref as Ref<never>}
+          mode="outlined"
+          aria-label={label}
+          error={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          outlineStyle={{ borderRadius: radii.control }}
+          contentStyle={
+            inputProps.multiline
+              ? { paddingTop: 12, paddingBottom: 12 }
+              : { minWidth: 0, ...(suffix ? { paddingRight: SUFFIX_WIDTH } : {}) }
+          }
+          style={[{ backgroundColor: colors.card }, sizeStyle]}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Text color="muted" className="pointer-events-none absolute right-3">
+            {suffix}
+          </Text>
+        ) : null}
+      </View>
     </Field>
   );
 }

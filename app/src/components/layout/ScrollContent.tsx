@@ -37,7 +37,7 @@ export function ScrollContent({
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            className="items-center border-t border-border bg-pageBottom"
+            className="items-center border-t border-border bg-bar"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             <View className="w-full gap-2 px-4 py-3" style={{ maxWidth }}>

@@ -39,7 +39,7 @@ function ObservationFacts({ observation }: { observation: Observation }): ReactE
   const site = usePlace(observation.siteId);
   const diveLabel = useDiveLabel(diveLogId);
   return (
-    <Card flush>
+    <Card flush className="pb-2">
       <View className="gap-1 p-4">
         <Text variant="title" role="heading" aria-level={2}>
           {getObservationName(observation, locale)}

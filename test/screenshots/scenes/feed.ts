@@ -88,10 +88,20 @@ export default [
     prepare: (page, t) => clickButton(page, t('compose:submit.post')),
   },
   {
+    name: 'compose-dive',
+    viewer: 'diver',
+    path: '/compose',
+    prepare: async (page, t) => {
+      await page.getByRole('button', { name: t('compose:dive.add') }).click();
+      await page.getByTestId('dive-card').first().click();
+      await page.getByRole('checkbox').first().click();
+      await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'edit',
     viewer: 'diver',
     path: async (sample) => `/posts/${await findPostId(sample, 'thresher')}/edit`,
-    prepare: (page) => page.getByRole('checkbox').last().click(),
   },
   {
     name: 'following-empty',
@@ -101,6 +111,7 @@ export default [
   },
   { name: 'search', viewer: 'guest', path: '/search' },
   createSearchScene('posts', '연산호'),
+  { name: 'reviews', viewer: 'diver', path: '/search?q=%23wreck' },
   createSearchScene('members', 'ma'),
   createSearchScene('places', 'manta'),
   createSearchScene('tags', 't'),

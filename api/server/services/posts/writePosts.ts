@@ -42,6 +42,12 @@ function mergeContent(post: StoredPost, changes: Partial<PostContent>): PostCont
   return { ...stored, mediaKeys, altTexts, ...changes };
 }
 
+/** Serializes an author's writes, so that the later of two concurrent reviews replaces the other. */
+async function lockAuthor(transaction: Database, authorId: string): Promise<void> {
+  const lockName = `posts:${authorId}`;
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+}
+
 async function removePost(transaction: Database, postId: string): Promise<void> {
   await transaction.deleteFrom('posts').where('id', '=', postId).execute();
   // The client chooses a post's id, so it can equal the refId of another kind of notification.
@@ -58,9 +64,6 @@ async function removeEarlierReview(
   post: StoredPost,
   { siteId, resortId }: PostContent,
 ): Promise<void> {
-  // Serializes a member's concurrent reviews, so that the later one replaces the earlier one.
-  const lockName = `review:${post.authorId}`;
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
   const earlierReview = await transaction
     .selectFrom('posts')
     .select('id')
@@ -138,6 +141,7 @@ export function createPost(
   { id, ...content }: NewPost,
 ): Promise<Post> {
   return db.transaction().execute(async (transaction) => {
+    await lockAuthor(transaction, viewer.id);
     const inserted = await transaction
       .insertInto('posts')
       .values({ id, authorId: viewer.id, type: content.type, createdAt: clock.now() })
@@ -165,6 +169,7 @@ export function updatePost(
   changes: Partial<PostContent>,
 ): Promise<Post> {
   return db.transaction().execute(async (transaction) => {
+    await lockAuthor(transaction, viewer.id);
     const post = await lockOwnPost(transaction, viewer, postId);
     const content = mergeContent(post, changes);
     if (!isDeepStrictEqual(content, mergeContent(post, {}))) {

@@ -31,6 +31,9 @@ export interface PostDraft
   presetKey?: string;
 }
 
+// Some logging programs name a site after its position.
+const COORDINATE_PATTERN = /\d°|\d[.,]\d{3}/;
+
 export const NO_PLACE: DraftPlace = { siteId: null, resortId: null, place: null };
 
 export function createEmptyDraft(id: string): PostDraft {
@@ -95,8 +98,10 @@ export function convertDive(
     visibilityM,
     profileDepthsM,
   };
-  const namedPlace = { ...NO_PLACE, place: placeName ? { name: placeName, names: {} } : null };
-  return { ...(site ? convertPlace(site) : namedPlace), diveFacts, omittedFacts: [] };
+  if (site && !site.isPrivate) return { ...convertPlace(site), diveFacts, omittedFacts: [] };
+  const name = site?.name ?? placeName;
+  const place = name && !COORDINATE_PATTERN.test(name) ? { name, names: {} } : null;
+  return { ...NO_PLACE, place, diveFacts, omittedFacts: [] };
 }
 
 /** Photo and Video follow the attached files. Review and Story are the author's choice. */

@@ -1,28 +1,46 @@
+import { postContentSchema } from '@sumbi/core/posts/post';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { createAccountValue } from '../../services/storage/storedValue';
 import { showErrorToast } from '../../services/toast';
+import { findListedPost } from '../feed/postCache';
 import { DraftEditor } from './draftEditor';
-import { createEmptyDraft, hasDraftContent, type PostDraft } from './postDraft';
+import {
+  buildPostContent,
+  createDraftFromPost,
+  createEmptyDraft,
+  hasDraftContent,
+  type PostDraft,
+} from './postDraft';
 
 const editorsByUserId = new Map<string, DraftEditor>();
 
-function isResumable(draft: PostDraft): boolean {
-  return hasDraftContent(draft) || draft.delivery === 'unconfirmed';
+/** True once the feed has shown that an attempt whose response was lost did succeed. */
+function isAlreadyPublished(draft: PostDraft): boolean {
+  const post = findListedPost(draft.id);
+  if (!post) return false;
+  const draftContent = postContentSchema.safeParse(buildPostContent(draft)).data;
+  const postContent = postContentSchema.safeParse(buildPostContent(createDraftFromPost(post))).data;
+  return JSON.stringify(draftContent) === JSON.stringify(postContent);
+}
+
+async function restoreEditor(userId: string): Promise<DraftEditor> {
+  const currentEditor = editorsByUserId.get(userId);
+  if (currentEditor && currentEditor.store.getState().submission.status !== 'done')
+    return currentEditor;
+  const storage = createAccountValue<PostDraft>(userId, 'postDraft');
+  const storedDraft = await storage.read().catch(showErrorToast);
+  const editor = new DraftEditor(userId, storedDraft ?? createEmptyDraft(randomUUID()), storage);
+  editorsByUserId.set(userId, editor);
+  return editor;
 }
 
 async function openEditor(userId: string): Promise<DraftEditor> {
-  const currentEditor = editorsByUserId.get(userId);
-  if (currentEditor) {
-    const { draft, submission } = currentEditor.store.getState();
-    if (submission.status !== 'done' && isResumable(draft)) return currentEditor;
-  }
-  const storage = createAccountValue<PostDraft>(userId, 'postDraft');
-  const storedDraft = await storage.read().catch(showErrorToast);
-  const draft =
-    storedDraft && isResumable(storedDraft) ? storedDraft : createEmptyDraft(randomUUID());
-  const editor = new DraftEditor(userId, draft, storage);
-  editorsByUserId.set(userId, editor);
+  const editor = await restoreEditor(userId);
+  const { draft } = editor.store.getState();
+  const isResumable =
+    draft.delivery === 'unconfirmed' ? !isAlreadyPublished(draft) : hasDraftContent(draft);
+  if (!isResumable) editor.replaceDraft(createEmptyDraft(randomUUID()));
   return editor;
 }
 

@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { showErrorToast } from '../../services/toast';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { runAsMember } from '../../stores/signInIntentStore';
+import { keepFirstPage } from './postCache';
 import { PostList } from './PostList';
 import { usePosts } from './postQueries';
 import { useNewPosts } from './useNewPosts';
@@ -49,6 +50,12 @@ export function FeedList({ onOpenPost }: { onOpenPost(postId: string): void }): 
     }, [published]),
   );
 
+  function selectTab(nextTab: FeedTab): void {
+    if (nextTab === tab) return;
+    if (isOnline) keepFirstPage(FEED_FILTERS[nextTab]);
+    runAsMember(() => setChosenTab(nextTab));
+  }
+
   async function showNewPosts(): Promise<void> {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     const { error } = await refetch();
@@ -62,7 +69,10 @@ export function FeedList({ onOpenPost }: { onOpenPost(postId: string): void }): 
       icon: 'account-multiple-plus-outline',
       title: t('empty.followingTitle'),
       hint: t('empty.followingHint'),
-      action: { label: t('empty.findDivers'), onPress: () => router.push('/search?tab=members') },
+      action: {
+        label: t('empty.findDivers'),
+        onPress: () => router.push(routes.search({ tab: 'members' })),
+      },
     },
   };
   return (
@@ -77,9 +87,7 @@ export function FeedList({ onOpenPost }: { onOpenPost(postId: string): void }): 
             <SegmentedTabs
               options={FEED_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
               value={tab}
-              onChange={(value) => {
-                if (value !== tab) runAsMember(() => setChosenTab(value));
-              }}
+              onChange={selectTab}
             />
           </View>
         }

@@ -12,7 +12,7 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import { runAsMember } from '../../stores/signInIntentStore';
 import { useBlockMember } from '../members/useBlockMember';
 import { ReportSheet } from '../moderation/ReportSheet';
-import { deletePost } from './postQueries';
+import { deletePost, refreshPost } from './postQueries';
 
 interface PostMenuSheetProps {
   post: Post;
@@ -45,6 +45,12 @@ export function PostMenuSheet({
     await deletePost(post.id);
     showToast(t('menu.deleted'));
     onRemoved?.();
+  }
+
+  function closeReport(): void {
+    setReportTarget(null);
+    // This report may have been the one that hides the post.
+    refreshPost(post.id);
   }
 
   const authorActions: SheetAction[] = [
@@ -85,7 +91,7 @@ export function PostMenuSheet({
         actions={isOwnPost ? authorActions : readerActions}
         onClose={onClose}
       />
-      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
+      <ReportSheet target={reportTarget} onClose={closeReport} />
     </>
   );
 }

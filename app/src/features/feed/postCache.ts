@@ -1,7 +1,7 @@
 import type { Page } from '@sumbi/core/contract/paging';
 import type { PostFilter } from '@sumbi/core/posts/endpoints';
 import type { Post } from '@sumbi/core/posts/post';
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, QueryFilters, QueryKey } from '@tanstack/react-query';
 import { queryClient } from '../../services/queryClient';
 
 export type Pages<Item> = InfiniteData<Page<Item>>;
@@ -32,15 +32,19 @@ export function updatePages<Item>(
   return data && pages && { ...data, pages };
 }
 
-function updateCachedLists(updateItems: (posts: Post[]) => Post[]): void {
-  for (const { queryKey, state } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: postKeys.lists })) {
-    queryClient.setQueryData<Pages<Post>>(queryKey, (data) => updatePages(data, updateItems), {
-      // A local change must not make a stale list count as fresh.
-      updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt,
-    });
+function updateLists(
+  filters: QueryFilters,
+  updateList: (data: Pages<Post> | undefined) => Pages<Post> | undefined,
+): void {
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll(filters)) {
+    // A local change must not make a stale list count as fresh.
+    const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
+    queryClient.setQueryData(queryKey, updateList, { updatedAt });
   }
+}
+
+function updateListedPosts(updateItems: (posts: Post[]) => Post[]): void {
+  updateLists({ queryKey: postKeys.lists }, (data) => updatePages(data, updateItems));
 }
 
 export function findListedPost(postId: string): Post | undefined {
@@ -57,19 +61,19 @@ export function updateCachedPost(postId: string, changes: Partial<Post>): void {
     postKeys.detail(postId),
     (post) => post && { ...post, ...changes },
   );
-  updateCachedLists((posts) =>
+  updateListedPosts((posts) =>
     posts.map((post) => (post.id === postId ? { ...post, ...changes } : post)),
   );
 }
 
 export function removeListedPost(postId: string): void {
-  updateCachedLists((posts) => posts.filter((post) => post.id !== postId));
+  updateListedPosts((posts) => posts.filter((post) => post.id !== postId));
 }
 
-/** Makes the next refetch of the matching lists one request, however far they were scrolled. */
-export function keepFirstPages(queryKey: QueryKey, { exact }: { exact: boolean }): void {
-  queryClient.setQueriesData<Pages<Post>>(
-    { queryKey, exact },
+/** Makes the next refetch of one list, or of all, a single request however far it was scrolled. */
+export function keepFirstPage(filter?: PostFilter): void {
+  updateLists(
+    filter ? { queryKey: postKeys.list(filter), exact: true } : { queryKey: postKeys.lists },
     (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
   );
 }
@@ -83,7 +87,7 @@ export function invalidateDerivedQueries(): void {
 export function cacheSubmittedPost(post: Post, { isNew }: { isNew: boolean }): void {
   if (isNew) {
     removeListedPost(post.id);
-    keepFirstPages(postKeys.lists, { exact: false });
+    keepFirstPage();
     queryClient.setQueryData<Pages<Post>>(postKeys.list({}), (data) =>
       updatePages(data, (posts, pageIndex) => (pageIndex === 0 ? [post, ...posts] : posts)),
     );

@@ -8,7 +8,7 @@ import { queryClient } from '../../services/queryClient';
 import {
   findListedPost,
   invalidateDerivedQueries,
-  keepFirstPages,
+  keepFirstPage,
   postKeys,
   removeListedPost,
   updateCachedPost,
@@ -21,23 +21,22 @@ function isPersistedFilter({ following, saved, ...otherFilters }: PostFilter): b
 
 /** `refetch` restarts the list from its first page. */
 export function usePosts(filter: PostFilter): PagedQuery<Post> {
-  const queryKey = postKeys.list(filter);
   const query = usePagedQuery({
-    queryKey,
+    queryKey: postKeys.list(filter),
     fetchPage: (cursor) => callApi(postEndpoints.listPosts, { query: { ...filter, cursor } }),
     persisted: isPersistedFilter(filter),
   });
   return {
     ...query,
     refetch: (options) => {
-      if (onlineManager.isOnline()) keepFirstPages(queryKey, { exact: true });
+      if (onlineManager.isOnline()) keepFirstPage(filter);
       return query.refetch(options);
     },
   };
 }
 
 /** Fetches a post and brings its copies in the lists up to date. */
-export async function fetchPost(id: string): Promise<Post> {
+async function fetchPost(id: string): Promise<Post> {
   try {
     const post = await callApi(postEndpoints.getPost, { params: { id } });
     updateCachedPost(id, post);
@@ -48,12 +47,21 @@ export async function fetchPost(id: string): Promise<Post> {
   }
 }
 
-/** Shows the copy in a list at once, offline too, while the current version loads. */
-export function usePost(id: string): UseQueryResult<Post> {
-  return useQuery({
+/** Falls back to the copy in a list while the post loads, and when it cannot be loaded. */
+export function usePost(id: string): Pick<UseQueryResult<Post>, 'data' | 'error' | 'refetch'> {
+  const { data, error, refetch } = useQuery({
     queryKey: postKeys.detail(id),
     queryFn: () => fetchPost(id),
-    placeholderData: () => findListedPost(id),
+  });
+  return { data: data ?? findListedPost(id), error, refetch };
+}
+
+/** Reloads a post wherever it is shown. One that has become hidden leaves the lists. */
+export function refreshPost(id: string): void {
+  void queryClient.prefetchQuery({
+    queryKey: postKeys.detail(id),
+    queryFn: () => fetchPost(id),
+    staleTime: 0,
   });
 }
 

@@ -4,7 +4,7 @@ import { usePagedQuery, type PagedQuery } from '../../../hooks/usePagedQuery';
 import { callApi } from '../../../services/api/api';
 import { queryClient } from '../../../services/queryClient';
 import { postKeys, updateCachedPost, updatePages, type Pages } from '../postCache';
-import { fetchPost } from '../postQueries';
+import { refreshPost } from '../postQueries';
 
 export function useComments(postId: string): PagedQuery<PostComment> {
   return usePagedQuery({
@@ -18,11 +18,7 @@ export function useComments(postId: string): PagedQuery<PostComment> {
 export async function createComment(postId: string, comment: NewComment): Promise<void> {
   await callApi(postEndpoints.createComment, { params: { id: postId }, body: comment });
   void queryClient.invalidateQueries({ queryKey: postKeys.comments(postId) });
-  void queryClient.prefetchQuery({
-    queryKey: postKeys.detail(postId),
-    queryFn: () => fetchPost(postId),
-    staleTime: 0,
-  });
+  refreshPost(postId);
 }
 
 export async function deleteComment({ id, postId }: PostComment): Promise<void> {

@@ -1,35 +1,36 @@
-// Answers the app's axios requests in process.
+// Answers the app's axios requests in process: from a stub, or else from the in-memory stand-in.
 import { ApiError } from '@sumbi/core/contract/errors';
 import axios, { AxiosError } from 'axios';
 import { setDefaultServerOrigin } from '../../app/src/services/api/serverOrigin';
+import { findRoute, parseRequest } from '../standIn/route';
 
-const handlers = new Map();
+let stubbedRoutes = [];
+let connectedStandIn = null;
 
 /** Answers `endpoint` until the test ends. `handler` gets the validated input and can throw ApiError. */
 export function stubEndpoint(endpoint, handler) {
   const mockHandler = jest.fn(handler);
-  handlers.set(endpoint, mockHandler);
+  stubbedRoutes.unshift({ endpoint, handler: mockHandler });
   return mockHandler;
 }
 
-function matchPath(endpoint, pathname) {
-  const pattern = new RegExp(`^${endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
-  return pattern.exec(pathname);
+/** Sends the requests that have no stub to `standIn` until the test ends. */
+export function routeRequestsTo(standIn) {
+  connectedStandIn = standIn;
 }
 
 async function answerRequest(config) {
-  const [pathname, queryString] = config.url.replace(/^.*\/api/, '').split('?');
-  if (pathname === '/health') return { status: 'ok' };
-  for (const [endpoint, handler] of handlers) {
-    const match = endpoint.method === config.method.toUpperCase() && matchPath(endpoint, pathname);
-    if (!match) continue;
-    return handler({
-      params: endpoint.params?.parse({ ...match.groups }),
-      query: endpoint.query?.parse(Object.fromEntries(new URLSearchParams(queryString))),
-      body: endpoint.body?.parse(JSON.parse(config.data ?? '{}')),
-    });
-  }
-  throw new AxiosError(`No stub for ${config.method} ${pathname}`, AxiosError.ERR_NETWORK);
+  const request = {
+    method: config.method.toUpperCase(),
+    url: config.url.replace(/^.*\/api/, ''),
+    accessToken: config.headers.Authorization?.replace('Bearer ', ''),
+    body: config.data && JSON.parse(config.data),
+  };
+  if (request.url === '/health') return { status: 'ok' };
+  const route = findRoute(stubbedRoutes, request);
+  if (route) return route.handler(parseRequest(route.endpoint, request));
+  if (connectedStandIn?.canAnswer(request)) return connectedStandIn.answerRequest(request);
+  throw new AxiosError(`No stub for ${request.method} ${request.url}`, AxiosError.ERR_NETWORK);
 }
 
 setDefaultServerOrigin('https://sumbi.test');
@@ -43,4 +44,7 @@ axios.defaults.adapter = async (config) => {
   }
 };
 
-afterEach(() => handlers.clear());
+afterEach(() => {
+  stubbedRoutes = [];
+  connectedStandIn = null;
+});

@@ -58,6 +58,8 @@ beforeEach(() => {
 afterEach(() => {
   stopConnection();
   vi.useRealTimers();
+  vi.restoreAllMocks();
+  vi.unstubAllGlobals();
 });
 
 test('the token travels in the first frame, not in the URL', () => {

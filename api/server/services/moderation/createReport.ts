@@ -8,7 +8,7 @@ import { recordModerationAction } from './moderationActions';
 import { getReportCase } from './reportCases';
 import {
   canReportContent,
-  getContentOrigin,
+  lockContent,
   setContentHidden,
   type ContentOrigin,
 } from './reportedContent';
@@ -97,7 +97,7 @@ export function createReport(
 ): Promise<Report> {
   const target = { type: targetType, id: targetId };
   return db.transaction().execute(async (transaction) => {
-    const origin = await getContentOrigin(transaction, target);
+    const origin = await lockContent(transaction, target);
     if (origin.authorId === reporterId) throw new ApiError('target_is_self');
     const isOnPost = targetType === 'post' || targetType === 'comment';
     const subject = {

@@ -6,17 +6,16 @@ import type { Database } from '../../lib/database';
 import { createNotification } from '../notifications/createNotification';
 import { recordModerationAction } from './moderationActions';
 import { getReportCase } from './reportCases';
-import { getContentOrigin, setContentHidden } from './reportedContent';
+import { lockContent, setContentHidden, type ContentOrigin } from './reportedContent';
 
 /** Hides or restores the content and tells its author. */
 async function changeVisibility(
   transaction: Database,
   { targetType, targetId }: ReportCase,
+  { authorId, containerId }: ContentOrigin,
   isHidden: boolean,
 ): Promise<void> {
-  const target = { type: targetType, id: targetId };
-  const { authorId, containerId } = await getContentOrigin(transaction, target);
-  await setContentHidden(transaction, target, isHidden);
+  await setContentHidden(transaction, { type: targetType, id: targetId }, isHidden);
   await createNotification(transaction, {
     userId: authorId,
     actorId: null,
@@ -32,6 +31,8 @@ export function decideReportCase(
   decision: ReportDecision,
 ): Promise<ReportCase> {
   return db.transaction().execute(async (transaction) => {
+    const { targetType, targetId } = await getReportCase(transaction, caseId);
+    const origin = await lockContent(transaction, { type: targetType, id: targetId });
     await transaction
       .selectFrom('reportCases')
       .select('id')
@@ -43,7 +44,7 @@ export function decideReportCase(
       throw new ApiError('report_already_decided');
     }
     if (decision !== 'dismiss')
-      await changeVisibility(transaction, reportCase, decision === 'hide');
+      await changeVisibility(transaction, reportCase, origin, decision === 'hide');
     await transaction
       .updateTable('reports')
       .set({ state: decision === 'hide' ? 'actioned' : 'dismissed' })
@@ -59,9 +60,9 @@ export function decideReportCase(
     await recordModerationAction(transaction, {
       moderatorId,
       action: decision,
-      targetType: reportCase.targetType,
-      targetId: reportCase.targetId,
-      authorId: reportCase.author.id,
+      targetType,
+      targetId,
+      authorId: origin.authorId,
       createdAt: now,
     });
     return getReportCase(transaction, caseId);

@@ -13,7 +13,8 @@ export interface ContentOrigin {
   containerId: string;
 }
 
-export async function getContentOrigin(db: Database, target: ReportTarget): Promise<ContentOrigin> {
+/** Delays the content's deletion until commit. Call it before locking the case, as a deletion does. */
+export async function lockContent(db: Database, target: ReportTarget): Promise<ContentOrigin> {
   const { id } = target;
   const originQueries = {
     post: db.selectFrom('posts').select(['authorId', 'id as containerId']).where('id', '=', id),
@@ -30,7 +31,7 @@ export async function getContentOrigin(db: Database, target: ReportTarget): Prom
       .select(['id as authorId', 'id as containerId'])
       .where('id', '=', id),
   };
-  const origin = await originQueries[target.type].executeTakeFirst();
+  const origin = await originQueries[target.type].forKeyShare().executeTakeFirst();
   if (!origin) throw new ApiError('not_found');
   return origin;
 }

@@ -1,8 +1,12 @@
 import type { MemberSummary } from '@sumbi/core/accounts/user';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { TONES } from '../../components/tones';
+import { Touchable } from '../../components/Touchable';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { runAsMember } from '../../stores/signInIntentStore';
@@ -26,20 +30,26 @@ export function FollowButton(props: FollowButtonProps): ReactElement | null {
   const isFollowing = useIsFollowing(member.id, props.isFollowing);
   if (user?.id === member.id) return null;
 
+  const label = t(isFollowing ? 'follow.following' : 'follow.follow');
   const controlProps = {
-    label: t(isFollowing ? 'follow.following' : 'follow.follow'),
     accessibilityLabel: t(isFollowing ? 'follow.followingMember' : 'follow.followMember', {
       name: member.displayName,
     }),
     disabled: !isOnline,
     onPress: () => runAsMember(() => void setFollowing(member.id, !isFollowing)),
   };
-  if (compact) return <Pill {...controlProps} selected={!isFollowing} />;
+  if (!compact) {
+    const variant = isFollowing ? 'secondary' : 'primary';
+    return <Button {...controlProps} label={label} variant={variant} className={className} />;
+  }
+  const { background, foreground } = TONES[isFollowing ? 'neutral' : 'accent'];
   return (
-    <Button
-      {...controlProps}
-      variant={isFollowing ? 'secondary' : 'primary'}
-      className={className}
-    />
+    <Touchable {...controlProps} className="min-h-12 min-w-12 justify-center">
+      <View className={clsx('rounded-full border border-border px-3.5 py-2', background)}>
+        <Text variant="label" color={foreground}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
   );
 }

@@ -38,7 +38,7 @@ export function IdentityCard({ member, children }: IdentityCardProps): ReactElem
         <View className="flex-row flex-wrap gap-2">
           <Badge
             tone="accent"
-            icon="diving-scuba-mask"
+            icon="certificate-outline"
             label={t(`common:certLevels.${member.certLevel}`)}
           />
           {member.membership === 'active' && (

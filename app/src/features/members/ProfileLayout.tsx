@@ -48,7 +48,7 @@ export function ProfileLayout({
       <View className="flex-1">
         {tab === 'media' ? (
           <PostMediaGrid
-            filter={{ authorId: memberId, hasMedia: true }}
+            filter={{ authorId: memberId }}
             header={header}
             emptyState={{
               icon: 'image-multiple-outline',

@@ -9,16 +9,17 @@ import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
 import { callApi } from '../../services/api/api';
 import { PERSISTED_QUERY } from '../../services/queryClient';
 import { useCurrentUser } from '../../stores/sessionStore';
-
-export const MEMBERS_KEY = ['members'];
+import { adoptFollowState } from './followStore';
+import { memberKeys } from './memberKeys';
 
 export type FollowListName = 'followers' | 'following';
 
 export function useMemberProfile(handle: string): UseQueryResult<MemberProfile> {
   const isOwnProfile = useCurrentUser()?.handle === handle;
   return useQuery({
-    queryKey: [...MEMBERS_KEY, 'profile', handle],
-    queryFn: () => callApi(memberEndpoints.getMemberProfile, { params: { handle } }),
+    queryKey: [...memberKeys.profiles, handle],
+    queryFn: () =>
+      adoptFollowState(callApi(memberEndpoints.getMemberProfile, { params: { handle } })),
     ...(isOwnProfile ? PERSISTED_QUERY : {}),
   });
 }
@@ -26,7 +27,7 @@ export function useMemberProfile(handle: string): UseQueryResult<MemberProfile> 
 /** Searches handles and names. An empty `q` lists the members whom the viewer follows. */
 export function useMemberSearch(q: string, excludedId?: string): PagedQuery<ListedMember> {
   return usePagedQuery({
-    queryKey: [...MEMBERS_KEY, 'search', q, excludedId],
+    queryKey: [...memberKeys.all, 'search', q, excludedId],
     fetchPage: async (cursor) => {
       const page = await callApi(memberEndpoints.searchMembers, { query: { q, cursor } });
       return { ...page, items: page.items.filter((member) => member.id !== excludedId) };
@@ -38,14 +39,14 @@ export function useFollowList(handle: string, listName: FollowListName): PagedQu
   const endpoint =
     listName === 'followers' ? memberEndpoints.listFollowers : memberEndpoints.listFollowing;
   return usePagedQuery({
-    queryKey: [...MEMBERS_KEY, listName, handle],
+    queryKey: [...memberKeys.all, listName, handle],
     fetchPage: (cursor) => callApi(endpoint, { params: { handle }, query: { cursor } }),
   });
 }
 
 export function useBlockedMembers(): PagedQuery<MemberSummary> {
   return usePagedQuery({
-    queryKey: [...MEMBERS_KEY, 'blocked'],
+    queryKey: [...memberKeys.all, 'blocked'],
     fetchPage: (cursor) => callApi(memberEndpoints.listBlockedMembers, { query: { cursor } }),
   });
 }

@@ -8,7 +8,7 @@ import { queryClient } from '../../services/queryClient';
 import { showToast } from '../../services/toast';
 import { runAsMember } from '../../stores/signInIntentStore';
 import { messageKeys } from '../messages/messageKeys';
-import { recordFollowEnded } from './followStore';
+import { recordFollowState } from './followStore';
 
 type NamedMember = Pick<MemberSummary, 'id' | 'displayName'>;
 
@@ -26,7 +26,7 @@ export function useBlockMember(): (member: NamedMember, onBlocked?: () => void) 
     mutationFn: ({ member }: { member: NamedMember; onBlocked?(): void }) =>
       callApi(memberEndpoints.blockMember, { params: { id: member.id } }),
     onSuccess: (_response, { member, onBlocked }) => {
-      recordFollowEnded(member.id);
+      recordFollowState(member.id, false);
       showToast(t('block.blocked', { name: member.displayName }));
       onBlocked?.();
       refreshAllQueries();

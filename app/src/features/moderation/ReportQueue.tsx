@@ -23,7 +23,7 @@ export function ReportQueue(): ReactElement {
       <PagedList
         query={useReportCases(caseState)}
         header={
-          <View role="radiogroup" aria-label={t('tabs.reports')} className="-my-1.5 flex-row gap-2">
+          <View role="radiogroup" aria-label={t('tabs.reports')} className="-mb-1.5 flex-row gap-2">
             {CASE_STATES.map((state) => (
               <Pill
                 key={state}

@@ -9,7 +9,7 @@ export const moderation = {
       message: 'Report message',
       member: 'Report member',
     },
-    hint: 'A moderator will review it. The author won’t see who reported it.',
+    hint: 'A moderator will review it. Your name isn’t shown to anyone.',
     reason: 'What’s wrong?',
     note: 'Details (optional)',
     send: 'Send report',
@@ -36,7 +36,7 @@ export const moderation = {
     comment: 'Comment',
     message: 'Message',
     member: 'Profile',
-    site_proposal: 'Site suggestion',
+    site_proposal: 'Site proposal',
     resort_application: 'Resort application',
   },
   cases: {

@@ -20,7 +20,7 @@ function GuestProfile(): ReactElement {
   return (
     <ScrollContent>
       <EmptyState
-        icon="diving-scuba-mask"
+        icon="diving-scuba"
         title={t('guest.title')}
         hint={t('guest.hint')}
         action={{ label: t('common:actions.signIn'), onPress: () => router.push(routes.signIn) }}

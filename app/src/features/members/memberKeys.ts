@@ -1,0 +1,4 @@
+export const memberKeys = {
+  all: ['members'],
+  profiles: ['members', 'profile'],
+};

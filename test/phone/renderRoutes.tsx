@@ -1,0 +1,37 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import { AppProviders } from '../../app/src/providers/AppProviders';
+import { initializeApp } from '../../app/src/providers/initializeApp';
+import { clearSession, saveSession } from '../../app/src/stores/sessionStore';
+import { StandInSocket } from '../standIn/socket';
+import { StandIn } from '../standIn/standIn';
+import { routeRequestsTo } from './apiStubs';
+// Registers the cleanup after each test.
+import './renderApp';
+
+// expo-router's Reanimated mock creates shared values anew on each render, which remounts list rows.
+jest.dontMock('react-native-reanimated');
+
+const ROUTE_DIRECTORY = join(__dirname, '../../app/app');
+
+/** Connects the app's requests and socket to a new, empty stand-in until the test ends. */
+export function startStandIn() {
+  const standIn = new StandIn();
+  routeRequestsTo(standIn);
+  globalThis.WebSocket = StandInSocket.bind(null, standIn.store);
+  return standIn;
+}
+
+/** Renders the whole app at `initialUrl`, signed in as a stand-in's `member` or as a guest. */
+export async function renderRoutes(initialUrl, { member = null, services = {} } = {}) {
+  await initializeApp();
+  await (member ? saveSession(member.session) : clearSession('signedOut'));
+  const view = renderRouter(ROUTE_DIRECTORY, {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  // renderRouter switches to fake timers, under which React Query's notifications never run.
+  jest.useRealTimers();
+  await act(initializeApp);
+  return view;
+}

@@ -108,7 +108,13 @@ export default [
     viewer: 'diver',
     path: getLatestDivePath,
     prepare: (page, t) =>
-      scrollToTop(page.getByRole('heading', { name: t('logbook:fields.notes') })),
+      scrollToTop(page.getByRole('heading', { name: t('logbook:fields.media') })),
+  },
+  {
+    name: 'dive-gear',
+    viewer: 'diver',
+    path: getLatestDivePath,
+    prepare: (page, t) => scrollToTop(page.getByText(t('logbook:sections.gear'))),
   },
   { name: 'editor-new', viewer: 'diver', path: '/dives/new' },
   {
@@ -118,6 +124,19 @@ export default [
     async prepare(page, t) {
       await pressButton(page, t('logbook:fields.position'));
       await page.getByRole('textbox', { name: t('logbook:fields.maxDepthM') }).fill('400');
+    },
+  },
+  {
+    name: 'editor-map',
+    viewer: 'newcomer',
+    path: '/dives/new',
+    async prepare(page, t) {
+      await pressButton(page, t('logbook:fields.position'));
+      await pressButton(page, t('logbook:editor.pickOnMap'));
+      await pressButton(page, t('map:positionPicker.confirm'));
+      const placeField = page.getByRole('textbox', { name: t('logbook:fields.placeName') });
+      await placeField.fill('seom');
+      await scrollToTop(page.getByText(t('logbook:fields.entryTime')));
     },
   },
   ...Object.entries({

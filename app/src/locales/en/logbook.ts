@@ -167,7 +167,7 @@ export const logbook = {
     draftRestored: 'This is the draft that you hadn’t saved.',
     draftKept: 'Not saved yet. It’s kept as a draft.',
     chooseSite: 'Choose a site',
-    useLocation: 'Use my location',
+    useLocation: 'My location',
     tagMember: 'Tag a member',
     tagHint:
       'Tagged members can copy the place, time, depth and conditions. They never see your notes.',
@@ -183,6 +183,7 @@ export const logbook = {
       tags: 'Macro, wall, sharks…',
       notes: 'What did you see? Only you can read this.',
     },
+    pickOnMap: 'Pick on the map',
   },
   photos: {
     add: 'Add photos',

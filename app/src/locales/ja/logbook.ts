@@ -163,7 +163,7 @@ export const logbook: Translation<typeof english> = {
     draftRestored: '保存していない下書きを復元しました。',
     draftKept: 'まだ保存されていません。下書きとして残しました。',
     chooseSite: 'ポイントを選ぶ',
-    useLocation: '現在地を使う',
+    useLocation: '現在地',
     tagMember: 'メンバーをタグ付け',
     tagHint: 'タグ付けしたメンバーは場所・時間・水深・海況をコピーできます。メモは表示されません。',
     addItem: '「{{name}}」を追加',
@@ -178,6 +178,7 @@ export const logbook: Translation<typeof english> = {
       tags: 'マクロ、地形、サメ…',
       notes: '何が見られましたか？自分だけが読めます。',
     },
+    pickOnMap: '地図で選ぶ',
   },
   photos: {
     add: '写真を追加',

@@ -163,7 +163,7 @@ export const logbook: Translation<typeof english> = {
     draftRestored: '저장하지 않은 내용을 불러왔어요.',
     draftKept: '아직 저장하지 않았어요. 임시로 보관해 둘게요.',
     chooseSite: '포인트 선택',
-    useLocation: '현재 위치 사용',
+    useLocation: '현재 위치',
     tagMember: '회원 태그',
     tagHint: '태그한 회원은 장소, 시간, 수심, 바다 상태를 가져갈 수 있어요. 메모는 보이지 않아요.',
     addItem: '‘{{name}}’ 추가',
@@ -178,6 +178,7 @@ export const logbook: Translation<typeof english> = {
       tags: '마크로, 월, 상어…',
       notes: '무엇을 봤나요? 나만 볼 수 있어요.',
     },
+    pickOnMap: '지도에서 선택',
   },
   photos: {
     add: '사진 추가',

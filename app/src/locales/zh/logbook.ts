@@ -162,7 +162,7 @@ export const logbook: Translation<typeof english> = {
     draftRestored: '已恢复未保存的草稿。',
     draftKept: '尚未保存，已留作草稿。',
     chooseSite: '选择潜点',
-    useLocation: '使用当前位置',
+    useLocation: '当前位置',
     tagMember: '标记成员',
     tagHint: '被标记的成员可以复制地点、时间、深度和海况，但看不到你的笔记。',
     addItem: '添加“{{name}}”',
@@ -177,6 +177,7 @@ export const logbook: Translation<typeof english> = {
       tags: '微距、峭壁、鲨鱼…',
       notes: '看到了什么？仅自己可见。',
     },
+    pickOnMap: '在地图上选择',
   },
   photos: {
     add: '添加照片',

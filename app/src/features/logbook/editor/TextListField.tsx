@@ -15,8 +15,6 @@ export function TextListField({ name, lastUsedItems }: TextListFieldProps): Reac
   const { t } = useTranslation('logbook');
   const { field, fieldState } = useController<DiveFormValues, typeof name>({ name });
   const { items, text } = field.value;
-  const addItem = (item: string): void =>
-    field.onChange({ items: collectTexts({ items, text: item }), text: '' });
   return (
     <ListField
       label={t(`fields.${name}`)}
@@ -26,8 +24,8 @@ export function TextListField({ name, lastUsedItems }: TextListFieldProps): Reac
       text={text}
       error={fieldState.error?.message}
       onChangeText={(newText) => field.onChange({ items, text: newText })}
-      onAddText={() => addItem(text)}
-      onAddSuggestion={addItem}
+      onAddText={() => field.onChange({ items: collectTexts(field.value), text: '' })}
+      onAddSuggestion={(item) => field.onChange({ items: [...items, item], text: '' })}
       onRemove={(removedIndex) =>
         field.onChange({ items: items.filter((_, index) => index !== removedIndex), text })
       }

@@ -106,10 +106,13 @@ export function buildFormValues(base: DiveBase, units: UnitSystem): DiveFormValu
   };
 }
 
-/** Returns the items, followed by the typed text unless it is blank or already listed. */
+// A comma before a digit is a decimal comma, as in "3,5 mm hood".
+const ITEM_SEPARATOR = /,(?!\d)|[，、]/;
+
+/** Returns the items, followed by the new ones in the comma-separated `text`. */
 export function collectTexts({ items, text }: ListValue<string>): string[] {
-  const typedItem = text.trim();
-  return typedItem === '' || items.includes(typedItem) ? items : [...items, typedItem];
+  const typedItems = new Set(text.split(ITEM_SEPARATOR).map((item) => item.trim()));
+  return [...items, ...[...typedItems].filter((item) => item !== '' && !items.includes(item))];
 }
 
 export function collectBuddies({ items, text }: ListValue<Buddy>): Buddy[] {

@@ -84,6 +84,8 @@ export function useDiveForm(options: DiveFormOptions): DiveFormState {
   }, [subscribe, storage, draft]);
 
   async function storeDive(fields: DiveFields): Promise<void> {
+    // Save can be pressed again while the screen closes.
+    if (isSaved.current) return;
     // A site that was prefilled by its id has no name in the form.
     const placeName = draft.isNew ? formatPlace(fields) : fields.placeName;
     await saveDraftToLog(active, { ...draft, values: form.getValues() }, { ...fields, placeName });

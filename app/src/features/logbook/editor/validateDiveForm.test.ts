@@ -150,6 +150,11 @@ test('text that was typed into a list but not added is saved', () => {
   expect(fields).toMatchObject({ buddyName: 'Haneul', equipment: ['SMB', 'Torch'] });
 });
 
+test('commas separate typed items, except inside a number', () => {
+  const equipment = { items: [], text: 'SMB, 3,5 mm hood、ライト' };
+  expect(submitForm({ equipment }).fields.equipment).toEqual(['SMB', '3,5 mm hood', 'ライト']);
+});
+
 test('an added tank that stays blank is not saved', () => {
   expect(submitForm({ tanks: [buildAddedTank({})] }).fields.tanks).toEqual([]);
 });

@@ -9,13 +9,14 @@ import {
   markNotificationRead,
 } from '../services/notifications/notifications';
 
-export function createNotificationRoutes({ db }: ServerContext): Route[] {
+export function createNotificationRoutes(context: ServerContext): Route[] {
+  const { db } = context;
   return [
     handleEndpoint(notificationEndpoints.listNotifications, ({ viewer, query }) =>
       listNotifications(db, viewer.id, query),
     ),
     handleEndpoint(notificationEndpoints.getUnreadCounts, ({ viewer }) =>
-      getUnreadCounts(db, viewer.id),
+      getUnreadCounts(context, viewer.id),
     ),
     handleEndpoint(notificationEndpoints.getNotification, ({ viewer, params }) =>
       getNotification(db, viewer.id, params.id),

@@ -1,10 +1,12 @@
 import { ApiError } from '@sumbi/core/contract/errors';
-import type { Page, PageQuery } from '@sumbi/core/contract/paging';
+import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@sumbi/core/contract/paging';
 import type { Thread } from '@sumbi/core/messages/endpoints';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
+import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { compileStatement, executeStatement } from '../../lib/preparedQuery';
 import { selectMemberSummary } from '../accounts/users';
 import { assertMemberReachable, buildMemberVisibility } from '../members/memberVisibility';
 import { selectMessage } from './selectMessage';
@@ -15,14 +17,10 @@ interface ThreadRow {
   lastMessageAt: string | null;
 }
 
-/** Loads the thread of each `inbox_entries` row that the query `entries` selects. */
-async function loadThreads(
-  db: Database,
-  viewerId: string,
-  entries: RawBuilder<unknown>,
-): Promise<ThreadRow[]> {
-  const { rows } = await sql<ThreadRow>`
-    SELECT entry.last_message_at, json_build_object(
+/** Selects the thread of each `inbox_entries` row that the query `entries` returns. */
+function selectThreads(viewerId: string, entries: RawBuilder<unknown>): RawBuilder<ThreadRow> {
+  return sql`
+    SELECT entry.last_message_at AS "lastMessageAt", json_build_object(
       'id', entry.thread_id,
       'unreadCount', entry.last_sequence - entry.read_sequence,
       'peer', (SELECT ${selectMemberSummary('users')} FROM users WHERE id = entry.peer_id),
@@ -38,13 +36,12 @@ async function loadThreads(
         ORDER BY sequence DESC LIMIT 1)
     ) AS thread
     FROM (${entries}) AS entry
-    ORDER BY entry.last_message_at DESC, entry.thread_id DESC`.execute(db);
-  return rows;
+    ORDER BY entry.last_message_at DESC, entry.thread_id DESC`;
 }
 
 /** A thread is listed once it has a message. */
 export async function listThreads(
-  db: Database,
+  { db, pool }: ServerContext,
   viewerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Thread>> {
@@ -52,7 +49,7 @@ export async function listThreads(
   const isAfterCursor = key
     ? sql`(last_message_at, thread_id) < (${key[0]}, ${key[1]})`
     : sql`true`;
-  const pageClause = sql`ORDER BY last_message_at DESC, thread_id DESC LIMIT ${limit + 1}`;
+  const pageClause = sql`ORDER BY last_message_at DESC, thread_id DESC LIMIT ${sql.lit(limit + 1)}`;
   // Each inbox is read in index order, so a resort's years of threads cost nothing.
   const entries = sql`
     SELECT latest.* FROM unnest(${selectInboxIds(viewerId)}) AS inbox (id), LATERAL (
@@ -61,17 +58,17 @@ export async function listThreads(
         AND ${isAfterCursor} AND ${buildPeerVisibility(viewerId)}
       ${pageClause}) AS latest
     ${pageClause}`;
-  const rows = await loadThreads(db, viewerId, entries);
+  const isNamed = limit === DEFAULT_PAGE_SIZE;
+  const statement = compileStatement(db, selectThreads(viewerId, entries), { isNamed });
+  const rows = await executeStatement(pool, statement, {});
   const page = buildPage(rows, limit, (row) => [row.lastMessageAt, row.thread.id]);
   return { ...page, items: page.items.map((row) => row.thread) };
 }
 
 export async function getThread(db: Database, viewerId: string, threadId: string): Promise<Thread> {
-  const [row] = await loadThreads(
-    db,
-    viewerId,
-    sql`SELECT * FROM inbox_entries WHERE thread_id = ${threadId} AND ${buildEntryAccess(viewerId)}`,
-  );
+  const entries = sql`
+    SELECT * FROM inbox_entries WHERE thread_id = ${threadId} AND ${buildEntryAccess(viewerId)}`;
+  const [row] = (await selectThreads(viewerId, entries).execute(db)).rows;
   if (!row) throw new ApiError('not_found');
   return row.thread;
 }

@@ -7,6 +7,7 @@ import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { compileStatement, executeStatement } from '../../lib/preparedQuery';
 import { selectMemberSummary } from '../accounts/users';
 import { buildMemberVisibility } from '../members/memberVisibility';
 import { buildEntryAccess } from '../messages/threadAccess';
@@ -52,21 +53,25 @@ export function getNotification(db: Database, userId: string, id: string): Promi
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
-export function getUnreadCounts(db: Database, userId: string): Promise<UnreadCounts> {
+export async function getUnreadCounts(
+  { db, pool }: ServerContext,
+  userId: string,
+): Promise<UnreadCounts> {
   const notificationCount = sql<number>`(
     SELECT count(*) FROM (
       SELECT FROM notifications
       WHERE user_id = ${userId} AND NOT read
         AND ${buildMemberVisibility('notifications.actorId', userId)}
-      LIMIT ${MAX_UNREAD_COUNT}) AS unread)`;
+      LIMIT ${sql.lit(MAX_UNREAD_COUNT)}) AS unread)`;
   const messageCount = sql<number>`(
     SELECT least(coalesce(sum(unread_count), 0), ${MAX_UNREAD_COUNT}) FROM (
       SELECT last_sequence - read_sequence AS unread_count FROM inbox_entries
       WHERE last_sequence > read_sequence AND ${buildEntryAccess(userId)}
-      LIMIT ${MAX_UNREAD_COUNT}) AS unread)`;
-  return db
-    .selectNoFrom([notificationCount.as('notifications'), messageCount.as('messages')])
-    .executeTakeFirstOrThrow();
+      LIMIT ${sql.lit(MAX_UNREAD_COUNT)}) AS unread)`;
+  const counts = sql<UnreadCounts>`
+    SELECT ${notificationCount} AS notifications, ${messageCount} AS messages`;
+  const [row] = await executeStatement(pool, compileStatement(db, counts, { isNamed: true }), {});
+  return row!;
 }
 
 export async function markNotificationRead(

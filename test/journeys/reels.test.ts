@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { mediaEndpoints } from '@sumbi/core/media/endpoints';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
+import { isProgramInstalled } from '../../dev/server/programs';
 import { VIEWPORTS } from '../support/browser';
 import { expect, test } from '../support/journey';
 import { getTestClipPath, uploadTestClip } from '../support/mediaFixtures';
@@ -106,6 +108,17 @@ test('a clip that failed to load plays after Retry', async ({ server, openDevice
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
   await expectPlaying(page, reel.key);
+});
+
+test('an HEVC clip plays once its rendition exists', async ({ server, openDevice }) => {
+  test.skip(!isProgramInstalled('ffmpeg'), 'ffmpeg is not installed');
+  const author = await server.createMember();
+  const { key } = await uploadTestClip(author, 'rotated.mov');
+  const post = await createTestPost(author, { type: 'video', mediaKeys: [key] });
+  await expect
+    .poll(() => author.call(mediaEndpoints.getMediaAccess, { params: { key } }))
+    .toMatchObject({ hasLightRendition: true });
+  await expectPlaying(await openDevice(`/clips/${post.id}`), key);
 });
 
 test('a clip from Compose plays in the feed and opens in Reels', async ({ server, openDevice }) => {

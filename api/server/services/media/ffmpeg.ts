@@ -40,7 +40,8 @@ async function runFfmpeg(input: FfmpegInput, outputArguments: string[][]): Promi
     timeout: FFMPEG_TIMEOUT_MS,
     killSignal: 'SIGKILL',
   });
-  if (completion.child.pid) setPriority(completion.child.pid, constants.priority.PRIORITY_LOW);
+  if (completion.child.pid)
+    setPriority(completion.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   try {
     await completion;
   } catch (error) {

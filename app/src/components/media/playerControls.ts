@@ -6,7 +6,7 @@ export function startPlayback(player: VideoPlayer, _view: VideoView | null): voi
 
 /** Android plays only the sound of a clip for which it has no video decoder. */
 export function isVideoTrackDecodable(player: VideoPlayer, _view: VideoView | null): boolean {
-  return player.availableVideoTracks.every((track) => track.isSupported);
+  return player.availableVideoTracks[0]?.isSupported ?? true;
 }
 
 /** `useVideoPlayer` releases a native player itself. */

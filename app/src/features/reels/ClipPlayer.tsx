@@ -12,7 +12,12 @@ import { useClipSource } from './useClipSource';
 
 const SPINNER_DELAY_MS = 500;
 
-interface ClipPlayerProps extends PlaybackProps {
+interface ClipPlaybackProps extends PlaybackProps {
+  /** An inactive clip is off screen, so it shows no controls. */
+  isActive: boolean;
+}
+
+interface ClipPlayerProps extends ClipPlaybackProps {
   media: MediaRef;
   width: number;
   /** Without a player only the poster shows. A player that is not playing preloads the clip. */
@@ -21,12 +26,13 @@ interface ClipPlayerProps extends PlaybackProps {
   children: ReactNode;
 }
 
-interface PlaybackAttemptProps extends PlaybackProps {
+interface PlaybackAttemptProps extends ClipPlaybackProps {
   mediaKey: string;
   onRetry(): void;
 }
 
-function PlaybackAttempt({ mediaKey, onRetry, ...playback }: PlaybackAttemptProps): ReactElement {
+function PlaybackAttempt(props: PlaybackAttemptProps): ReactElement {
+  const { mediaKey, isActive, onRetry, ...playback } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { source, isLoading, problem, reportStatus } = useClipSource(mediaKey, playback.isPlaying);
@@ -58,7 +64,7 @@ function PlaybackAttempt({ mediaKey, onRetry, ...playback }: PlaybackAttemptProp
       {hasSpinner && (
         <ActivityIndicator aria-label={t('states.loading')} size="large" color={colors.onMedia} />
       )}
-      {problem && <ClipProblemNotice problem={problem} onRetry={onRetry} />}
+      {isActive && problem && <ClipProblemNotice problem={problem} onRetry={onRetry} />}
     </View>
   );
 }

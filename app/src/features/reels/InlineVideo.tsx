@@ -33,6 +33,7 @@ export function InlineVideo(props: InlineVideoProps): ReactElement {
         width={width}
         contentFit={getClipFit(media, { width, height })}
         hasPlayer={isPlaying}
+        isActive={isActive}
         isPlaying={isPlaying}
         isMuted
       >

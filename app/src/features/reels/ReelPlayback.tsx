@@ -1,18 +1,29 @@
 import { fitInside, type Size } from '@sumbi/core/media/sizes';
 import type { PostMedia } from '@sumbi/core/posts/post';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { SeekBar } from '../../components/media/SeekBar';
 import type { VideoHandle } from '../../components/media/VideoSurface';
 import { useDoubleTap } from '../../hooks/useDoubleTap';
 import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
+import { useTheme } from '../../hooks/useTheme';
 import { getClipFit } from './clipFit';
 import { ClipPlayer } from './ClipPlayer';
 import { useSoundStore } from './soundStore';
 import { useIsScreenVisible } from './useIsScreenVisible';
+
+// The scrim keeps white text readable over a bright clip.
+const SCRIM_STYLE: ViewStyle = {
+  position: 'absolute',
+  bottom: 0,
+  width: '100%',
+  height: 400,
+  maxHeight: '55%',
+};
 
 interface ReelPlaybackProps {
   media: PostMedia;
@@ -28,6 +39,7 @@ interface ReelPlaybackProps {
 export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
   const { media, frame, isActive, onDoubleTap } = props;
   const { t } = useTranslation('media');
+  const { colors } = useTheme();
   const isFocused = useIsFocused();
   const isScreenVisible = useIsScreenVisible();
   const isMuted = useSoundStore((state) => state.isMuted);
@@ -63,6 +75,7 @@ export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
         contentFit={contentFit}
         // A covered screen releases its players, so stacked screens hold three in all.
         hasPlayer={isFocused}
+        isActive={isActive}
         isPlaying={isOnScreen && !isPaused && !isDragging}
         isMuted={isMuted}
         onTimeUpdate={setTimeSec}
@@ -76,6 +89,12 @@ export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
           className="flex-1"
         />
       </ClipPlayer>
+      <LinearGradient
+        pointerEvents="none"
+        colors={['transparent', colors.scrim]}
+        locations={[0, 0.62]}
+        style={SCRIM_STYLE}
+      />
       {isActive && (
         <>
           {props.children}

@@ -1,10 +1,8 @@
 import type { Size } from '@sumbi/core/media/sizes';
 import { clsx } from 'clsx';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FadeInView } from '../../components/FadeInView';
-import { useTheme } from '../../hooks/useTheme';
 import { LikeBurst } from '../feed/LikeBurst';
 import { usePostActions } from '../feed/usePostActions';
 import type { Reel } from './reel';
@@ -14,7 +12,6 @@ import { ReelPlayback } from './ReelPlayback';
 
 /** In a lower frame the action column would reach the header. */
 const MIN_COLUMN_LAYOUT_HEIGHT = 540;
-const SCRIM_HEIGHT = 440;
 
 interface ReelSlideProps {
   reel: Reel;
@@ -28,7 +25,6 @@ interface ReelSlideProps {
 export function ReelSlide(props: ReelSlideProps): ReactElement {
   const { reel, frame, bottomInset, isActive, ...sheetHandlers } = props;
   const { post, media } = reel;
-  const { colors } = useTheme();
   const actions = usePostActions(post);
   const [burstCount, setBurstCount] = useState(0);
   const isCompact = frame.height < MIN_COLUMN_LAYOUT_HEIGHT;
@@ -47,18 +43,6 @@ export function ReelSlide(props: ReelSlideProps): ReactElement {
         isActive={isActive}
         onDoubleTap={likePost}
       >
-        <LinearGradient
-          pointerEvents="none"
-          colors={['transparent', colors.scrim]}
-          locations={[0, 0.62]}
-          style={{
-            position: 'absolute',
-            bottom: 0,
-            width: '100%',
-            height: SCRIM_HEIGHT,
-            maxHeight: '65%',
-          }}
-        />
         <FadeInView pointerEvents="box-none">
           <View
             pointerEvents="box-none"

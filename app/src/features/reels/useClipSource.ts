@@ -30,6 +30,7 @@ function isFailure(status: VideoStatus): boolean {
  */
 export function useClipSource(key: string, isPlaying: boolean): ClipSource {
   const [status, setStatus] = useState<VideoStatus>('loading');
+  const [hasDecoded, setHasDecoded] = useState(false);
   const access = useMutation({
     mutationFn: () => callApi(mediaEndpoints.getMediaAccess, { params: { key } }),
     meta: { handlesError: true },
@@ -45,13 +46,15 @@ export function useClipSource(key: string, isPlaying: boolean): ClipSource {
 
   function getProblem(): ClipProblem | null {
     if (access.error) return hasErrorCode(access.error, 'not_found') ? 'removed' : 'failed';
-    if (isFailure(status)) return access.data?.hasLightRendition ? 'failed' : 'unsupported';
+    const isCodecSupported = hasDecoded || access.data?.hasLightRendition;
+    if (isFailure(status)) return isCodecSupported ? 'failed' : 'unsupported';
     return isStalled ? 'stalled' : null;
   }
 
   function reportStatus(newStatus: VideoStatus): void {
     const needsSignedSource = access.isIdle && isFailure(newStatus);
     if (needsSignedSource) access.mutate();
+    if (newStatus === 'ready') setHasDecoded(true);
     setStatus(needsSignedSource ? 'loading' : newStatus);
   }
 

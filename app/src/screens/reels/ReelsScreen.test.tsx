@@ -143,6 +143,19 @@ test('a clip without a rendition falls back to the original', async () => {
   await waitFor(() => expect(listPlayingPlayers()[0].uri).toMatch(/\?signature=signed$/));
 });
 
+test('a codec that the device lacks is named as the reason', async () => {
+  stubEndpoint(mediaEndpoints.getMediaAccess, () => ({
+    signature: 'signed',
+    hasLightRendition: false,
+  }));
+  await renderReels();
+  await emitPlayerStatus('error');
+  await waitFor(() => expect(listPlayingPlayers()[0].uri).toContain('signed'));
+  listPlayingPlayers()[0].availableVideoTracks = [{ isSupported: false }];
+  await emitPlayerStatus('readyToPlay');
+  expect(screen.getByText(/can’t play the clip’s format/)).toBeOnTheScreen();
+});
+
 test('a broken clip does not block the swipe', async () => {
   await renderReels();
   await emitPlayerStatus('error');

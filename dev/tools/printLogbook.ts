@@ -15,6 +15,7 @@ function describeProblem({ code, row, field, value }: LogProblem): string {
   const messages = {
     unreadable_value: `${field} "${value}" cannot be read`,
     missing_value: `${field} is missing`,
+    inherited_date: `date is missing and was taken from the row above (${value})`,
     assumed_unit: `${field} states no unit and was read as ${value}`,
     skipped_row: `"${value}" is not a dive and was skipped`,
     misaligned_row: `"${value}" is truncated or has more cells than the header, and was skipped`,

@@ -18,6 +18,7 @@ export type DraftFields = Omit<DiveFields, RequiredFieldName> & {
 export type ProblemCode =
   | 'unreadable_value'
   | 'missing_value'
+  | 'inherited_date'
   | 'assumed_unit'
   | 'skipped_row'
   | 'misaligned_row'

@@ -60,6 +60,7 @@ export const logFiles = {
     utc_time: 'The file has no time zone, so the entry time is in UTC.',
     not_a_dive: 'This file records another activity, not a dive.',
     no_dives: 'This file has no dives.',
+    inherited_date: 'It has no date of its own, so the date of the row above is used.',
   },
   columns: {
     title: 'Columns and units',

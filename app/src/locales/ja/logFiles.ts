@@ -61,6 +61,7 @@ export const logFiles: Translation<typeof english> = {
     utc_time: 'タイムゾーンがないため、エントリー時刻はUTCです。',
     not_a_dive: 'ダイビング以外のアクティビティの記録です。',
     no_dives: 'このファイルにはログがありません。',
+    inherited_date: '日付がないため、上の行の日付を使います。',
   },
   columns: {
     title: '列と単位',

@@ -61,6 +61,7 @@ export const logFiles: Translation<typeof english> = {
     utc_time: '파일에 시간대가 없어서 입수 시각이 UTC 기준이에요.',
     not_a_dive: '다이빙이 아닌 다른 활동의 기록이에요.',
     no_dives: '파일에 다이빙 기록이 없어요.',
+    inherited_date: '날짜가 비어 있어서 윗줄의 날짜를 사용했어요.',
   },
   columns: {
     title: '열과 단위',

@@ -61,6 +61,7 @@ export const logFiles: Translation<typeof english> = {
     utc_time: '文件没有时区，入水时间为 UTC。',
     not_a_dive: '此文件记录的不是潜水活动。',
     no_dives: '此文件中没有潜水记录。',
+    inherited_date: '没有日期，已沿用上一行的日期。',
   },
   columns: {
     title: '列和单位',

@@ -1,5 +1,6 @@
 import type { UnitSystem } from '../../dives/units';
 import type { LogProblem } from '../logFile';
+import { parseClockTime } from '../values/clockTime';
 import { MAX_LEADING_HOURS, parseMeasurement } from '../values/measurement';
 import { DIMENSION_UNITS, type Dimension, type Unit } from '../values/units';
 import { COLUMN_DIMENSIONS, type ColumnAssignment } from './columnFields';
@@ -30,7 +31,7 @@ interface ColumnEvidence {
 function findColonUnit(values: string[]): Unit | null {
   const leadingNumbers = values.filter((value) => /^\d+:\d+$/.test(value)).map(parseFloat);
   if (leadingNumbers.length === 0) return null;
-  return leadingNumbers.every((value) => value <= MAX_LEADING_HOURS) ? 'h' : 'min';
+  return leadingNumbers.every((value) => value <= MAX_LEADING_HOURS) ? 'h:mm' : 'min';
 }
 
 function collectEvidence({ field, unit }: ColumnAssignment, values: string[]): ColumnEvidence {
@@ -80,8 +81,9 @@ export function resolveUnits(
     const usualUnit = DIMENSION_UNITS[dimension][0];
     const unit = statedUnit ?? impliedUnit ?? fileUnits[dimension] ?? usualUnit;
     const isUsed = impliedUnit !== null || median !== undefined;
-    const isDoubtful = field === 'maxDepth' && (median ?? 0) > MAX_USUAL_DEPTH_M;
-    if (!statedUnit && isUsed && (unit !== usualUnit || isDoubtful)) {
+    const mayBeFeet = field === 'maxDepth' && (median ?? 0) > MAX_USUAL_DEPTH_M;
+    const mayBeClockTimes = impliedUnit === 'min' && valuesByColumn[index]!.every(parseClockTime);
+    if (!statedUnit && isUsed && (unit !== usualUnit || mayBeFeet || mayBeClockTimes)) {
       problems.push({ code: 'assumed_unit', field, value: unit });
     }
     return { field, unit };

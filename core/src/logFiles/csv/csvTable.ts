@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { LogFileError } from '../logFileError';
 import { getExcerpt } from '../values/text';
+import { createVocabulary } from '../values/vocabulary';
 import { matchHeader } from './headers';
 
 export interface CsvRow {
@@ -85,6 +86,34 @@ function joinSubheaders(headers: string[], subheaders: string[]): string[] {
   });
 }
 
+const findDatePart = createVocabulary({
+  y: 'year 년 연 연도 년도 年',
+  m: 'month 월 月',
+  d: 'day 일 日',
+});
+
+/** Joins adjacent year, month and day columns into one date column. */
+function joinDateColumns(table: CsvTable): CsvTable {
+  const index = table.headers
+    .map((header) => findDatePart(header) ?? ' ')
+    .join('')
+    .indexOf('ymd');
+  if (index === -1) return table;
+  const replaceParts = (cells: string[], date: string): string[] => [
+    ...cells.slice(0, index),
+    date,
+    ...cells.slice(index + 3),
+  ];
+  return {
+    ...table,
+    headers: replaceParts(table.headers, 'Date (y-m-d)'),
+    rows: table.rows.map(({ rowNo, cells }) => ({
+      rowNo,
+      cells: replaceParts(cells, cells.slice(index, index + 3).join('-')),
+    })),
+  };
+}
+
 export function parseCsvTable(rawText: string): CsvTable {
   const text = rawText.replace(/\r\n?/g, '\n');
   if (text.trim() === '') throw new LogFileError('empty_file');
@@ -107,5 +136,5 @@ export function parseCsvTable(rawText: string): CsvTable {
     headers = joinSubheaders(headers, nextCells);
     rows.shift();
   }
-  return { headers, rows, endsWithNewline: text.endsWith('\n') };
+  return joinDateColumns({ headers, rows, endsWithNewline: text.endsWith('\n') });
 }

@@ -3,6 +3,10 @@ import type { ColumnField } from './columnFields';
 /** These head either the entry time or the duration. The column's values decide. */
 export const AMBIGUOUS_TIME_NAMES = 'time 시간 時間 时间 zeit tid temps divetime';
 
+/** With one of these in brackets, "Temp" is not the water's and "Depth" not the maximum. */
+export const OTHER_MEASUREMENT_QUALIFIERS =
+  'air surface planned stop 기온 수면 気温 气温 水面'.split(' ');
+
 /**
  * The headers of each field, compared without case, spaces, punctuation or units. If a file has
  * several, the one that is listed first wins: the site before the town, the runtime before the
@@ -58,7 +62,7 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
     'minwatertemp minwatertemperature mintemp mintemperature lowtemp templow lowesttemperature',
     'bottomtemp bottomtemperature depthtemperature depthtemp watertempmaxdepth',
     '최저수온 바닥수온 最低水温 水底水温 水底温度',
-    'watertemp watertemperature 수온 물온도 水温 水溫 wassertemperatur wassertemp',
+    'watertemp watertemperature 수온 물온도 온도수온 温度水温 水温 水溫 wassertemperatur wassertemp',
     'temp temperature temperatur temperatura 온도 温度',
   ],
   visibility: [
@@ -92,12 +96,12 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
   he: ['he hepercent helium fhe 헬륨 ヘリウム 氦气'],
   startPressure: [
     'startpressure startingpressure pressurestart pressurein tankin airin airstart startair press start',
-    '시작압력 시작압 입수압력 시작잔압 시작공기량 開始圧 開始圧力 開始残圧 初期圧',
+    '시작압력 시작압 입수압력 시작잔압 시작공기 시작공기량 開始圧 開始圧力 開始残圧 初期圧',
     '起始压力 开始压力 初始压力 开始气压 起始气压 入水气压 anfangsdruck startdruck',
   ],
   endPressure: [
     'endpressure endingpressure pressureend pressureout tankout airout airend endair prese end',
-    '종료압력 종료압 출수압력 종료잔압 종료공기량 잔압 終了圧 終了圧力 終了残圧 残圧',
+    '종료압력 종료압 출수압력 종료잔압 종료공기 종료공기량 잔압 終了圧 終了圧力 終了残圧 残圧',
     '结束压力 结束气压 出水气压 剩余压力 残压 enddruck',
   ],
   tanks: ['ballons tanks'],

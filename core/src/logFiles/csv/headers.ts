@@ -1,19 +1,10 @@
-import { parseClockTime } from '../values/clockTime';
-import { parseDate } from '../values/dates';
 import { findUnit } from '../values/measurement';
 import type { Unit } from '../values/units';
 import { normalizeTerm } from '../values/vocabulary';
-import {
-  COLUMN_DIMENSIONS,
-  COLUMN_FIELDS,
-  TANK_FIELDS,
-  type ColumnAssignment,
-  type ColumnField,
-} from './columnFields';
-import { AMBIGUOUS_TIME_NAMES, HEADER_NAMES } from './headerNames';
-import { splitTimeRange } from './cellParsers';
+import { COLUMN_DIMENSIONS, COLUMN_FIELDS, TANK_FIELDS, type ColumnField } from './columnFields';
+import { HEADER_NAMES, OTHER_MEASUREMENT_QUALIFIERS } from './headerNames';
 
-interface HeaderMatch {
+export interface HeaderMatch {
   field: ColumnField;
   /** The position in HEADER_NAMES. Lower is better. */
   rank: number;
@@ -43,14 +34,13 @@ export function splitHeader(header: string): { name: string; annotations: string
   };
 }
 
-function findFieldUnit(field: ColumnField, texts: string[]): Unit | null {
+export function findFieldUnit(field: ColumnField, texts: string[]): Unit | null {
   const dimension = COLUMN_DIMENSIONS[field];
   return (dimension && texts.map((text) => findUnit(text, dimension)).find(Boolean)) ?? null;
 }
 
-/** Returns the fields that `header` can stand for. A unit is bracketed or ends the name. */
-export function matchHeader(header: string): HeaderMatch[] {
-  const { name, annotations } = splitHeader(header);
+/** A unit or a tank's number is among `annotations` or ends `name`. */
+function matchName(name: string, annotations: string[]): HeaderMatch[] {
   const bracketedTankNo = annotations.find((text) => /^\d+$/.test(text));
   for (let suffixLength = 0; suffixLength <= MAX_UNIT_SUFFIX_LENGTH; suffixLength += 1) {
     const stemLength = Math.max(name.length - suffixLength, 0);
@@ -67,83 +57,15 @@ export function matchHeader(header: string): HeaderMatch[] {
   return [];
 }
 
-function isMostly(values: string[], isValid: (value: string) => unknown): boolean {
-  return values.filter(isValid).length * 2 > values.length;
-}
-
-/** Rules out a field that the header allows but the values contradict. */
-function fitsValues(field: ColumnField, header: string, values: string[]): boolean {
-  if (values.length === 0) return true;
-  const isClockColumn = isMostly(values, (value) => parseClockTime(splitTimeRange(value)[0]));
-  const isNumberColumn = isMostly(values, (value) => /^[1-9]\d*([.,]0)?$/.test(value));
-  if (field === 'startPressure' || field === 'endPressure') {
-    return !isMostly(values, (value) => value.includes(':'));
-  }
-  if (field !== 'entryTime' && field !== 'exitTime') return true;
+/** Returns the fields that `header` can stand for. A bracketed word can be part of the name. */
+export function matchHeader(header: string): HeaderMatch[] {
   const { name, annotations } = splitHeader(header);
-  const durationUnit = findFieldUnit('duration', annotations);
-  if (durationUnit === 'min' || durationUnit === 's') return false;
-  // Under these headers, 200 is a pressure and not 2:00.
-  if (isNumberColumn && ['start', 'end', 'in', 'out'].includes(name)) return false;
-  // Nobody enters at 1:05, but a dive can last 105 minutes.
-  if (isMostly(values, (value) => /^[1-3]\d\d$/.test(value))) return false;
-  return isClockColumn || isMostly(values, (value) => parseDate(value)?.time);
-}
-
-/** Gives a field that no header names to the time column whose values show it. */
-function assignTimeColumns(
-  assignments: ColumnAssignment[],
-  headers: string[],
-  valuesByColumn: string[][],
-): void {
-  const hasField = (field: ColumnField): boolean =>
-    assignments.some((assignment) => assignment.field === field);
-  const timeNames = AMBIGUOUS_TIME_NAMES.split(' ');
-  headers.forEach((header, index) => {
-    const { name, annotations } = splitHeader(header);
-    const field = assignments[index]?.field;
-    if (field === 'entryTime' && !hasField('date') && isMostly(valuesByColumn[index]!, parseDate)) {
-      assignments[index] = { field: 'date', unit: null };
-    }
-    if (field === null && !hasField('duration') && timeNames.includes(name)) {
-      assignments[index] = { field: 'duration', unit: findFieldUnit('duration', annotations) };
-    }
-  });
-}
-
-/** Chooses each column's field. `valuesByColumn` holds a sample of its values that are not blank. */
-export function recognizeColumns(
-  headers: string[],
-  valuesByColumn: string[][],
-): ColumnAssignment[] {
-  const candidates = headers.flatMap((header, index) => {
-    const values = valuesByColumn[index]!;
-    return matchHeader(header)
-      .filter(({ field }) => fitsValues(field, header, values))
-      .map((match) => ({ ...match, index, isEmpty: values.length === 0 }));
-  });
-  // "Dive time" is the duration, unless another column is.
-  const isDuration = ({ field }: HeaderMatch): number => Number(field === 'duration');
-  candidates.sort(
-    (left, right) =>
-      Number(left.isEmpty) - Number(right.isEmpty) ||
-      isDuration(right) - isDuration(left) ||
-      left.rank - right.rank ||
-      left.index - right.index,
+  const qualifiers = annotations.flatMap((text) => text.split(/[\s,/]+/)).map(normalizeTerm);
+  const qualifiedNames = qualifiers.flatMap((word) => [word + name, name + word]);
+  const qualifiedName = qualifiedNames.find(
+    (candidate) => candidate !== name && matchesByName.has(candidate),
   );
-  const names = headers.map((header) => splitHeader(header).name);
-  // Subsurface exports visibility as stars.
-  const isSubsurface = ['gps', 'airtemp', 'avgdepth', 'divenumber'].every((name) =>
-    names.includes(name),
-  );
-  const takenSlots = new Set(isSubsurface ? ['visibility 1'] : []);
-  const assignments = headers.map((): ColumnAssignment => ({ field: null, unit: null }));
-  for (const { field, unit, tankNo, index } of candidates) {
-    const slot = `${field} ${TANK_FIELDS.includes(field) ? tankNo : 1}`;
-    if (assignments[index]?.field || takenSlots.has(slot)) continue;
-    assignments[index] = { field, unit };
-    takenSlots.add(slot);
-  }
-  assignTimeColumns(assignments, headers, valuesByColumn);
-  return assignments;
+  const isOtherMeasurement = qualifiers.some((word) => OTHER_MEASUREMENT_QUALIFIERS.includes(word));
+  if (!qualifiedName && isOtherMeasurement) return [];
+  return matchName(qualifiedName ?? name, [...annotations, ...qualifiers]);
 }

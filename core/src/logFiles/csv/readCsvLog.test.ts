@@ -64,6 +64,14 @@ test.each([
     { Date: '45366', Time: '0.395833333' },
     { date: '2024-03-15', entryTime: '09:30' },
   ],
+  [{ Date: '令和6年3月15日' }, { date: '2024-03-15' }],
+  [{ Date: undefined, 年: '24', 月: '03', 日: '11' }, { date: '2024-03-11' }],
+  [{ Date: '2024-03-15 09:22:06', Time: '00:58:31' }, { entryTime: '09:22' }],
+  [
+    { Depth: undefined, 'Depth (avg)': '9 m', 'Depth (max, ft)': '100' },
+    { avgDepthM: 9, maxDepthM: 30.48 },
+  ],
+  [{ 'Temp (air)': '30', 'Temp (water)': '24' }, { waterTempC: 24 }],
   [{ Depth: '１８，５' }, { maxDepthM: 18.5 }],
   [{ Depth: '35 ft  \t\t(11 m)' }, { maxDepthM: 10.668 }],
   [{ Depth: undefined, max_depth_ft: '100' }, { maxDepthM: 30.48 }],
@@ -144,6 +152,11 @@ describe('date order', () => {
 });
 
 describe('units', () => {
+  test('reads a bare number among hours and minutes as minutes', async () => {
+    const { dives } = await readRows([PLAIN_ROW, { ...PLAIN_ROW, Duration: '1:05' }]);
+    expect(dives.map(({ fields }) => fields.bottomMin)).toEqual([45, 65]);
+  });
+
   test('reads depths as feet beside Fahrenheit temperatures, and says so', async () => {
     const { dives, problems } = await readRows([{ ...PLAIN_ROW, Depth: '60', Temp: '77' }]);
     expect(dives[0].fields).toMatchObject({ maxDepthM: 18.288, waterTempC: 25 });
@@ -164,6 +177,17 @@ describe('units', () => {
 });
 
 describe('rows', () => {
+  test('takes the date of a merged cell from the row above, and says so', async () => {
+    const { dives } = await readRows([
+      { ...PLAIN_ROW, Site: 'A' },
+      { ...PLAIN_ROW, Date: '', Site: 'B' },
+    ]);
+    expect(dives[1]).toMatchObject({
+      fields: { date: '2024-03-15' },
+      problems: [{ code: 'inherited_date', row: 3 }],
+    });
+  });
+
   test('keeps a dive with an unreadable value, and names the value', async () => {
     const { dives } = await readRows([{ ...PLAIN_ROW, Depth: '18abc' }]);
     expect(dives[0]).toMatchObject({

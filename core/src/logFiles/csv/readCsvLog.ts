@@ -11,11 +11,13 @@ import { resolveUnits } from './columnUnits';
 import { findStatedUnitSystem, hasSampleTable, readSampleTable } from './csvProfiles';
 import { parseCsvTable, type CsvRow, type CsvTable } from './csvTable';
 import { resolveDateOrder, type AmbiguousDate } from './dateOrder';
-import { recognizeColumns } from './headers';
+
 import { groupColumnsByField, readCsvRow } from './readCsvRow';
+import { recognizeColumns } from './recognizeColumns';
 
 /** Fields and units are judged from this many rows, spread over the file. */
 const SAMPLE_ROW_COUNT = 300;
+const SAME_AS_ABOVE = /^(|["〃↑]|同上|상동)$/;
 const SUMMARY_LABEL =
   /^((grand |sub)?totals?|sum|summe|average|합계|총계|평균|合計|総計|合计|总计|平均)( ?[:(].*)?$/i;
 
@@ -72,6 +74,26 @@ function isDiveRow({ fields }: ImportedDive, { cells }: CsvRow): boolean {
   return hasMeasurement && !cells.some((cell) => SUMMARY_LABEL.test(cell));
 }
 
+/** A merged cell or a ditto mark leaves the later dives of a day without a date of their own. */
+function inheritDate(
+  dive: ImportedDive,
+  dateCell: string,
+  previousDate: string | null,
+): ImportedDive {
+  const { fields, problems } = dive;
+  const isDescribed = fields.placeName !== null || fields.entryTime !== null;
+  if (!previousDate || !isDescribed || !SAME_AS_ABOVE.test(dateCell)) return dive;
+  return {
+    ...dive,
+    fields: { ...fields, date: previousDate },
+    problems: problems.map((problem) =>
+      problem.field === 'date'
+        ? { ...problem, code: 'inherited_date', value: previousDate }
+        : problem,
+    ),
+  };
+}
+
 export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promise<LogFile> {
   const { onProgress } = options;
   const problems: LogProblem[] = [];
@@ -106,13 +128,18 @@ export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promi
   if (typeof dateOrder !== 'string') return { ...logFile, question: dateOrder };
 
   const columnsByField = groupColumnsByField(columns);
+  let previousDate: string | null = null;
   const dives = await mapInSlices(
     rows,
     (row) => {
       const dive = readCsvRow(row, columnsByField, dateOrder, profile);
-      if (isDiveRow(dive, row)) return [dive];
-      problems.push(describeRow('skipped_row', row));
-      return [];
+      if (!isDiveRow(dive, row)) {
+        problems.push(describeRow('skipped_row', row));
+        return [];
+      }
+      const datedDive = inheritDate(dive, row.cells[dateIndex] ?? '', previousDate);
+      previousDate = datedDive.fields.date;
+      return [datedDive];
     },
     scaleProgress(onProgress, 0.4, 1),
   );

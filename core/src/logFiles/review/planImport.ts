@@ -56,6 +56,9 @@ interface Match {
   target: Target;
 }
 
+/** Above any real day of freediving. It keeps a file with one date in every row from being quadratic. */
+const MAX_TARGETS_PER_DAY = 300;
+
 function getDayNo(date: string): number {
   return Date.parse(date) / DAY_MS;
 }
@@ -88,7 +91,8 @@ class TargetIndex {
     const dayNo = getDayNo(fields.date);
     let best: Match | null = null;
     for (const dayOffset of [0, -1, 1]) {
-      for (const target of this.targetsByDayNo.get(dayNo + dayOffset) ?? []) {
+      const targets = this.targetsByDayNo.get(dayNo + dayOffset) ?? [];
+      for (const target of targets.slice(0, MAX_TARGETS_PER_DAY)) {
         const isSameFile = target.sourceId === sourceId;
         // The dives of a backup were all kept on purpose.
         if (originalId && isSameFile) continue;

@@ -53,8 +53,15 @@ function buildDate(yearText = '', monthText = '', dayText = ''): string | undefi
   return isValid ? `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}` : undefined;
 }
 
+/** Converts a year of the Reiwa or Heisei era, which Japanese Excel can write. */
+function replaceEraYear(text: string): string {
+  return text
+    .replace(/^(?:令和|R) ?(\d{1,2}|元)/, (_match, year) => String(2018 + (Number(year) || 1)))
+    .replace(/^(?:平成|H) ?(\d{1,2}|元)/, (_match, year) => String(1988 + (Number(year) || 1)));
+}
+
 function parseCalendarDate(text: string): ParsedDate['date'] | undefined {
-  const parts = text
+  const parts = replaceEraYear(text)
     .replace(WEEKDAY, ' ')
     .trim()
     .replace(/^(\d{4}|\d{2})(\d{2})(\d{2})T?$/, '$1-$2-$3')

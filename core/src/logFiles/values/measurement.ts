@@ -17,7 +17,8 @@ const findAnyUnit = createVocabulary<Unit>({
   cuft: 'cuft cf ft3',
   min: 'min mins minute minutes minuten mn mmss 분 分 分間 分钟 分鐘',
   s: 's sec secs second seconds sek 초 秒',
-  h: 'h hr hrs hour hours std hmm hhmm hmmss hhmmss 시간 時間 小时',
+  h: 'h hr hrs hour hours std 시간 時間 小时',
+  'h:mm': 'h:mm hh:mm h:mm:ss hh:mm:ss',
 });
 
 /** Returns the unit of `dimension` that `text` names. */
@@ -99,9 +100,10 @@ function parseColonDuration(text: string, leadingUnit: Unit): number | undefined
   const [first, second] = [Number(match[1]), Number(match[2])];
   const unit = match[4] ? findUnit(match[4], 'duration') : leadingUnit;
   if (!unit) return undefined;
-  if (match[3] === undefined) return (first * 60 + second) * (unit === 'h' ? 60 : 1);
+  const startsWithHours = unit === 'h' || unit === 'h:mm';
+  if (match[3] === undefined) return (first * 60 + second) * (startsWithHours ? 60 : 1);
   // Excel rewrites a typed 45:10 as 45:10:00.
-  const isRewritten = unit !== 'h' && first > MAX_LEADING_HOURS && match[3] === '00';
+  const isRewritten = !startsWithHours && first > MAX_LEADING_HOURS && match[3] === '00';
   return isRewritten ? first * 60 + second : first * 3600 + second * 60 + Number(match[3]);
 }
 

@@ -11,7 +11,7 @@ export const DIMENSION_UNITS = {
   pressure: ['bar', 'psi', 'MPa'],
   weight: ['kg', 'lb'],
   volume: ['L', 'cuft'],
-  duration: ['min', 's', 'h'],
+  duration: ['min', 's', 'h', 'h:mm'],
 } as const;
 
 export type Dimension = keyof typeof DIMENSION_UNITS;
@@ -34,6 +34,8 @@ const CONVERTERS: Record<Unit, (value: number) => number> = {
   min: (value) => value * 60,
   s: (value) => value,
   h: (value) => value * 3600,
+  // A bare number in such a column is minutes.
+  'h:mm': (value) => value * 60,
 };
 
 /** Converts to metres, °C, bar, kilograms, litres or seconds. */

@@ -7,7 +7,7 @@ import type { SampleReader } from './sampleReaders';
 import type { XmlElement } from './xmlElement';
 import { XmlTreeBuilder } from './xmlTreeBuilder';
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 32 * 1024;
 
 /** Streams an XML file, in the encoding that it declares, and returns its root elements. */
 export async function parseXml(

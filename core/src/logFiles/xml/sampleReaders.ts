@@ -24,7 +24,7 @@ export interface SampleReader {
 }
 
 const PLAIN_SUBSURFACE_SAMPLE =
-  /<sample time='(\d+):([0-5]\d) min' depth='([\d.]+) m'(?: temp='(-?[\d.]+) C')?(?: pressure0?='([\d.]+) bar')?(?: (?!temp=|pressure0?=)\w+='[^'<]*')* ?\/>\s*/y;
+  /<sample time='(\d+):([0-5]\d) min' depth='(\d+(?:\.\d+)?) m'(?: temp='(-?\d+(?:\.\d+)?) C')?(?: pressure0?='(\d+(?:\.\d+)?) bar')?(?: (?!temp=|pressure0?=)\w+='[^'<]*')* ?\/>\s*/y;
 
 export function createSubsurfaceSampleReader(): SampleReader {
   return {
@@ -44,8 +44,10 @@ export function createSubsurfaceSampleReader(): SampleReader {
         const index = PLAIN_SUBSURFACE_SAMPLE.lastIndex;
         const match = PLAIN_SUBSURFACE_SAMPLE.exec(text);
         if (!match) return index;
-        const timeSec = Number(match[1]) * 60 + Number(match[2]);
-        profile.addSample(timeSec, Number(match[3]), Number(match[4]), Number(match[5]));
+        const timeSec = parseInt(match[1]!, 10) * 60 + parseInt(match[2]!, 10);
+        const tempC = match[4] ? parseFloat(match[4]) : NaN;
+        const pressureBar = match[5] ? parseFloat(match[5]) : NaN;
+        profile.addSample(timeSec, parseFloat(match[3]!), tempC, pressureBar);
       }
     },
   };

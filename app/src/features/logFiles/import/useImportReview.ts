@@ -53,9 +53,10 @@ export function useImportReview(files: ImportFile[]): ImportReview {
       ),
     [files, orderedDives, choices.actions],
   );
+  const hasFiles = files.length > 0;
   const findSite = useMemo(
-    () => createSiteFinder(places.filter(({ kind }) => kind === 'site')),
-    [places],
+    () => createSiteFinder(hasFiles ? places.filter(({ kind }) => kind === 'site') : []),
+    [places, hasFiles],
   );
   const suggestedLinks = useMemo(
     () => suggestSiteLinks(plan.additions, findSite),

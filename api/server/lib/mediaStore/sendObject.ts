@@ -1,6 +1,6 @@
 import type { Request, Response } from 'express';
 import { basename, extname } from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { streamResponse } from '../streamResponse';
 import type { ByteRange, ObjectStore, StoredObject } from './objectStore';
 
 const RANGE_UNSATISFIABLE = -1;
@@ -37,14 +37,10 @@ export async function sendObject(
     response.status(416).end();
     return;
   }
-  const content = request.method === 'HEAD' ? [] : await store.readObject(name, range);
+  const content = request.method === 'HEAD' ? null : await store.readObject(name, range);
   if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);
   response.type(extname(name));
   response.set('Content-Length', String(range ? range.end - range.start + 1 : size));
-  try {
-    await pipeline(content, response);
-  } catch (error) {
-    // A player closes the connection whenever it has buffered enough.
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  }
+  if (content) await streamResponse(content, response);
+  else response.end();
 }

@@ -137,6 +137,12 @@ describe('serving', () => {
     expect(headers.get('cache-control')).toMatch(/^public, .*immutable$/);
   });
 
+  test('a HEAD request reports the length', async () => {
+    const { key } = await postMedia();
+    const { headers } = await guest.fetch(`/media/${key}`, { method: 'HEAD' });
+    expect(Number(headers.get('content-length'))).toBe((await downloadMedia(guest, key)).length);
+  });
+
   test('a matching ETag is answered with 304', async () => {
     const path = `/media/${(await postMedia()).key}`;
     const headers = { 'If-None-Match': (await guest.fetch(path)).headers.get('etag') };

@@ -7,13 +7,14 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../../lib/context';
 import type { MediaStore } from '../../lib/mediaStore/mediaStore';
 import type { StoredObject } from '../../lib/mediaStore/objectStore';
+import { readSignedSubject, signSubject, type SignatureKind } from '../../lib/urlSignature';
 import type { Viewer } from '../../lib/viewer';
 import { resizeImage } from './images';
 import { findMediaRow, type MediaRow } from './mediaRows';
 import { getObjectName, getResizedFile, IMAGE_FILE, VIDEO_FILE } from './objectNames';
 import { canViewMedia } from './permissions';
-import { isSignatureValid, signMediaKey } from './signatures';
 
+const MEDIA_SIGNATURE: SignatureKind = { audience: 'media', lifetimeSec: 10 * 60 };
 // Half of libuv's thread pool, which also serves file reads and password hashing.
 const MAX_CONCURRENT_RESIZES = 2;
 
@@ -27,7 +28,7 @@ async function getViewableRow(
 ): Promise<MediaRow> {
   const row = await findMediaRow(context.db, key);
   if (row?.state !== 'ready') throw new ApiError('not_found');
-  if (signature && isSignatureValid(context, key, signature)) return row;
+  if (signature && readSignedSubject(context, MEDIA_SIGNATURE, signature) === key) return row;
   if (await canViewMedia(context.db, row, viewer)) return row;
   throw new ApiError('not_found');
 }
@@ -105,5 +106,8 @@ export async function getMediaAccess(
   viewer: Viewer | null,
 ): Promise<{ signature: string; hasLightRendition: boolean }> {
   const row = await getViewableRow(context, key, viewer);
-  return { signature: signMediaKey(context, key), hasLightRendition: row.lightFile !== null };
+  return {
+    signature: signSubject(context, MEDIA_SIGNATURE, key),
+    hasLightRendition: row.lightFile !== null,
+  };
 }

@@ -2,7 +2,6 @@
 // The entry point of a worker thread, which Node loads without a TypeScript loader.
 import {
   Conversion,
-  EncodedPacketSink,
   FilePathSource,
   FilePathTarget,
   Input,

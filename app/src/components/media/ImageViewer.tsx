@@ -41,15 +41,17 @@ function FittedImage({ image, ...access }: ImageAccess & { image: ViewerImage })
       accessible
       accessibilityLabel={alt}
       contentFit="contain"
+      cachePolicy="memory"
+      allowDownscaling={false}
       draggable={false}
       style={size}
     />
   ) : (
-    // The full-size file leaves detail to zoom into.
     <MediaImage
       {...access}
       media={image}
-      width={Infinity}
+      width={size.width}
+      isZoomable
       alt={alt}
       contentFit="contain"
       style={size}

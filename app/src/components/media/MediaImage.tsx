@@ -1,3 +1,4 @@
+import { MAX_IMAGE_EDGE_PX } from '@sumbi/core/media/limits';
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import { Image, type ImageContentFit } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
@@ -18,6 +19,8 @@ interface MediaImageProps extends ImageAccess {
   /** Without it the image is decorative. */
   alt?: string;
   contentFit?: ImageContentFit;
+  /** Loads and decodes the full-size file, whatever `width` is. */
+  isZoomable?: boolean;
   /** Replaces the default size, which is `width` at the image's aspect ratio. */
   style?: StyleProp<ViewStyle>;
   /** Replaces the icon that marks an image that did not load. */
@@ -37,7 +40,10 @@ export function MediaImage(props: MediaImageProps): ReactElement {
   // A cropped landscape image is wider than its frame.
   const croppedWidth =
     contentFit === 'cover' && typeof style.height === 'number' ? style.height * aspectRatio : 0;
-  const source = useImageSource(media.key, getRequestWidth(Math.max(width, croppedWidth)), props);
+  const widthPx = props.isZoomable
+    ? MAX_IMAGE_EDGE_PX
+    : getRequestWidth(Math.max(width, croppedWidth));
+  const source = useImageSource(media.key, widthPx, props);
   return (
     <View style={[{ overflow: 'hidden' }, style]}>
       <Image
@@ -46,6 +52,7 @@ export function MediaImage(props: MediaImageProps): ReactElement {
         placeholderContentFit={contentFit}
         contentFit={contentFit}
         cachePolicy={source.isRestricted ? 'memory' : 'memory-disk'}
+        allowDownscaling={!props.isZoomable}
         recyclingKey={media.key}
         transition={FADE_DURATION_MS}
         draggable={false}

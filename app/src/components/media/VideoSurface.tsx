@@ -38,6 +38,8 @@ export function VideoSurface({ ref, ...props }: VideoSurfaceProps): ReactElement
     configurePlayer(newPlayer, {
       loop: true,
       muted: true,
+      // A muted clip does not interrupt another app's audio.
+      audioMixingMode: 'auto',
       bufferOptions: { preferredForwardBufferDuration: FORWARD_BUFFER_SEC },
     }),
   );

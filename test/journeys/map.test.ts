@@ -61,6 +61,7 @@ test('with location denied, the map stays on the region viewed before a restart'
   const page = await openDevice('/map', { permissions: [] });
   await page.getByRole('searchbox').fill('시슬곰');
   await getListRows(page).filter({ hasText: 'SS Thistlegorm' }).click();
+  await getButton(page, 'Close').click();
   await expect(getPin(page, 'SS Thistlegorm')).toBeInViewport();
 
   await page.reload();

@@ -7,8 +7,7 @@ const MAX_LABELS = 30;
 const LABEL_HEIGHT_DP = 16;
 const PIN_SIZE_DP = 40;
 const CHARACTER_WIDTHS_DP: Record<Locale, number> = { en: 7, ko: 11, ja: 12, zh: 12 };
-/** The vertical offsets to try, in order. A label usually sits below the pin of its area. */
-const LABEL_OFFSETS_DP = [0, 30, -30, 42, -42];
+const OFFSET_BELOW_PIN_DP = 29;
 
 export interface AreaLabel extends Position {
   id: string;
@@ -37,34 +36,45 @@ function areOverlapping(first: ScreenBox, second: ScreenBox): boolean {
   );
 }
 
-/** Positions the names of the dive areas in view, leaving out those that would cover a pin or a label. */
+/**
+ * Positions the names of the dive areas in view. An area under a pin is named below that pin, and a
+ * name that would still cover a pin or another name is left out.
+ */
 export function layOutAreaLabels(
   pins: readonly Position[],
   camera: MapCamera,
   size: MapSize,
   locale: Locale,
 ): AreaLabel[] {
-  const occupiedBoxes = pins.map((pin) => ({
+  const pinBoxes = pins.map((pin) => ({
     ...projectToScreen(pin, camera),
     width: PIN_SIZE_DP,
     height: PIN_SIZE_DP,
   }));
+  const occupiedBoxes = [...pinBoxes];
   const labels: AreaLabel[] = [];
-  for (const { id, lat, lng, names } of DIVE_AREAS) {
-    const text = names[locale];
-    const box = {
-      ...projectToScreen({ lat, lng }, camera),
+  for (const area of DIVE_AREAS) {
+    const areaBox = {
+      ...projectToScreen(area, camera),
+      width: LABEL_HEIGHT_DP,
+      height: LABEL_HEIGHT_DP,
+    };
+    if (!areOverlapping(areaBox, { x: 0, y: 0, ...size })) continue;
+
+    const coveringPin = pins[pinBoxes.findIndex((pinBox) => areOverlapping(pinBox, areaBox))];
+    const { lat, lng } = coveringPin ?? area;
+    const offsetY = coveringPin ? OFFSET_BELOW_PIN_DP : 0;
+    const text = area.names[locale];
+    const { x, y } = projectToScreen({ lat, lng }, camera);
+    const labelBox = {
+      x,
+      y: y + offsetY,
       width: text.length * CHARACTER_WIDTHS_DP[locale],
       height: LABEL_HEIGHT_DP,
     };
-    if (!areOverlapping(box, { x: 0, y: 0, ...size })) continue;
-    const offsetY = LABEL_OFFSETS_DP.find(
-      (offset) =>
-        !occupiedBoxes.some((occupied) => areOverlapping({ ...box, y: box.y + offset }, occupied)),
-    );
-    if (offsetY === undefined) continue;
-    occupiedBoxes.push({ ...box, y: box.y + offsetY });
-    labels.push({ id, lat, lng, text, offsetY });
+    if (occupiedBoxes.some((occupied) => areOverlapping(labelBox, occupied))) continue;
+    occupiedBoxes.push(labelBox);
+    labels.push({ id: area.id, lat, lng, text, offsetY });
   }
   return labels.slice(0, MAX_LABELS);
 }

@@ -2,7 +2,13 @@ import { expect, test } from 'vitest';
 import { buildPlace } from '../../../test/support/placeSummaries';
 import { layOutAreaLabels } from './areaLabels';
 import type { MapCamera } from './camera';
-import { buildMarkers, getExpansionCamera, listMarkerItems, MAX_MARKERS } from './clustering';
+import {
+  buildMarkers,
+  getExpansionCamera,
+  getFocusCamera,
+  listMarkerItems,
+  MAX_MARKERS,
+} from './clustering';
 import { getDiveArea } from './diveAreas';
 import { projectLandRing } from './landRings';
 import type { MapItem } from './mapItems';
@@ -55,10 +61,15 @@ test('places at one position are listed instead of zoomed to', () => {
   expect(listMarkerItems(cluster)).toEqual(places);
 });
 
+test('focusing a place shows it apart from a close neighbour', () => {
+  const places = [126.566, 126.57].map((lng) => buildPlace({ lat: 33.2, lng }));
+  expect(clusterItems(places, getFocusCamera(places[0], places, 10))).toHaveLength(2);
+});
+
 test('an area label moves below a pin that would cover it', () => {
   const palau = getDiveArea('palau');
   const labels = layOutAreaLabels([palau], { ...palau, zoom: 8 }, PHONE, 'ko');
-  expect(labels).toMatchObject([{ text: '팔라우', offsetY: 30 }]);
+  expect(labels).toMatchObject([{ text: '팔라우', offsetY: 29 }]);
 });
 
 test('an island on the 180th meridian is drawn at both edges, not across the map', () => {

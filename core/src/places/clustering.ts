@@ -5,13 +5,20 @@ import {
   getCameraBounds,
   getWorldSize,
   MAX_ZOOM,
+  TILE_SIZE,
   type Bounds,
   type MapCamera,
   type MapSize,
 } from './camera';
-import { wrapLongitude, type Position } from './distance';
+import { findNearest, wrapLongitude, type Position } from './distance';
 import type { MapItem } from './mapItems';
-import { getBoundsCenter, getBoundsExtent, listCells, type QuadtreeNode } from './quadtree';
+import {
+  createQuadtree,
+  getBoundsCenter,
+  getBoundsExtent,
+  listCells,
+  type QuadtreeNode,
+} from './quadtree';
 
 /** Leaves room under 200 mounted markers for area labels and the user's position. */
 export const MAX_MARKERS = 160;
@@ -21,7 +28,9 @@ const CELL_SIZE_RATIO = 0.75;
 const SPACING_GROWTH = 1.25;
 /** The share of the map that an opened cluster fills, which keeps its pins clear of the controls. */
 const EXPANSION_FILL_RATIO = 0.55;
-const MAX_FIRST_EXPANSION_ZOOM = 14;
+/** One press zooms no closer than this from afar, so that some coast stays in view. */
+const MAX_FOCUS_ZOOM = 15;
+const MAX_NEIGHBOUR_DISTANCE_KM = 20;
 
 type Cell = QuadtreeNode<MapItem>;
 
@@ -158,6 +167,21 @@ export function getExpansionCamera(
   const bounds = getMarkerBounds(marker);
   const isSeparable = getBoundsExtent(bounds) * getWorldSize(MAX_ZOOM) > MIN_MARKER_SPACING_DP;
   if (!isSeparable || Math.round(camera.zoom) >= MAX_ZOOM) return null;
-  const framed = frameBounds(bounds, size, Math.max(MAX_FIRST_EXPANSION_ZOOM, camera.zoom + 3));
+  const framed = frameBounds(bounds, size, Math.max(MAX_FOCUS_ZOOM, camera.zoom + 3));
   return { ...framed, zoom: clampZoom(Math.max(framed.zoom, camera.zoom + 1)) };
+}
+
+/** Returns a camera on `target` that is just close enough to show it apart from its neighbours. */
+export function getFocusCamera(
+  target: MapItem,
+  items: readonly MapItem[],
+  minZoom: number,
+): MapCamera {
+  const otherItems = items.filter((item) => item.id !== target.id);
+  const neighbour = findNearest(otherItems, target, MAX_NEIGHBOUR_DISTANCE_KM);
+  const { lat, lng } = target;
+  if (!neighbour) return { lat, lng, zoom: minZoom };
+  const { extent } = createQuadtree([target, neighbour]);
+  const separatingZoom = Math.ceil(Math.log2(MIN_MARKER_SPACING_DP / extent / TILE_SIZE));
+  return { lat, lng, zoom: Math.max(minZoom, Math.min(separatingZoom, MAX_FOCUS_ZOOM)) };
 }

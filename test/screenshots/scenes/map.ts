@@ -6,20 +6,30 @@ import type { Scene, Translate } from '../scene';
 const MUNSEOM_PATH = `/sites/${getStarterSiteId('munseom')}`;
 const RESORT_PATH = `/resorts/${SAMPLE_RESORT_IDS.jeju}`;
 
-async function selectOnlyMatch(page: Page, query: string): Promise<void> {
-  await page.getByRole('searchbox').fill(query);
-  const rows = page.getByTestId('place-list').getByRole('button');
-  await rows.nth(1).waitFor({ state: 'detached' });
-  await rows.first().click();
-}
-
-async function showJeju(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('button', { name: t('places:showOnMap') }).click();
-  await page.getByTestId('map').getByRole('button').first().waitFor();
+async function waitForMap(page: Page): Promise<void> {
+  await page.locator('.leaflet-tile-loaded').first().waitFor({ state: 'attached' });
   await page
     .locator('.leaflet-tile:not(.leaflet-tile-loaded)')
     .first()
     .waitFor({ state: 'detached' });
+}
+
+function selectOnlyMatch(query: string): Scene['prepare'] {
+  return async (page, t) => {
+    await page.getByRole('searchbox').fill(query);
+    await page
+      .getByRole('heading', { name: t('map:list.matches', { count: 1, total: 1 }) })
+      .waitFor();
+    await page.getByTestId('place-list').getByRole('button').first().click();
+    await waitForMap(page);
+  };
+}
+
+function pressAndWaitForMap(key: string): Scene['prepare'] {
+  return async (page, t) => {
+    await page.getByRole('button', { name: t(key) }).click();
+    await waitForMap(page);
+  };
 }
 
 function scrollToHeading(key: string): Scene['prepare'] {
@@ -30,13 +40,14 @@ function scrollToHeading(key: string): Scene['prepare'] {
     });
 }
 
-function pressButton(key: string): Scene['prepare'] {
-  return (page, t) => page.getByRole('button', { name: t(key) }).click();
-}
-
 export default [
-  { name: 'map', viewer: 'guest', path: '/map' },
-  { name: 'map-close', viewer: 'diver', path: MUNSEOM_PATH, prepare: showJeju },
+  { name: 'map', viewer: 'guest', path: '/map', prepare: waitForMap },
+  {
+    name: 'map-close',
+    viewer: 'diver',
+    path: MUNSEOM_PATH,
+    prepare: pressAndWaitForMap('places:showOnMap'),
+  },
   {
     name: 'map-my-dives',
     viewer: 'diver',
@@ -59,15 +70,20 @@ export default [
     name: 'map-site-sheet',
     viewer: 'diver',
     path: '/map',
-    prepare: (page) => selectOnlyMatch(page, 'blue corner'),
+    prepare: selectOnlyMatch('blue corner'),
   },
   {
     name: 'map-resort-sheet',
     viewer: 'diver',
     path: '/map',
-    prepare: (page) => selectOnlyMatch(page, 'tangerine'),
+    prepare: selectOnlyMatch('tangerine'),
   },
-  { name: 'map-add-menu', viewer: 'diver', path: '/map', prepare: pressButton('map:add.title') },
+  {
+    name: 'map-add-menu',
+    viewer: 'diver',
+    path: '/map',
+    prepare: pressAndWaitForMap('map:add.title'),
+  },
   { name: 'site', viewer: 'diver', path: MUNSEOM_PATH },
   {
     name: 'site-conditions',
@@ -97,7 +113,7 @@ export default [
     name: 'site-position-picker',
     viewer: 'diver',
     path: `${MUNSEOM_PATH}/edit`,
-    prepare: pressButton('places:editor.pickOnMap'),
+    prepare: pressAndWaitForMap('places:editor.pickOnMap'),
   },
   { name: 'site-correction', viewer: 'diver', path: `${MUNSEOM_PATH}/edit` },
   { name: 'resort', viewer: 'diver', path: RESORT_PATH },
@@ -108,4 +124,10 @@ export default [
     prepare: scrollToHeading('places:resort.courses'),
   },
   { name: 'resort-directory-entry', viewer: 'guest', path: `/resorts/${SAMPLE_RESORT_IDS.bomok}` },
+  {
+    name: 'site-proposals',
+    viewer: 'moderator',
+    path: '/moderation',
+    prepare: (page, t) => page.getByRole('tab', { name: t('moderation:tabs.sites') }).click(),
+  },
 ] satisfies Scene[];

@@ -1,4 +1,5 @@
 import type { MapCamera } from '@sumbi/core/places/camera';
+import { getFocusCamera } from '@sumbi/core/places/clustering';
 import type { MapItem } from '@sumbi/core/places/mapItems';
 import { clsx } from 'clsx';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { getCameraAt, setMapCamera } from './cameraStore';
+import { PLACE_ZOOM, setMapCamera } from './cameraStore';
 import { isMapAvailable } from './canvas/mapAvailability';
 import { ClusteredMap, useMapSize } from './ClusteredMap';
 import { ListOverlay, ListToggleBar } from './ListOverlay';
@@ -24,6 +25,7 @@ export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement
   const hasListPane = useWindowLayout().isSplit || !hasMap;
   const [size, measureSize] = useMapSize();
   const explorer = useMapExplorer(camera, size);
+  const { index } = explorer.listing;
   const [selectedItems, setSelectedItems] = useState<MapItem[]>([]);
   const [isListOpen, setIsListOpen] = useState(false);
   const isMapCovered = isListOpen && !hasListPane;
@@ -33,9 +35,10 @@ export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement
       Keyboard.dismiss();
       setIsListOpen(false);
       setSelectedItems([item]);
-      if (hasMap) setMapCamera(getCameraAt(item, camera.zoom));
+      if (hasMap)
+        setMapCamera(getFocusCamera(item, index.items, Math.max(camera.zoom, PLACE_ZOOM)));
     },
-    [hasMap, camera.zoom],
+    [hasMap, index, camera.zoom],
   );
 
   function toggleList(): void {
@@ -63,7 +66,7 @@ export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement
             >
               {size && (
                 <ClusteredMap
-                  index={explorer.listing.index}
+                  index={index}
                   camera={camera}
                   size={size}
                   selectedItemId={selectedItems[0]?.id}
@@ -80,7 +83,7 @@ export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement
                 <MapControls camera={camera} onCameraChange={setMapCamera}>
                   {isMember && (
                     <MapButton
-                      icon="diving-scuba-flag"
+                      icon="diving-scuba"
                       label={t('kinds.dives')}
                       isOn={explorer.showsDives}
                       onPress={explorer.toggleDives}

@@ -18,7 +18,7 @@ function DiveGroupRow({ item, origin, onPress }: MapItemRowProps<DiveGroup>): Re
   const { formatDistance } = usePlaceText();
   return (
     <DistanceRow
-      icon="diving-scuba-flag"
+      icon="diving-scuba"
       tone="success"
       title={getTitle(item)}
       subtitle={t('diveCount', { count: item.diveIds.length })}

@@ -16,6 +16,8 @@ import { ClusteredMap, useMapSize } from './ClusteredMap';
 import { MapControls } from './MapControls';
 import { useMapIndex } from './useMapIndex';
 
+const ADJUSTMENT_ZOOM = 13;
+
 interface PositionPickerSheetProps {
   visible: boolean;
   /** Without it the map starts on the last viewed region. */
@@ -78,7 +80,9 @@ function PickerContent({
 }: PositionPickerSheetProps): ReactElement | null {
   const { t } = useTranslation('map');
   const lastCamera = useMapCamera();
-  const initialCamera = initialPosition ? getCameraAt(initialPosition) : lastCamera;
+  const initialCamera = initialPosition
+    ? getCameraAt(initialPosition, ADJUSTMENT_ZOOM)
+    : lastCamera;
 
   function selectPosition(position: Position): void {
     onSelect(position);

@@ -1,6 +1,8 @@
 import type { MapCamera } from '@sumbi/core/places/camera';
+import { getFocusCamera } from '@sumbi/core/places/clustering';
 import { DEFAULT_CAMERAS } from '@sumbi/core/places/defaultCamera';
 import type { Position } from '@sumbi/core/places/distance';
+import type { PlaceSummary } from '@sumbi/core/places/place';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { routes } from '../../config/routes';
@@ -48,7 +50,8 @@ export function getCameraAt({ lat, lng }: Position, currentZoom = 0): MapCamera 
   return { lat, lng, zoom: Math.max(currentZoom, PLACE_ZOOM) };
 }
 
-export function showOnMap(position: Position): void {
-  setMapCamera(getCameraAt(position));
+/** Opens the Map tab on `place`, close enough to tell it from the other `places`. */
+export function showOnMap(place: PlaceSummary, places: readonly PlaceSummary[]): void {
+  setMapCamera(getFocusCamera(place, places, PLACE_ZOOM));
   openTab(routes.map);
 }

@@ -5,7 +5,7 @@ import type { Tone } from '../../components/tones';
 import { routes } from '../../config/routes';
 
 export const PLACE_KIND_STYLES = {
-  site: { icon: 'diving-scuba-mask', tone: 'accent' },
+  site: { icon: 'waves', tone: 'accent' },
   resort: { icon: 'home-variant-outline', tone: 'resort' },
 } as const satisfies Record<PlaceKind, { icon: IconName; tone: Tone }>;
 

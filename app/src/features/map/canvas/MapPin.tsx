@@ -62,9 +62,7 @@ function Pin({ marker, isSelected }: MapPinProps): ReactElement {
         <PinShape kind={firstItem.kind} size={isSelected ? 42 : 30}>
           <Icon
             name={
-              firstItem.kind === 'dives'
-                ? 'diving-scuba-flag'
-                : PLACE_KIND_STYLES[firstItem.kind].icon
+              firstItem.kind === 'dives' ? 'diving-scuba' : PLACE_KIND_STYLES[firstItem.kind].icon
             }
             size={isSelected ? 22 : 16}
             color="onAccent"

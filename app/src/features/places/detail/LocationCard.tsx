@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { showOnMap } from '../../map/cameraStore';
 import { formatPosition } from '../formatPosition';
+import { usePlaces } from '../placeStore';
 
 /** The position and source of a place. `children` are further rows. */
 export function LocationCard({
@@ -16,13 +17,14 @@ export function LocationCard({
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation('places');
+  const places = usePlaces();
   return (
     <Card flush className="py-2">
       <ListRow
         icon="map-marker-outline"
         title={t('showOnMap')}
         subtitle={formatPosition(place)}
-        onPress={() => showOnMap(place)}
+        onPress={() => showOnMap(place, places)}
       />
       {children}
       {place.credit && (

@@ -34,7 +34,7 @@ export function MyDiveRow({
   const { formatMinutes } = useDiveTexts();
   return (
     <ListRow
-      icon="diving-scuba-flag"
+      icon="diving-scuba"
       tone="success"
       title={formatDate(fields.date, 'weekday')}
       subtitle={`#${diveNo} · ${formatMeasurement(fields.maxDepthM, 'length')} · ${formatMinutes(fields.bottomMin)}`}

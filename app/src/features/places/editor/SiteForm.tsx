@@ -86,12 +86,10 @@ export function SiteForm({
         />
         <PillGroup
           label={t('fields.difficulty')}
-          options={[
-            ...DIFFICULTIES.map((value) => ({ value, label: t(`difficulties.${value}`) })),
-            { value: null, label: t('common:states.unknown') },
-          ]}
+          options={DIFFICULTIES.map((value) => ({ value, label: t(`difficulties.${value}`) }))}
           value={difficulty}
           onChange={setDifficulty}
+          onClear={() => setDifficulty(null)}
         />
         <FormTextField
           control={control}

@@ -20,6 +20,18 @@ const MAP_OPTIONS: MapOptions = {
   trackResize: false,
 };
 
+/** Leaflet throws from a timer if it is removed during a zoom animation, so removal waits for its end. */
+function createMapCleanup(map: LeafletInstance): () => void {
+  let isZooming = false;
+  map.on('zoomanim zoomend', (event) => {
+    isZooming = event.type === 'zoomanim';
+  });
+  return () => {
+    if (isZooming) map.once('zoomend', () => setTimeout(() => map.remove()));
+    else map.remove();
+  };
+}
+
 /** Creates a Leaflet map in the element that gets the returned ref, and keeps it in step with `camera`. */
 export function useLeafletInstance({
   camera,
@@ -41,7 +53,7 @@ export function useLeafletInstance({
       const { lat, lng, zoom } = displayedCamera.current;
       const instance = createMap(container, options).setView([lat, lng], zoom);
       setMap(instance);
-      return () => void instance.remove();
+      return createMapCleanup(instance);
     },
     [animate],
   );

@@ -18,7 +18,7 @@ export function estimateGeography(position: Position): {
 /** The distance of a row from `origin`, by the flat approximation that holds at short range. */
 export function buildDistanceKm(origin: Position): RawBuilder<number> {
   const lngGap = sql`180 - abs(180 - abs(lng - ${origin.lng}))`;
-  return sql`sqrt((lat - ${origin.lat}) ^ 2 + ((${lngGap}) * cosd(lat)) ^ 2) * ${KM_PER_LATITUDE_DEGREE}`;
+  return sql`(point(lat, (${lngGap}) * cosd(lat)) <-> point(${origin.lat}, 0)) * ${KM_PER_LATITUDE_DEGREE}`;
 }
 
 export function buildRadiusCondition(origin: Position, radiusKm: number): RawBuilder<boolean> {

@@ -31,8 +31,11 @@ export async function openPlaceStorage(): Promise<PlaceStorage> {
       return { places, cursor };
     },
 
-    async writeChanges({ items, removedIds, isReset, nextCursor }) {
+    async writeChanges({ items, removedIds, isReset, previousCursor, nextCursor }) {
       const transaction = database.transaction(['places', 'syncState'], 'readwrite');
+      const storedCursor = await transaction.objectStore('syncState').get('cursor');
+      // Another tab has written since, so these changes could leave a gap in its copy.
+      if (!isReset && storedCursor !== previousCursor) return;
       // Unwrapped stores create no promise per request. The transaction reports any failure.
       const places = unwrap(transaction).objectStore('places');
       if (isReset) places.clear();

@@ -11,6 +11,8 @@ export interface CatalogueChanges {
   removedIds: string[];
   /** Removes all stored places first. */
   isReset: boolean;
+  /** The cursor with which these changes were requested. */
+  previousCursor: string | null;
   nextCursor: string;
 }
 

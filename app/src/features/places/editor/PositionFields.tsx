@@ -5,19 +5,14 @@ import { parseDecimal } from '@sumbi/core/text/decimal';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/fields/FormTextField';
+import { getKeyboardType } from '../../logbook/editor/formUnits';
 import { isMapAvailable } from '../../map/canvas/mapAvailability';
 import { PositionPickerSheet } from '../../map/PositionPickerSheet';
 import { locateUser, useUserPositionStore } from '../userPosition';
 
-// The numeric keypads of iOS have no minus key, in Safari too.
-const SIGNED_DECIMAL_KEYBOARD = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'numeric',
-  default: 'default',
-} as const);
 const AXES = ['lat', 'lng'] as const;
 const positionSchema = siteFieldsSchema.pick({ lat: true, lng: true });
 
@@ -72,7 +67,7 @@ export function PositionFields({
             name={axis}
             label={t(`editor.${axis}`)}
             hint={t(`editor.${axis}Hint`)}
-            keyboardType={SIGNED_DECIMAL_KEYBOARD}
+            keyboardType={getKeyboardType(axis)}
             autoCorrect={false}
             className="flex-1"
           />

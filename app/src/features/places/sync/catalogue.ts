@@ -76,7 +76,7 @@ export function createCatalogueSync(): () => Promise<void> {
       const { cursor, hasStorageFailed } = useCatalogueStore.getState();
       const page = await fetchChanges(cursor);
       if (page.nextCursor === cursor) return;
-      const changes = { ...page, items: page.items.map(addSearchText) };
+      const changes = { ...page, previousCursor: cursor, items: page.items.map(addSearchText) };
       applyChanges(changes);
       // Storing a later page after a failed one would move the stored cursor past a gap.
       if (!hasStorageFailed) await storage?.writeChanges(changes).catch(reportStorageFailure);

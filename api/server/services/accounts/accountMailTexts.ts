@@ -27,13 +27,13 @@ const MAIL_TEXTS: Record<Locale, MailTexts> = {
   },
   ko: {
     purposes: {
-      sign_in: { subject: 'Sumbi 로그인', linkLead: '아래 링크를 열면 Sumbi에 로그인돼요.' },
+      sign_in: { subject: '숨비 로그인', linkLead: '아래 링크를 열면 숨비에 로그인돼요.' },
       confirm_email: {
-        subject: 'Sumbi 이메일 주소를 인증해 주세요',
-        linkLead: 'Sumbi에 오신 것을 환영해요. 아래 링크를 열어 이메일 주소를 인증해 주세요.',
+        subject: '숨비 이메일 주소를 인증해 주세요',
+        linkLead: '숨비에 오신 것을 환영해요. 아래 링크를 열어 이메일 주소를 인증해 주세요.',
       },
       reset_password: {
-        subject: 'Sumbi 비밀번호 재설정',
+        subject: '숨비 비밀번호 재설정',
         linkLead: '아래 링크를 열어 새 비밀번호를 정해 주세요.',
       },
     },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../components/Icon';
@@ -11,6 +11,8 @@ import { playSelectionHaptic } from '../../services/haptics';
 import type { MenuEntry } from './menuDraft';
 
 const LONG_PRESS_DELAY_MS = 250;
+// In a narrower window the label needs the space of the feature's icon.
+const MIN_WIDTH_WITH_ICON = 360;
 
 interface MenuEditorRowProps {
   entry: MenuEntry;
@@ -24,6 +26,7 @@ interface MenuEditorRowProps {
 export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
   const { entry, canToggle, isFirst, isLast, onToggle, onMove } = props;
   const { t } = useTranslation(['settings', 'common']);
+  const showsIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
   const drag = useReorderableDrag();
   const label = t(`common:menu.${entry.feature}`);
 
@@ -40,13 +43,15 @@ export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
         tabIndex={-1}
         testID={`drag-handle-${entry.feature}`}
         onPressIn={startDrag}
-        className="w-[60px] flex-row items-center justify-center self-stretch pr-1"
+        className="min-w-12 flex-row items-center justify-center self-stretch px-2"
       >
         <Icon name="drag-vertical" color="muted" />
-        <Icon
-          name={DESTINATION_ICONS[entry.feature]}
-          color={entry.isEnabled ? 'accent' : 'muted'}
-        />
+        {showsIcon && (
+          <Icon
+            name={DESTINATION_ICONS[entry.feature]}
+            color={entry.isEnabled ? 'accent' : 'muted'}
+          />
+        )}
       </Pressable>
       <Pressable
         accessible={false}
@@ -72,7 +77,7 @@ export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
         onPress={() => onMove(1)}
       />
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={entry.isEnabled}
         disabled={!canToggle}
         onValueChange={onToggle}

@@ -68,8 +68,8 @@ export const accounts: Translation<typeof english> = {
   },
   handoff: {
     title: '앱에서 계속해요',
-    subtitle: 'Sumbi 앱에서 요청한 링크예요.',
-    openApp: 'Sumbi 앱 열기',
+    subtitle: '숨비 앱에서 요청한 링크예요.',
+    openApp: '숨비 앱 열기',
     stay: '이 브라우저에서 계속',
   },
   claim: {

@@ -6,7 +6,7 @@ export const payments: Translation<typeof english> = {
     none: '서포터가 되어 주세요',
     active: '서포터로 함께하고 있어요',
     lapsed: '멤버십이 끝났어요',
-    invitation: '멤버십은 Sumbi를 운영하는 힘이 돼요.',
+    invitation: '멤버십은 숨비를 운영하는 힘이 돼요.',
     activeUntil: '{{date}}까지 이용할 수 있어요. 고마워요.',
     endedOn: '{{date}}에 끝났어요. 올린 파일은 그대로 남아요.',
   },
@@ -29,7 +29,7 @@ export const payments: Translation<typeof english> = {
   },
   donate: {
     title: '후원하기',
-    explanation: 'Sumbi 운영비에 보태는 일회성 후원이에요. 멤버십은 포함되지 않아요.',
+    explanation: '숨비 운영비에 보태는 일회성 후원이에요. 멤버십은 포함되지 않아요.',
     suggested: '추천 금액',
     amount: '금액',
     invalidAmount: '올바른 금액을 입력해 주세요.',
@@ -59,7 +59,7 @@ export const payments: Translation<typeof english> = {
   },
   storeError: '스토어에 연결하지 못했어요.',
   errors: {
-    purchases_unavailable: '이 버전의 Sumbi에서는 결제할 수 없어요.',
+    purchases_unavailable: '이 버전의 숨비에서는 결제할 수 없어요.',
     receipt_taken: '다른 계정에서 구매한 내역이에요.',
     receipt_invalid: '스토어에서 이 구매를 확인하지 못했어요.',
     donation_too_small: '최소 후원 금액보다 적어요.',

@@ -1,6 +1,6 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { ApiError } from '@sumbi/core/contract/errors';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
@@ -30,7 +30,7 @@ function buildSession(user = buildUser(), sessionId = randomUUID()) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 /** Opens Sign-in through a guest's write action, and returns that action. */
@@ -50,18 +50,18 @@ async function openSignIn() {
 }
 
 async function submitCredentials(buttonName) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'mina@sumbi.test');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'soft coral garden');
+  await fireEventAsync.changeText(await screen.findByLabelText('E-mail'), 'mina@sumbi.test');
+  await fireEventAsync.changeText(screen.getByLabelText('Password'), 'soft coral garden');
   await pressButton(buttonName);
 }
 
 async function signUp() {
   const user = buildUser({ profileComplete: false });
   const signUpHandler = stubEndpoint(accountEndpoints.signUp, () => buildSession(user));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Create account' }));
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Create account' }));
   await submitCredentials('Create account');
-  fireEvent.changeText(await screen.findByLabelText('Display name'), 'Mina');
-  fireEvent.changeText(screen.getByLabelText('Handle'), 'mina');
+  await fireEventAsync.changeText(await screen.findByLabelText('Display name'), 'Mina');
+  await fireEventAsync.changeText(screen.getByLabelText('Handle'), 'mina');
   return { user, signUpHandler };
 }
 

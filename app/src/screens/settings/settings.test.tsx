@@ -1,8 +1,8 @@
 import { diveFieldsSchema } from '@sumbi/core/dives/dive';
 import { privacyEndpoints } from '@sumbi/core/privacy/endpoints';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { stubEndpoint } from '../../../../test/phone/apiStubs';
 import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import {
@@ -12,6 +12,8 @@ import {
 import { usePreferenceStore } from '../../stores/preferenceStore';
 import MenuEditorScreen from './MenuEditorScreen';
 import SettingsScreen from './SettingsScreen';
+
+const DISABLED_SWITCH_PROPS = Platform.OS === 'ios' ? { disabled: true } : { enabled: false };
 
 const getPreferences = () => usePreferenceStore.getState().preferences;
 
@@ -41,12 +43,12 @@ describe('the menu editor', () => {
 
   test('takes no sixth feature', () => {
     setSwitch('Reels', true);
-    expect(screen.getByLabelText('Messages')).toBeDisabled();
+    expect(screen.getByLabelText('Messages').props).toMatchObject(DISABLED_SWITCH_PROPS);
   });
 
   test('keeps the last feature on', () => {
     for (const label of ['Feed', 'Map', 'Guides']) setSwitch(label, false);
-    expect(screen.getByLabelText('Log')).toBeDisabled();
+    expect(screen.getByLabelText('Log').props).toMatchObject(DISABLED_SWITCH_PROPS);
   });
 });
 
@@ -57,9 +59,9 @@ describe('Settings', () => {
     await renderApp(<SettingsScreen />, { user });
   });
 
-  function saveEarlierDives(text) {
+  async function saveEarlierDives(text) {
     pressButton(/Earlier dives/);
-    fireEvent.changeText(screen.getByLabelText('Number of dives'), text);
+    await fireEventAsync.changeText(screen.getByLabelText('Number of dives'), text);
     pressButton('Save');
   }
 
@@ -69,12 +71,12 @@ describe('Settings', () => {
   });
 
   test('continues the numbering from a count in full-width digits', async () => {
-    saveEarlierDives('５９７');
+    await saveEarlierDives('５９７');
     expect(await screen.findByText('Your log starts at dive #598')).toBeOnTheScreen();
   });
 
   test('refuses a count that is not a whole number', async () => {
-    saveEarlierDives('12.5');
+    await saveEarlierDives('12.5');
     expect(await screen.findByText('Enter a whole number, or 0.')).toBeOnTheScreen();
   });
 

@@ -47,6 +47,7 @@ test('acceptance 2: a dive saved offline is local, and synced after reconnecting
   await expect(getDiveCards(page)).toContainText(/Local.*18 m.*45 min/);
 
   await test.step('a cold start offline shows the dive', async () => {
+    await expect(page).toHaveURL('/log');
     await page.reload();
     await expect(getDiveCards(page)).toContainText('Local');
   });

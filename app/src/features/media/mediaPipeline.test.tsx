@@ -6,6 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { randomUUID } from 'node:crypto';
 import { Linking, Platform } from 'react-native';
 import { stubEndpoint } from '../../../../test/phone/apiStubs';
+import { enableFakeTimers } from '../../../../test/phone/fakeTimers';
 import { answerUpload, fileSizes } from '../../../../test/phone/fileSystemDouble';
 import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import { listLivePlayers } from '../../../../test/phone/videoDouble';
@@ -165,10 +166,9 @@ describe('uploading', () => {
       (_file, _url, { signal }) =>
         new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
     );
-    jest.useFakeTimers();
+    enableFakeTimers();
     const failure = uploadMedia(photo, { userId: user.id }).catch((error) => error);
     await jest.advanceTimersByTimeAsync((UPLOAD_IDLE_TIMEOUT_SEC + 1) * 1000);
-    jest.useRealTimers();
     expect(await failure).toBeInstanceOf(ConnectionError);
   });
 

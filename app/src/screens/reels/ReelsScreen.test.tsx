@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { stubEndpoint } from '../../../../test/phone/apiStubs';
+import { enableFakeTimers } from '../../../../test/phone/fakeTimers';
 import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import { listLivePlayers } from '../../../../test/phone/videoDouble';
 import { InlineVideo } from '../../features/reels/InlineVideo';
@@ -74,8 +75,6 @@ beforeEach(() => {
   useSoundStore.setState(useSoundStore.getInitialState());
   stubEndpoint(postEndpoints.listPosts, () => ({ items: posts, nextCursor: null }));
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('the first reel loops muted while the next one preloads', async () => {
   await renderReels();
@@ -168,7 +167,7 @@ test('Retry replaces a stalled player', async () => {
   await renderReels();
   await emitPlayerStatus('readyToPlay');
   const [stalledPlayer] = listPlayingPlayers();
-  jest.useFakeTimers();
+  enableFakeTimers();
   await emitPlayerStatus('loading');
   act(() => jest.advanceTimersByTime(STALL_TIMEOUT_MS));
   fireEvent.press(screen.getByText('Retry'));

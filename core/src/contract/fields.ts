@@ -16,7 +16,9 @@ export const MIN_DATE = '1900-01-01';
 export const dateSchema = z.iso.date().refine((date) => date >= MIN_DATE, 'too_small');
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine((timestamp) => timestamp >= MIN_DATE, 'too_small');
+  .refine((timestamp) => timestamp >= MIN_DATE, 'too_small')
+  // ISO 8601 allows offsets up to 23:59, which no time zone has and PostgreSQL rejects.
+  .refine((timestamp) => !/[+-](1[5-9]|2\d):\d\d$/.test(timestamp), 'invalid');
 
 /** The response of an action that returns no data. */
 export const emptyResponseSchema = z.object({});

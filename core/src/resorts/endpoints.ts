@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineEndpoint } from '../contract/endpoint';
 import { dateSchema, emptyResponseSchema, idParamsSchema, idSchema } from '../contract/fields';
 import { createPageSchema, pageQuerySchema } from '../contract/paging';

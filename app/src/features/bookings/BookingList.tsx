@@ -1,5 +1,6 @@
 import type { BookingFilter } from '@sumbi/core/bookings/endpoints';
 import { BOOKING_STATES } from '@sumbi/core/bookings/stateMachine';
+import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Pill } from '../../components/Pill';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { routes } from '../../config/routes';
 import type { SplitSelection } from '../../hooks/useSplitSelection';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { openTab } from '../../lib/navigation';
 import { BookingCard } from './BookingCard';
 import { useBookings } from './bookingQueries';
@@ -37,6 +39,8 @@ export function BookingList({
   const { t } = useTranslation('bookings');
   const [filter, setFilter] = useState<BookingFilter>('live');
   const query = useBookings(filter, resortId);
+  // A mouse cannot swipe a row of pills sideways.
+  const wrapsFilters = useWindowLayout().hasRail;
   const isIncoming = resortId !== undefined;
 
   function getEmptyState(): EmptyStateProps {
@@ -67,19 +71,21 @@ export function BookingList({
   }
 
   const filterPills = (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mb-1">
-      <View role="radiogroup" aria-label={t('list.filter')} className="flex-row gap-2 px-4">
-        {(isIncoming ? INCOMING_FILTERS : OWN_FILTERS).map((option) => (
-          <Pill
-            key={option}
-            role="radio"
-            label={joinFacts([t(`states.${option}`), option === 'awaiting' && awaitingCountText])}
-            selected={option === filter}
-            onPress={() => setFilter(option)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <View
+      role="radiogroup"
+      aria-label={t('list.filter')}
+      className={clsx('flex-row gap-x-2', wrapsFilters ? 'flex-wrap' : 'px-4')}
+    >
+      {(isIncoming ? INCOMING_FILTERS : OWN_FILTERS).map((option) => (
+        <Pill
+          key={option}
+          role="radio"
+          label={joinFacts([t(`states.${option}`), option === 'awaiting' && awaitingCountText])}
+          selected={option === filter}
+          onPress={() => setFilter(option)}
+        />
+      ))}
+    </View>
   );
   return (
     <PagedList
@@ -87,7 +93,13 @@ export function BookingList({
       header={
         <View className="gap-2">
           {header}
-          {filterPills}
+          {wrapsFilters ? (
+            filterPills
+          ) : (
+            <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mb-1">
+              {filterPills}
+            </ScrollView>
+          )}
         </View>
       }
       emptyState={getEmptyState()}

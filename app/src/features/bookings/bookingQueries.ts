@@ -12,6 +12,7 @@ import {
 import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
 import { callApi } from '../../services/api/api';
 import { ESSENTIAL_QUERY, queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/refreshQueries';
 import { useCurrentUser } from '../../stores/sessionStore';
 
 /** The first element of every query key that a booking change can affect. */
@@ -28,7 +29,7 @@ function getListKey(state: BookingFilter, resortId?: string): QueryKey {
 queryClient.setQueryDefaults(getListKey('live'), ESSENTIAL_QUERY);
 
 export function refreshBookings(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [BOOKINGS_KEY] });
+  return refreshQueries([BOOKINGS_KEY]);
 }
 
 /** The member's own bookings, or with `resortId` those of a resort that they operate. */

@@ -1,12 +1,14 @@
 import { groupBoardBookings, type Board } from '@sumbi/core/bookings/desk';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { BoatDivesCard } from './BoatDivesCard';
 import { GuestSection } from './GuestSection';
 import { HeadCountCard } from './HeadCountCard';
+
+// A guest row needs about 440 dp for its avatar, facts and two controls.
+const TWO_COLUMN_MIN_WINDOW_WIDTH = 1000;
 
 interface BoardSectionsProps {
   board: Board;
@@ -16,7 +18,7 @@ interface BoardSectionsProps {
 export function BoardSections({ board, onDateChange }: BoardSectionsProps): ReactElement {
   const { t } = useTranslation(['desk', 'bookings']);
   const { formatDate } = useFormatters();
-  const { isSplit } = useWindowLayout();
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WINDOW_WIDTH;
   const sections = groupBoardBookings(board);
   const isFutureDay = board.date > board.today;
 
@@ -50,7 +52,7 @@ export function BoardSections({ board, onDateChange }: BoardSectionsProps): Reac
   return (
     <>
       <HeadCountCard board={board} sections={sections} onDateChange={onDateChange} />
-      {isSplit ? (
+      {hasTwoColumns ? (
         <View className="flex-row items-start gap-4">
           <View className="flex-1 gap-4">
             {arriving}

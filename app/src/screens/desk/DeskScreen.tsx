@@ -12,6 +12,7 @@ import { useBoard } from '../../features/desk/deskQueries';
 import { DeskTools } from '../../features/desk/DeskTools';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { goBack } from '../../lib/navigation';
+import { hasErrorCode } from '../../services/api/apiClient';
 
 export default function DeskScreen(): ReactElement {
   const { t } = useTranslation('desk');
@@ -20,7 +21,8 @@ export default function DeskScreen(): ReactElement {
   const [chosenDate, setChosenDate] = useState<string>();
   // Only today's board is stored on the device.
   const boardQuery = useBoard(id, useIsOnline() ? chosenDate : undefined);
-  const board = boardQuery.data;
+  // A removed staff member must not keep the tools of the stored board.
+  const board = hasErrorCode(boardQuery.error, 'forbidden') ? undefined : boardQuery.data;
 
   function showDate(date: string): void {
     setChosenDate(date === board?.today ? undefined : date);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildPlace } from '../../../test/support/placeSummaries';
-import { layOutAreaLabels } from './areaLabels';
+import { layOutMapLabels } from './mapLabels';
 import type { MapCamera } from './camera';
 import {
   buildMarkers,
@@ -66,10 +66,19 @@ test('focusing a place shows it apart from a close neighbour', () => {
   expect(clusterItems(places, getFocusCamera(places[0], places, 10))).toHaveLength(2);
 });
 
-test('an area label moves below a pin that would cover it', () => {
-  const palau = getDiveArea('palau');
-  const labels = layOutAreaLabels([palau], { ...palau, zoom: 8 }, PHONE, 'ko');
-  expect(labels).toMatchObject([{ text: '팔라우', offsetY: 29 }]);
+test.each([
+  ['its dive area from afar', 8, '팔라우'],
+  ['its place at close range', 12, '블루 코너'],
+])('the label below a pin names %s', (_description, zoom, text) => {
+  const { lat, lng } = getDiveArea('palau');
+  const markers = clusterItems([buildPlace({ lat, lng, names: { ko: '블루 코너' } })], {
+    lat,
+    lng,
+    zoom,
+  });
+  expect(layOutMapLabels(markers, { lat, lng, zoom }, PHONE, 'ko')).toMatchObject([
+    { text, offsetY: 29 },
+  ]);
 });
 
 test('an island on the 180th meridian is drawn at both edges, not across the map', () => {

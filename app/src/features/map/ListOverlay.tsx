@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { SearchField } from '../../components/fields/SearchField';
@@ -24,6 +24,8 @@ export function ListOverlay({
 }: ListOverlayProps): ReactElement {
   const { t } = useTranslation('places');
   const { filter, setFilter } = listProps.explorer;
+  // The filter is deferred too, so the first keystroke never shows the unfiltered list.
+  const isFilterApplied = useDeferredValue(isOpen);
 
   useFocusEffect(
     useCallback(() => {
@@ -63,7 +65,7 @@ export function ListOverlay({
           </View>
         </ScrollView>
       </View>
-      {isOpen && <MapItemList {...listProps} />}
+      {isOpen && isFilterApplied && <MapItemList {...listProps} />}
     </View>
   );
 }

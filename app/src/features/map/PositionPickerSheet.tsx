@@ -40,7 +40,10 @@ function PositionPicker({
   const index = useMapIndex(EMPTY_PLACE_FILTER, null);
   return (
     <>
-      <View onLayout={measureSize} className="flex-1 overflow-hidden bg-mapSea">
+      <View
+        onLayout={measureSize}
+        className="flex-1 overflow-hidden border-y border-border bg-mapSea"
+      >
         {size && (
           <ClusteredMap
             index={index}

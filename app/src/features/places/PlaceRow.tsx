@@ -33,7 +33,7 @@ export function DistanceRow({
     <Touchable onPress={() => onPress()} className="min-h-14 flex-row items-center gap-3 px-4 py-2">
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={2} className="text-left">
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

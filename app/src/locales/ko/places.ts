@@ -155,7 +155,7 @@ export const places: Translation<typeof english> = {
     linkFailed: '이 기기에는 열 수 있는 앱이 없어요.',
     desk: '프런트',
     manage: '관리',
-    notBookableTitle: '아직 Sumbi에서 예약할 수 없어요',
+    notBookableTitle: '아직 숨비에서 예약할 수 없어요',
     notBookableHint:
       '정보만 제공되는 곳이에요. 운영자라면 운영 권한을 신청해 페이지를 수정하고 예약을 받을 수 있어요.',
     claim: '운영 권한 신청',

@@ -1,5 +1,5 @@
 import 'leaflet/dist/leaflet.css';
-import { layOutAreaLabels } from '@sumbi/core/places/areaLabels';
+import { layOutMapLabels } from '@sumbi/core/places/mapLabels';
 import { wrapLongitude } from '@sumbi/core/places/distance';
 import type { Map as LeafletInstance } from 'leaflet';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -19,7 +19,7 @@ function MapLayers({ map, ...props }: MapCanvasProps & { map: LeafletInstance })
   const { t } = useTranslation('map');
   const { describeMarker } = useMapItemText();
   const { colors } = useTheme();
-  const areaLabels = layOutAreaLabels(markers, camera, size, useLocale());
+  const labels = layOutMapLabels(markers, camera, size, useLocale());
   const placement = { map, centerLng: wrapLongitude(camera.lng, map.getCenter().lng) };
   // A drag that starts on a pin ends with a click on it, because the pin follows the pointer.
   const hasDragged = useRef(false);
@@ -43,7 +43,7 @@ function MapLayers({ map, ...props }: MapCanvasProps & { map: LeafletInstance })
 
   return (
     <>
-      {areaLabels.map((label) => (
+      {labels.map((label) => (
         <LeafletMarker key={label.id} position={label} {...placement}>
           <div className="relative w-max" style={{ top: label.offsetY }}>
             <Text variant="micro" color="body">

@@ -1,6 +1,6 @@
 import { diveFieldsSchema } from '@sumbi/core/dives/dive';
 import type { DiveProfile } from '@sumbi/core/dives/profile';
-import type { ExportedLog } from '@sumbi/core/logFiles/writers/exportedLog';
+import type { ExportedLog } from '@sumbi/core/logFiles/writers/writerInput';
 import { randomUUID } from 'node:crypto';
 
 /** Wraps dives in memory for the writers, numbered from 1. `fields` must be within the limits. */

@@ -6,7 +6,7 @@ import { assertDiveCount } from './limits';
 import type { ImportedDive, LogFile, ProgressListener } from './logFile';
 import { LogFileError } from './logFileError';
 import { mapInSlices } from './slices';
-import { mapDivesWithProfiles, type ExportedLog } from './writers/exportedLog';
+import { mapDivesWithProfiles, type ExportedLog } from './writers/writerInput';
 
 const BACKUP_FORMAT = 'sumbi-logbook';
 /** Raise this when a field changes its meaning, and convert older dives in `readBackupDive`. */

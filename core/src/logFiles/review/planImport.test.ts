@@ -172,6 +172,13 @@ describe('numbering', () => {
     });
   });
 
+  test("ignores a newer computer's lower count", () => {
+    expect(suggestNumbering(planNumbers(600, 31), [])).toMatchObject({
+      keptDiveNo: 600,
+      nextDiveNo: 602,
+    });
+  });
+
   test('counts logged dives before and after the imported ones', () => {
     const log = buildLog({ date: '2024-01-01' }, { date: '2024-12-01' });
     expect(suggestNumbering(planNumbers(600), log)).toMatchObject({

@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { listBuddies } from '../../dives/buddies';
 import type { DiveFields } from '../../dives/dive';
 import {
@@ -7,10 +6,11 @@ import {
   type Quantity,
   type UnitSystem,
 } from '../../dives/units';
+import { BYTE_ORDER_MARK, writeCsvRow } from '../../text/csv';
 import { roundToDigits } from '../../text/decimal';
 import type { ColumnField } from '../csv/columnFields';
 import { mapInSlices } from '../slices';
-import { getDurationSec, type ExportedLog } from './exportedLog';
+import { getDurationSec, type ExportedLog } from './writerInput';
 
 export interface CsvFormat {
   units: UnitSystem;
@@ -22,11 +22,6 @@ export interface CsvFormat {
 
 type CellReader = (fields: DiveFields, diveNo: number) => string | number | null;
 type Column = [header: string, readCell: CellReader];
-
-// Without this mark, Excel reads UTF-8 in the system's legacy encoding.
-const BYTE_ORDER_MARK = '\ufeff';
-// East Asian Excel also starts a formula at the full-width signs.
-const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 
 function listColumns(format: CsvFormat, tankCount: number): Column[] {
   const { units, getFieldLabel: getLabel } = format;
@@ -96,12 +91,6 @@ function listColumns(format: CsvFormat, tankCount: number): Column[] {
   ];
 }
 
-/** Text is always quoted, so that no spreadsheet splits it at a semicolon and runs the rest. */
-function writeRow(cells: (string | number | null)[]): string {
-  const quotes = cells.map((cell) => typeof cell === 'string' && cell !== '');
-  return `${Papa.unparse([cells], { quotes, escapeFormulae: FORMULA_START })}\r\n`;
-}
-
 /** Returns one row for each dive, without profiles. */
 export async function writeCsv(log: ExportedLog, format: CsvFormat): Promise<string> {
   const tankCount = log.dives.reduce(
@@ -111,8 +100,8 @@ export async function writeCsv(log: ExportedLog, format: CsvFormat): Promise<str
   const columns = listColumns(format, tankCount);
   const rows = await mapInSlices(
     log.dives,
-    ({ fields, diveNo }) => writeRow(columns.map(([, readCell]) => readCell(fields, diveNo))),
+    ({ fields, diveNo }) => writeCsvRow(columns.map(([, readCell]) => readCell(fields, diveNo))),
     log.onProgress,
   );
-  return BYTE_ORDER_MARK + writeRow(columns.map(([header]) => header)) + rows.join('');
+  return BYTE_ORDER_MARK + writeCsvRow(columns.map(([header]) => header)) + rows.join('');
 }

@@ -1,6 +1,6 @@
 import type { DiveProfile } from '../../dives/profile';
 import { downsamplePoints, findMaximumPoint, listProfilePoints } from '../../dives/profileAnalysis';
-import { mapDivesWithProfiles, type ExportedDive, type ExportedLog } from './exportedLog';
+import { mapDivesWithProfiles, type ExportedDive, type ExportedLog } from './writerInput';
 import { escapeText, writeElement, writeValue } from './markup';
 
 /** A fact without a value is not printed. */

@@ -14,7 +14,7 @@ import {
   mapDivesWithProfiles,
   type ExportedDive,
   type ExportedLog,
-} from './exportedLog';
+} from './writerInput';
 import { escapeText, writeElement, writeValue } from './markup';
 import { UddfDefinitions } from './uddfDefinitions';
 

@@ -1,7 +1,7 @@
 import type { FieldGroup } from '@sumbi/core/dives/conflict';
 import type { DiveFields } from '@sumbi/core/dives/dive';
 import { computeTotals } from '@sumbi/core/dives/totals';
-import type { ExportedDive } from '@sumbi/core/logFiles/writers/exportedLog';
+import type { ExportedDive } from '@sumbi/core/logFiles/writers/writerInput';
 import type { PrintedFact, PrintTexts } from '@sumbi/core/logFiles/writers/writePrintHtml';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';

@@ -28,7 +28,7 @@ function SiteLinkList({ review }: { review: ImportReview }): ReactElement {
       renderItem={({ placeKey, site, fields, diveCount, isNearby, isAccepted }) => (
         <View className="px-1">
           <SwitchRow
-            label={`${formatTitle(fields)} → ${getPlaceName(site, locale)}`}
+            label={[...new Set([formatTitle(fields), getPlaceName(site, locale)])].join(' → ')}
             hint={joinTexts([
               t('logbook:diveCount', { count: diveCount }),
               t(isNearby ? 'siteLinks.nearby' : 'siteLinks.sameName'),

@@ -19,7 +19,7 @@ export function ImportResult({ receipt, onChooseFiles, onUndo }: ImportResultPro
   const footer = (
     <>
       <Button label={t('result.openLog')} onPress={() => openTab(routes.log)} />
-      <Button variant="secondary" label={t('result.importMore')} onPress={onChooseFiles} />
+      <Button variant="text" label={t('result.importMore')} onPress={onChooseFiles} />
     </>
   );
   return (

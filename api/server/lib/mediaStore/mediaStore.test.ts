@@ -7,7 +7,7 @@ import { buffer, text } from 'node:stream/consumers';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createMediaStore, type MediaStore } from './mediaStore';
 
-const { TEST_S3_URL } = process.env;
+const TEST_S3_URL = process.env.TEST_S3_URL;
 const MEDIA_DIR = await mkdtemp(join(tmpdir(), 'sumbi-store-'));
 afterAll(() => rm(MEDIA_DIR, { recursive: true }));
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { NewMedia } from '@sumbi/core/media/endpoints';
-import { findExceededLimit, getMediaQuotaBytes } from '@sumbi/core/media/limits';
+import { findExceededLimit, getMediaQuotaBytes, MEGABYTE } from '@sumbi/core/media/limits';
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -8,10 +8,14 @@ import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { convertToMediaRef } from './mediaRows';
 
+// A poster has no reservation of its own, so every video is charged for one.
+const POSTER_QUOTA_BYTES = MEGABYTE;
+
 async function getUsedBytes(db: Database, ownerId: string): Promise<number> {
+  const rowBytes = sql`bytes + CASE kind WHEN 'video' THEN ${POSTER_QUOTA_BYTES} ELSE 0 END`;
   const { usedBytes } = await db
     .selectFrom('media')
-    .select(sql<number>`coalesce(sum(bytes), 0)::bigint`.as('usedBytes'))
+    .select(sql<number>`coalesce(sum(${rowBytes}), 0)::bigint`.as('usedBytes'))
     .where('ownerId', '=', ownerId)
     .executeTakeFirstOrThrow();
   return usedBytes;

@@ -1,4 +1,5 @@
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
+import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -11,6 +12,8 @@ import { ClipProblemNotice } from './ClipProblemNotice';
 import { useClipSource } from './useClipSource';
 
 const SPINNER_DELAY_MS = 500;
+// The blurred poster fills the space beside a clip that shows whole.
+const BACKDROP_STYLE = [StyleSheet.absoluteFill, { opacity: 0.35 }];
 
 interface ClipPlaybackProps extends PlaybackProps {
   /** An inactive clip is off screen, so it shows no controls. */
@@ -75,6 +78,14 @@ export function ClipPlayer(props: ClipPlayerProps): ReactElement {
   const [attemptNo, setAttemptNo] = useState(1);
   return (
     <View className="absolute inset-0 overflow-hidden">
+      {playback.contentFit === 'contain' && media.thumbhash && (
+        <Image
+          source={{ thumbhash: media.thumbhash }}
+          accessibilityLabel=""
+          draggable={false}
+          style={BACKDROP_STYLE}
+        />
+      )}
       <MediaImage
         media={media}
         width={width}

@@ -23,19 +23,14 @@ export function ClipProblemNotice({ problem, onRetry }: ClipProblemNoticeProps):
   return (
     <View
       role="status"
-      className="w-[62%] max-w-[280px] items-center gap-2 rounded-card bg-scrim p-4"
+      className="w-[62%] max-w-[280px] items-center gap-2 rounded-card bg-media p-4"
     >
       <Icon name={PROBLEM_ICONS[problem]} size={26} color="onMedia" />
       <Text variant="caption" color="onMedia" className="text-center">
         {t(`problems.${problem}`)}
       </Text>
       {problem !== 'removed' && (
-        <Button
-          variant="secondary"
-          label={t('common:actions.retry')}
-          onPress={onRetry}
-          className="mt-1 self-stretch"
-        />
+        <Button label={t('common:actions.retry')} onPress={onRetry} className="mt-1 self-stretch" />
       )}
     </View>
   );

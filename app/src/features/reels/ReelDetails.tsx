@@ -29,7 +29,13 @@ function MainDiveFacts({ facts }: { facts: DiveFacts }): ReactElement {
 }
 
 /** A summary of the post. Its whole text and all of its dive facts are above its comments. */
-export function ReelDetails({ post, isCompact }: { post: Post; isCompact: boolean }): ReactElement {
+export function ReelDetails({
+  post,
+  hasCaption,
+}: {
+  post: Post;
+  hasCaption: boolean;
+}): ReactElement {
   const { t } = useTranslation('reels');
   const { author } = post;
   return (
@@ -49,13 +55,13 @@ export function ReelDetails({ post, isCompact }: { post: Post; isCompact: boolea
         </Touchable>
         {!post.isFollowingAuthor && <FollowButton compact member={author} isFollowing={false} />}
       </View>
-      {!isCompact && post.text !== '' && (
+      {hasCaption && post.text !== '' && (
         <LinkedText text={post.text} color="onMedia" numberOfLines={2} />
       )}
       <View className="flex-row">
         <PlaceLink post={post} color="onMedia" />
       </View>
-      {!isCompact && post.diveFacts && <MainDiveFacts facts={post.diveFacts} />}
+      {hasCaption && post.diveFacts && <MainDiveFacts facts={post.diveFacts} />}
     </View>
   );
 }

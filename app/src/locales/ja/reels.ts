@@ -18,6 +18,6 @@ export const reels: Translation<typeof english> = {
   underReview: '確認中',
   empty: {
     title: 'リールはまだありません',
-    hint: '最近のダイビングを60秒以内の動画でシェアしましょう。',
+    hint: '海の中の60秒をシェアしましょう。',
   },
 };

@@ -18,6 +18,6 @@ export const reels: Translation<typeof english> = {
   underReview: '검토 중',
   empty: {
     title: '아직 릴스가 없어요',
-    hint: '지난 다이빙의 순간을 60초 영상으로 나눠 보세요.',
+    hint: '다이빙의 순간을 60초로 나눠 보세요.',
   },
 };

@@ -18,6 +18,6 @@ export const reels: Translation<typeof english> = {
   underReview: '审核中',
   empty: {
     title: '还没有短视频',
-    hint: '用 60 秒以内的视频分享你最近的一次潜水。',
+    hint: '用 60 秒分享你的潜水瞬间。',
   },
 };

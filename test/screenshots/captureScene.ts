@@ -3,7 +3,7 @@ import type { Locale } from '@sumbi/core/contract/fields';
 import { createInstance } from 'i18next';
 import type { Browser, Page } from 'playwright-core';
 import type { SampleContext } from '../../dev/sample/loadSampleContent';
-import { collectPageErrors, openDevicePage, VIEWPORTS } from '../support/browser';
+import { collectPageErrors, isContentShown, openDevicePage, VIEWPORTS } from '../support/browser';
 import type { TestServer } from '../support/testServer';
 import type { Scene, Translate } from './scene';
 import type { Variant } from './variants';
@@ -28,20 +28,12 @@ async function createTranslate(locale: Locale): Promise<Translate> {
 }
 
 async function waitForContent(page: Page): Promise<void> {
-  await page.waitForFunction(() => {
-    const isLoading = [...document.querySelectorAll('[data-testid=loading]')].some((spinner) =>
-      spinner.checkVisibility(),
-    );
-    const hasPendingImage = [...document.images].some(
-      (image) => !image.complete && image.loading !== 'lazy',
-    );
-    return (
-      document.body.innerText !== '' &&
-      !isLoading &&
-      !hasPendingImage &&
-      document.fonts.status === 'loaded'
-    );
-  });
+  await page.waitForFunction(isContentShown);
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
   await page.waitForTimeout(TRANSITION_MS);
 }
 

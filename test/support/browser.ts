@@ -77,3 +77,11 @@ export function collectPageErrors(page: Page, errors: string[]): void {
     if (message.type() === 'error' && !isNetworkLog) errors.push(message.text());
   });
 }
+
+/** Runs in the page. It holds once a screen has rendered and shows no loading indicator. */
+export function isContentShown(): boolean {
+  const spinners = [...document.querySelectorAll('[data-testid=loading]')];
+  return (
+    Boolean(document.body?.innerText) && !spinners.some((spinner) => spinner.checkVisibility())
+  );
+}

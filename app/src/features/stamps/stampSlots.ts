@@ -2,8 +2,8 @@ import { getDistanceKm } from '@sumbi/core/places/distance';
 import { DIVE_MILESTONES, type Stamp, type StampKind } from '@sumbi/core/stamps/stamp';
 import type { PlaceSummary } from '@sumbi/core/places/place';
 
-const NEARBY_SLOT_COUNT = 6;
-const MAX_NEARBY_DISTANCE_KM = 300;
+const NEARBY_SLOT_COUNT = 8;
+const MAX_NEARBY_DISTANCE_KM = 1500;
 
 export interface StampSlot {
   kind: StampKind;

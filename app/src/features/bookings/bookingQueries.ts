@@ -3,15 +3,9 @@ import type { Booking, BookingDetail } from '@sumbi/core/bookings/booking';
 import { bookingEndpoints, type BookingFilter } from '@sumbi/core/bookings/endpoints';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@sumbi/core/contract/paging';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
-import {
-  keepPreviousData,
-  useQuery,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
 import { callApi } from '../../services/api/api';
-import { ESSENTIAL_QUERY, queryClient } from '../../services/queryClient';
 import { refreshQueries } from '../../services/refreshQueries';
 import { useCurrentUser } from '../../stores/sessionStore';
 
@@ -21,27 +15,21 @@ export const BOOKINGS_KEY = 'bookings';
 /** No event marks the resort's midnight, which changes the allowed actions. */
 export const DATE_REFRESH_INTERVAL_MS = MINUTE_MS;
 
-function getListKey(state: BookingFilter, resortId?: string): QueryKey {
-  return [BOOKINGS_KEY, 'list', state, resortId ?? null];
-}
-
-// The member's live bookings hold their passes.
-queryClient.setQueryDefaults(getListKey('live'), ESSENTIAL_QUERY);
-
 export function refreshBookings(): Promise<void> {
   return refreshQueries([BOOKINGS_KEY]);
 }
 
 /** The member's own bookings, or with `resortId` those of a resort that they operate. */
 export function useBookings(state: BookingFilter, resortId?: string): PagedQuery<Booking> {
+  const holdsPasses = state === 'live' && !resortId;
   // One page holds all of the member's passes, so that each opens offline.
-  const limit = state === 'live' && !resortId ? MAX_PAGE_SIZE : DEFAULT_PAGE_SIZE;
+  const limit = holdsPasses ? MAX_PAGE_SIZE : DEFAULT_PAGE_SIZE;
   return usePagedQuery({
-    queryKey: getListKey(state, resortId),
+    queryKey: [BOOKINGS_KEY, 'list', state, resortId ?? null],
     fetchPage: (cursor) =>
       callApi(bookingEndpoints.listBookings, { query: { state, resortId, cursor, limit } }),
     enabled: useCurrentUser() !== null,
-    persisted: !resortId && state !== 'live',
+    persisted: holdsPasses ? 'essential' : !resortId,
   });
 }
 

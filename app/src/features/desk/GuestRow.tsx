@@ -49,10 +49,10 @@ function GuestFacts({ booking, isExpanded }: GuestRowProps): ReactElement {
   const { guestCertLevel, party, course, note } = booking;
   const renterCount = party.filter((member) => Object.keys(member.rentals).length > 0).length;
   const mainFacts = joinFacts([
+    !isExpanded && formatPassCode(booking.code),
     isExpanded ? formatStay(booking) : t('diverCount', { count: booking.divers }),
     booking.walkInName !== null && t('walkIn'),
     guestCertLevel && t(`common:certLevels.${guestCertLevel}`),
-    !isExpanded && formatPassCode(booking.code),
   ]);
   const extraFacts = booking.reason
     ? formatReason(booking.reason, booking.reasonNote)

@@ -1,5 +1,5 @@
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
-import { DAY_MS, MINUTE_MS } from '@sumbi/core/time/calendar';
+import { MINUTE_MS } from '@sumbi/core/time/calendar';
 import { strFromU8, unzipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 import {

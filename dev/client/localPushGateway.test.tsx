@@ -3,11 +3,13 @@ import { clearSession } from '@sumbi/app/src/stores/sessionStore';
 import { memberEndpoints } from '@sumbi/core/members/endpoints';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
-import { renderRoutes, startStandIn } from '../../test/phone/renderRoutes';
+import { preloadRoutes, renderRoutes, startStandIn } from '../../test/phone/renderRoutes';
 import { createLocalPushGateway } from './localPushGateway';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+
+preloadRoutes(['notifications', 'members/[handle]']);
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -12,7 +12,17 @@ import './renderApp';
 // expo-router's Reanimated mock creates shared values anew on each render, which remounts list rows.
 jest.dontMock('react-native-reanimated');
 
+// React Native loads its components on first use, so a file's first test may have to transform them.
+jest.setTimeout(240_000);
+
 const ROUTE_DIRECTORY = join(__dirname, '../../app/app');
+
+/** Call it at the top level: with a cold transform cache, a route loads too slowly for findBy. */
+export function preloadRoutes(routePaths) {
+  for (const routePath of ['_layout', '(tabs)/_layout', ...routePaths]) {
+    jest.requireActual(join(ROUTE_DIRECTORY, routePath));
+  }
+}
 
 /** Connects the app's requests and socket to a new, empty stand-in until the test ends. */
 export function startStandIn() {

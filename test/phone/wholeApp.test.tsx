@@ -8,9 +8,22 @@ import { randomUUID } from 'node:crypto';
 import { openTestThread, sendTestMessage } from '../support/messageFixtures';
 import { createTestPost } from '../support/postFixtures';
 import { stubEndpoint } from './apiStubs';
-import { renderRoutes, startStandIn } from './renderRoutes';
+import { preloadRoutes, renderRoutes, startStandIn } from './renderRoutes';
 
 jest.mock('react-native-maps', () => require('./mapsDouble'));
+
+const TAB_NAMES = [
+  'feed',
+  'reels',
+  'map',
+  'log',
+  'guides',
+  'marine-life',
+  'bookings',
+  'messages',
+  'profile',
+];
+preloadRoutes(TAB_NAMES.map((name) => `(tabs)/${name}`));
 
 async function createActiveMember(standIn, menuOrder) {
   const member = standIn.createMember({ displayName: 'Mina', bio: 'Weekends in Jeju', menuOrder });

@@ -1,3 +1,4 @@
+import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { memberEndpoints } from '@sumbi/core/members/endpoints';
 import { messageEndpoints } from '@sumbi/core/messages/endpoints';
 import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
@@ -5,7 +6,9 @@ import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { DAY_MS } from '@sumbi/core/time/calendar';
 import { expect, test } from 'vitest';
 import { startSuiteServer } from '../../../../test/support/apiSuite';
+import { insertBooking } from '../../../../test/support/bookingFixtures';
 import { openTestThread, sendTestMessage } from '../../../../test/support/messageFixtures';
+import { insertResort } from '../../../../test/support/placeFixtures';
 import { createTestPost } from '../../../../test/support/postFixtures';
 
 const server = await startSuiteServer();
@@ -39,6 +42,20 @@ test('follow, unfollow and follow notifies once', async () => {
   await follower.call(memberEndpoints.followMember, { params: { id: member.id } });
 
   expect(await listNotifications(member)).toMatchObject([{ kind: 'follow', refId: follower.id }]);
+});
+
+test("a booking notification names the resort in the reader's language", async () => {
+  const [guest, operator] = [
+    await server.createMember({ locale: 'ko' }),
+    await server.createMember(),
+  ];
+  const resortId = await insertResort(server.db, [operator.id], {
+    names: '{"ko":"바다 다이버스"}',
+  });
+  const id = await insertBooking(server.db, { userId: guest.id, resortId });
+  await operator.call(bookingEndpoints.confirmBooking, { params: { id }, body: {} });
+
+  expect(await listNotifications(guest)).toMatchObject([{ subjectName: '바다 다이버스' }]);
 });
 
 test('a muted category creates no notification, and its messages still arrive', async () => {

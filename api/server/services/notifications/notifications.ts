@@ -19,9 +19,14 @@ function selectNotifications(
   db: Database,
   userId: string,
 ): SelectQueryBuilder<Schema, 'notifications', Notification> {
+  const localizedResortName = sql`CASE WHEN starts_with(kind, 'booking_') THEN (
+    SELECT resorts.names ->> (SELECT locale FROM users WHERE id = ${userId})
+    FROM bookings JOIN resorts ON resorts.id = bookings.resort_id
+    WHERE bookings.id = notifications.ref_id) END`;
   return db
     .selectFrom('notifications')
-    .select(['id', 'userId', 'kind', 'refId', 'subjectName', 'read', 'createdAt'])
+    .select(['id', 'userId', 'kind', 'refId', 'read', 'createdAt'])
+    .select(sql<string | null>`coalesce(${localizedResortName}, subject_name)`.as('subjectName'))
     .select((eb) =>
       eb
         .selectFrom('users')

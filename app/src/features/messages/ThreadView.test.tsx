@@ -3,8 +3,11 @@ import { messageEndpoints } from '@sumbi/core/messages/endpoints';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { stubEndpoint } from '../../../../test/phone/apiStubs';
-import { renderRoutes, startStandIn } from '../../../../test/phone/renderRoutes';
+import { preloadRoutes, renderRoutes, startStandIn } from '../../../../test/phone/renderRoutes';
 import { openTestThread, sendTestMessage } from '../../../../test/support/messageFixtures';
+import './MessageList';
+
+preloadRoutes(['threads/[id]']);
 
 async function openConversation() {
   const standIn = startStandIn();

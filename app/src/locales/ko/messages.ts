@@ -7,7 +7,7 @@ export const messages: Translation<typeof english> = {
   },
   send: '보내기',
   bookingOn: '{{date}} 예약',
-  hiddenMessage: '운영자가 숨긴 메시지예요',
+  hiddenMessage: '관리자가 숨긴 메시지예요',
   composer: {
     label: '메시지',
     addPhoto: '사진 추가',

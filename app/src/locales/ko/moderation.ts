@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const moderation: Translation<typeof english> = {
   errors: {
-    report_already_decided: '다른 운영자가 이미 처리했어요.',
+    report_already_decided: '다른 관리자가 이미 처리했어요.',
   },
   report: {
     titles: {
@@ -12,7 +12,7 @@ export const moderation: Translation<typeof english> = {
       message: '메시지 신고',
       member: '회원 신고',
     },
-    hint: '운영자가 내용을 검토해요. 누가 신고했는지는 작성자에게 알리지 않아요.',
+    hint: '관리자가 내용을 검토해요. 누가 신고했는지는 작성자에게 알리지 않아요.',
     reason: '어떤 문제가 있나요?',
     note: '자세한 내용 (선택)',
     send: '신고하기',
@@ -26,7 +26,7 @@ export const moderation: Translation<typeof english> = {
     wildlife_harm: '해양 생물 훼손',
     other: '기타',
   },
-  moderatorsOnly: '운영자 전용 화면이에요',
+  moderatorsOnly: '관리자 전용 화면이에요',
   moderatorsOnlyHint: '문제가 있는 내용은 해당 메뉴에서 신고해 주세요.',
   tabs: {
     reports: '신고',
@@ -69,7 +69,7 @@ export const moderation: Translation<typeof english> = {
     restore: '복원했어요. 작성자에게 알렸어요.',
     dismiss: '신고를 기각했어요.',
   },
-  formerModerator: '전 운영자',
+  formerModerator: '전 관리자',
   credits: {
     hide: '{{name}}님이 숨김',
     auto_hide: '자동으로 숨김',

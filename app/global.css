@@ -26,3 +26,10 @@ input.system-picker:focus-within {
 textarea {
   field-sizing: content;
 }
+
+/* The stack hides a covered screen with display: none, where a list measures its rows as 0 high and
+   loses its scroll position. This hides the screen but keeps its layout. */
+#app-content [aria-hidden='true'][style*='display: none']:has([role='main']) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -10,6 +10,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   createApiCaller,
   createMember,
@@ -48,6 +49,14 @@ export interface TestServer {
   runQueuedJobs(): Promise<void>;
   runScheduledJob(name: string): Promise<void>;
   stop(): Promise<void>;
+}
+
+const JOB_RELEASE_POLL_INTERVAL_MS = 20;
+
+/** graphile-worker stores a job's result without awaiting it, so `runOnce` can return first. */
+async function waitForJobRelease({ pool }: ServerContext): Promise<void> {
+  const query = 'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL';
+  while ((await pool.query(query)).rowCount !== 0) await sleep(JOB_RELEASE_POLL_INTERVAL_MS);
 }
 
 /** Starts the real server on a new database, with its own SMTP inbox and media directory. */
@@ -99,6 +108,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         noHandleSignals: true,
       };
       await runOnce(workerOptions, createTaskList(createAllJobs(context)));
+      await waitForJobRelease(context);
     },
     async runScheduledJob(name) {
       const job = createAllJobs(context).find((handler) => handler.name === name);

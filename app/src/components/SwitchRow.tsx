@@ -30,7 +30,12 @@ export function SwitchRow({
         <Text color="title">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+      />
     </View>
   );
 }

@@ -9,7 +9,6 @@ import {
   TEST_PASSWORD,
 } from '../../../../test/support/accountFixtures';
 import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { waitForJobRelease } from '../../../../test/support/jobRelease';
 
 const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
 const LINK_REJECTED = { code: 'mail_link_rejected' };
@@ -131,7 +130,6 @@ describe('an unconfirmed address', () => {
     server.inbox.isUnavailable = true;
     await server.guest.call(accountEndpoints.signUp, { body });
     await server.runQueuedJobs();
-    await waitForJobRelease(server);
     server.inbox.isUnavailable = false;
     server.clock.advanceBy(25 * HOUR_MS);
     const { token } = await deliverAccountMail(server, body.email);

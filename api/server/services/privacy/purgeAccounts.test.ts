@@ -4,7 +4,6 @@ import { readdir } from 'node:fs/promises';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { createPasswordMember, TEST_PASSWORD } from '../../../../test/support/accountFixtures';
 import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { waitForJobRelease } from '../../../../test/support/jobRelease';
 import { uploadTestImage } from '../../../../test/support/mediaFixtures';
 import { createActiveMember } from '../../../../test/support/memberActivity';
 
@@ -55,7 +54,6 @@ describe('the purge of a member who has used every feature', () => {
     await member.call(allEndpoints.requestDeletion, { body: {} });
     await server.guest.call(allEndpoints.requestMagicLink, { body: { email: member.email } });
     await server.runQueuedJobs();
-    await waitForJobRelease(server);
     await runPurgeAfter(30);
   });
 

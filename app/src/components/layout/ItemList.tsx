@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../config/tokens';
+import { ListCell } from './ListCell';
 
 export interface ItemListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -45,6 +46,7 @@ export function ItemList<Item>({
       tabIndex={0}
       keyExtractor={getKey}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <ListColumn flush={flush}>{header}</ListColumn> : null}
       keyboardShouldPersistTaps="handled"
       // Otherwise a row that is added at the top stays above the viewport.

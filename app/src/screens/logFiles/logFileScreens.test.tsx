@@ -63,7 +63,10 @@ function readFixture(name) {
 
 async function pressButton(name) {
   const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
+  // The handler can wait for a confirmation, so its promise must not be returned.
+  await act(async () => {
+    fireEvent.press(buttons.at(-1));
+  });
 }
 
 async function chooseFile(

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@sumbi/core/time/calendar';
 import type { SampleContext } from '../loadSampleContent';
 import type { SampleHandle } from '../members';
 import { publishSamplePost } from '../publishSamplePost';

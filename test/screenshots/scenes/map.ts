@@ -1,7 +1,7 @@
 import { getStarterSiteId } from '@sumbi/api/server/services/places/starterSites';
 import type { Page } from 'playwright-core';
 import { SAMPLE_PRIVATE_SITE_ID, SAMPLE_RESORT_IDS } from '../../../dev/sample/places';
-import type { Scene, Translate } from '../scene';
+import type { Scene } from '../scene';
 
 const MUNSEOM_PATH = `/sites/${getStarterSiteId('munseom')}`;
 const RESORT_PATH = `/resorts/${SAMPLE_RESORT_IDS.jeju}`;

@@ -1,6 +1,7 @@
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { MemberCaller } from '../server/apiCaller';
 import { uploadMediaFile } from '../server/uploadMedia';
@@ -10,6 +11,9 @@ import { createSeededRandom, type SeededRandom } from './seededRandom';
 
 const LONG_EDGE_PX = 1080;
 const JPEG_QUALITY = 90;
+
+// Rendering occupies libuv's thread pool, which new database connections also need.
+const limitConcurrency = pLimit(2);
 
 export interface PictureOptions {
   subject?: SubjectName;
@@ -55,5 +59,7 @@ export async function uploadSamplePicture(
   seed: number | string,
   options?: PictureOptions,
 ): Promise<MediaRef> {
-  return uploadMediaFile(member, await createSamplePicture(seed, options), 'image/jpeg');
+  return limitConcurrency(async () =>
+    uploadMediaFile(member, await createSamplePicture(seed, options), 'image/jpeg'),
+  );
 }

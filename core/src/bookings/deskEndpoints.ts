@@ -62,7 +62,8 @@ export const deskEndpoints = {
   cancelForWeather: defineEndpoint({
     method: 'POST',
     path: '/resorts/:id/weather-cancellations',
-    summary: 'Cancels confirmed bookings and declines requests for weather. It skips all others.',
+    summary:
+      "Cancels confirmed bookings and today's check-ins, and declines requests. It skips all others.",
     access: 'member',
     params: idParamsSchema,
     body: z.object({ bookingIds: bookingIdsSchema, note: bookingNoteSchema.default('') }),

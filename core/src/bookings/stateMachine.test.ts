@@ -28,6 +28,7 @@ const EXPECTED_TRANSITIONS: Record<string, [BookingState, DayName[]]> = {
   'requested expire system': ['declined', ['last', 'after']],
   'confirmed cancel guest': ['cancelled', ['before']],
   'confirmed cancel operator': ['cancelled', ['before', 'first', 'last']],
+  'confirmed cancel_for_weather operator': ['cancelled', ['before', 'first', 'last']],
   'confirmed check_in operator': ['checked_in', ['first', 'last']],
   'confirmed no_show operator': ['cancelled', ['first', 'last']],
   'confirmed request_change guest': ['confirmed', ['before', 'first', 'last']],
@@ -35,6 +36,7 @@ const EXPECTED_TRANSITIONS: Record<string, [BookingState, DayName[]]> = {
   'confirmed accept_change operator': ['confirmed', ['before', 'first', 'last']],
   'confirmed decline_change operator': ['confirmed', ['before', 'first', 'last']],
   'confirmed complete system': ['completed', ['after']],
+  'checked_in cancel_for_weather operator': ['cancelled', ['first']],
   'checked_in undo_check_in operator': ['confirmed', ['first']],
   'checked_in complete system': ['completed', ['after']],
 };

@@ -22,6 +22,7 @@ export const BOOKING_ACTIONS = [
   'confirm',
   'decline',
   'cancel',
+  'cancel_for_weather',
   'check_in',
   'undo_check_in',
   'no_show',
@@ -97,6 +98,8 @@ const TRANSITIONS: Transition[] = [
   { role: 'operator', action: 'confirm', from: ['requested'], to: 'confirmed', guards: [requireNotOverdue] },
   { role: 'operator', action: 'decline', from: ['requested'], to: 'declined', guards: [requireNotOverdue] },
   { role: 'operator', action: 'cancel', from: ['confirmed'], to: 'cancelled', guards: [requireNotOverdue] },
+  { role: 'operator', action: 'cancel_for_weather', from: ['confirmed'], to: 'cancelled', guards: [requireNotOverdue] },
+  { role: 'operator', action: 'cancel_for_weather', from: ['checked_in'], to: 'cancelled', guards: [requireCheckInToday] },
   { role: 'operator', action: 'check_in', from: ['confirmed'], to: 'checked_in', guards: DURING_STAY },
   { role: 'operator', action: 'no_show', from: ['confirmed'], to: 'cancelled', guards: DURING_STAY },
   { role: 'operator', action: 'undo_check_in', from: ['checked_in'], to: 'confirmed', guards: [requireCheckInToday] },
@@ -144,6 +147,15 @@ export function isLiveBooking({ state }: { state: BookingState }): boolean {
 /** Returns the action with which an operator can end `booking` early, if there is one. */
 export function findCancellingAction(booking: BookingStatus): 'cancel' | 'decline' | undefined {
   return (['cancel', 'decline'] as const).find(
+    (action) => decideAction(booking, action, ['operator']).isAllowed,
+  );
+}
+
+/** Unlike `findCancellingAction`, this also ends a booking that was checked in today. */
+export function findWeatherAction(
+  booking: BookingStatus,
+): 'cancel_for_weather' | 'decline' | undefined {
+  return (['cancel_for_weather', 'decline'] as const).find(
     (action) => decideAction(booking, action, ['operator']).isAllowed,
   );
 }

@@ -75,6 +75,12 @@ async function undoCheckIn({ transaction, booking }: ActionContext): Promise<Act
   return { update: { stampId: null, checkedInOn: null } };
 }
 
+async function endForWeather(context: ActionContext): Promise<ActionEffect> {
+  const undo = context.booking.state === 'checked_in' ? await undoCheckIn(context) : {};
+  const { update, facts } = await endBooking(context, 'weather', context.input.note);
+  return { update: { ...undo.update, ...update }, facts };
+}
+
 function getPendingChange({ booking: { pendingChange }, input }: ActionContext): ChangeRequest {
   const isReplaced = input.changeId !== undefined && input.changeId !== pendingChange?.id;
   if (!pendingChange || isReplaced) throw new ApiError('change_not_pending');
@@ -115,6 +121,7 @@ const ACTION_HANDLERS: Record<SimpleAction, ActionHandler> = {
   confirm: confirmBooking,
   decline: endWithGivenReason,
   cancel: endWithGivenReason,
+  cancel_for_weather: endForWeather,
   no_show: (context) => endBooking(context, 'no_show', context.input.note),
   expire: (context) => endBooking(context, 'expired'),
   check_in: checkIn,

@@ -1,6 +1,7 @@
 import { groupBoardBookings } from '@sumbi/core/bookings/desk';
 import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { buildPassQrText } from '@sumbi/core/bookings/pass';
+import { stampEndpoints } from '@sumbi/core/stamps/endpoints';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { startSuiteServer } from '../../../../test/support/apiSuite';
@@ -187,13 +188,43 @@ describe('a weather cancellation', () => {
     ]);
   });
 
-  it("skips checked-in guests and another resort's bookings", async () => {
+  it('cancels a booking that was checked in today', async () => {
     const scenario = await createBookingScenario(server);
-    const checkedIn = await createCheckedInBooking(scenario);
-    const foreign = await (await createBookingScenario(server)).createConfirmedBooking();
-    const ids = [checkedIn.id, foreign.id];
+    const { id } = await createCheckedInBooking(scenario);
+    await cancelForWeather(scenario, [id]);
+    expect(
+      await scenario.diver.call(bookingEndpoints.getBooking, { params: { id } }),
+    ).toMatchObject({
+      state: 'cancelled',
+      reason: 'weather',
+      checkedInOn: null,
+    });
+  });
 
-    expect(await cancelForWeather(scenario, ids)).toEqual({ cancelledIds: [], skippedIds: ids });
+  it('revokes the stamp of a cancelled check-in', async () => {
+    const scenario = await createBookingScenario(server);
+    const { id } = await createCheckedInBooking(scenario);
+    await cancelForWeather(scenario, [id]);
+    const { items } = await scenario.diver.call(stampEndpoints.listStamps, { query: {} });
+    expect(items).toEqual([]);
+  });
+
+  it('skips a booking that was checked in on an earlier day', async () => {
+    const scenario = await createBookingScenario(server);
+    const id = await insertBooking(server.db, {
+      resortId: scenario.resortId,
+      state: 'checked_in',
+      startDate: scenario.getDate(-1),
+      endDate: scenario.getDate(1),
+      checkedInOn: scenario.getDate(-1),
+    });
+    expect(await cancelForWeather(scenario, [id])).toEqual({ cancelledIds: [], skippedIds: [id] });
+  });
+
+  it("skips another resort's booking", async () => {
+    const scenario = await createBookingScenario(server);
+    const { id } = await (await createBookingScenario(server)).createConfirmedBooking();
+    expect(await cancelForWeather(scenario, [id])).toEqual({ cancelledIds: [], skippedIds: [id] });
   });
 });
 

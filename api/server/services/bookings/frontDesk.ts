@@ -1,7 +1,7 @@
 import type { Booking } from '@sumbi/core/bookings/booking';
 import { matchesGuestSearch, type Board } from '@sumbi/core/bookings/desk';
 import { parsePassCode } from '@sumbi/core/bookings/pass';
-import { findCancellingAction, LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
+import { findWeatherAction, LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { getDateInZone } from '@sumbi/core/time/timeZone';
 import type { ServerContext } from '../../lib/context';
@@ -110,7 +110,7 @@ export function cancelForWeather(
     for (const row of rows) {
       // An operator's own booking is cancelled for the weather too, not as its guest.
       const booking: Booking = { ...toBooking(row, write), viewerRoles: ['operator'] };
-      const action = findCancellingAction(booking);
+      const action = findWeatherAction(booking);
       if (!action) continue;
       await applyAction(write, booking, action, { reason: 'weather', note });
       cancelledIds.push(booking.id);

@@ -18,6 +18,7 @@ const NOTIFICATION_KINDS: Record<BookingEvent['action'], BookingNotificationKind
   decline: 'booking_declined',
   expire: 'booking_declined',
   cancel: 'booking_cancelled',
+  cancel_for_weather: 'booking_cancelled',
   no_show: 'booking_cancelled',
   check_in: 'booking_checked_in',
   undo_check_in: 'booking_check_in_undone',

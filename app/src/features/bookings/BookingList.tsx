@@ -10,10 +10,10 @@ import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { routes } from '../../config/routes';
 import type { SplitSelection } from '../../hooks/useSplitSelection';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { joinFacts } from '../../lib/joinFacts';
 import { openTab } from '../../lib/navigation';
 import { BookingCard } from './BookingCard';
 import { useBookings } from './bookingQueries';
-import { joinFacts } from './useBookingTexts';
 
 const OWN_FILTERS: BookingFilter[] = ['live', ...BOOKING_STATES];
 // For a resort, change requests need an answer as much as new requests do.

@@ -10,6 +10,7 @@ import { getPlaceName, type NamedPlace } from '@sumbi/core/places/placeName';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
+import { joinFacts } from '../../lib/joinFacts';
 
 export interface BookingTexts {
   getGuestName(booking: Booking): string;
@@ -19,11 +20,6 @@ export interface BookingTexts {
   formatReason(reason: BookingReason | null, note: string): string;
   /** Returns the cert level and the rentals. */
   formatPartyDetails(member: PartyMember): string;
-}
-
-/** Joins the texts that are present into one line. */
-export function joinFacts(facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }
 
 export function useBookingTexts(): BookingTexts {

@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { joinFacts } from '../../lib/joinFacts';
 import { bookingRoutes } from '../bookings/bookingRoutes';
 import { FactRow } from '../bookings/detail/FactRow';
-import { joinFacts } from '../bookings/useBookingTexts';
 
 export function BoatDivesCard({ board }: { board: Board }): ReactElement | null {
   const { t } = useTranslation('desk');

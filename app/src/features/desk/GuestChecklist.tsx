@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckRow } from '../../components/CheckRow';
+import { joinFacts } from '../../lib/joinFacts';
 import { toggleItem } from '../../lib/toggleItem';
 import { useBookingTexts } from '../bookings/useBookingTexts';
 import { sortByGuestName } from './sortGuests';
@@ -10,15 +11,17 @@ import { sortByGuestName } from './sortGuests';
 interface GuestChecklistProps {
   bookings: Booking[];
   selectedIds: string[];
+  showsState?: boolean;
   onChange(selectedIds: string[]): void;
 }
 
 export function GuestChecklist({
   bookings,
   selectedIds,
+  showsState,
   onChange,
 }: GuestChecklistProps): ReactElement {
-  const { t } = useTranslation('desk');
+  const { t } = useTranslation(['desk', 'bookings']);
   const { getGuestName, formatStay } = useBookingTexts();
   const allIds = bookings.map((booking) => booking.id);
   const isAllSelected = allIds.every((id) => selectedIds.includes(id));
@@ -35,7 +38,10 @@ export function GuestChecklist({
         <CheckRow
           key={booking.id}
           title={getGuestName(booking)}
-          subtitle={formatStay(booking)}
+          subtitle={joinFacts([
+            showsState && t(`bookings:states.${booking.state}`),
+            formatStay(booking),
+          ])}
           checked={selectedIds.includes(booking.id)}
           onPress={() => onChange(toggleItem(selectedIds, booking.id))}
         />

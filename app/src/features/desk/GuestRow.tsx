@@ -11,12 +11,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { routes } from '../../config/routes';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { joinFacts } from '../../lib/joinFacts';
 import { ActionButton } from '../bookings/actions/ActionButton';
 import { OperatorActions } from '../bookings/actions/OperatorActions';
 import { useMessageAction } from '../bookings/actions/useMessageAction';
 import { useSecondaryActions } from '../bookings/actions/useSecondaryActions';
 import { GuestAvatar } from '../bookings/GuestAvatar';
-import { joinFacts, useBookingTexts } from '../bookings/useBookingTexts';
+import { useBookingTexts } from '../bookings/useBookingTexts';
 
 interface GuestRowProps {
   booking: Booking;

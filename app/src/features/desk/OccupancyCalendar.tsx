@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { QueryContent } from '../../components/states/QueryContent';
+import { joinFacts } from '../../lib/joinFacts';
 import { MonthCalendar, type CalendarCell } from '../bookings/MonthCalendar';
-import { joinFacts } from '../bookings/useBookingTexts';
 import { useOccupancy } from './deskQueries';
 
 interface OccupancyCalendarProps {

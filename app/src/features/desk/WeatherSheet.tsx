@@ -1,21 +1,24 @@
 import type { Booking } from '@sumbi/core/bookings/booking';
 import { listDayBookings, type Board } from '@sumbi/core/bookings/desk';
 import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
-import { findCancellingAction } from '@sumbi/core/bookings/stateMachine';
+import { findWeatherAction } from '@sumbi/core/bookings/stateMachine';
+import { resortEndpoints } from '@sumbi/core/resorts/endpoints';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { confirmDiscard } from '../../components/confirmDiscard';
 import { FormTextField } from '../../components/fields/FormTextField';
-import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet';
+import { Sheet } from '../../components/Sheet';
 import { EmptyState } from '../../components/states/EmptyState';
+import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { joinFacts } from '../../lib/joinFacts';
 import { callApi } from '../../services/api/api';
 import { showToast } from '../../services/toast';
 import { refreshBookings } from '../bookings/bookingQueries';
-import { joinFacts } from '../bookings/useBookingTexts';
 import { GuestChecklist } from './GuestChecklist';
 
 interface WeatherSheetProps {
@@ -28,24 +31,25 @@ function listDefaultIds(bookings: Booking[], date: string): string[] {
   return bookings.filter((booking) => booking.endDate === date).map((booking) => booking.id);
 }
 
-function WeatherForm({ board, onClose }: WeatherSheetProps): ReactElement {
+export function WeatherSheet({ board, onClose }: WeatherSheetProps): ReactElement {
   const { t } = useTranslation(['desk', 'bookings']);
-  const bookings = listDayBookings(board).filter(findCancellingAction);
-  const { control, formState, handleSubmit } = useSchemaForm(
+  const { resortId: id, date } = board;
+  const bookings = listDayBookings(board).filter(findWeatherAction);
+  const [closesDay, setClosesDay] = useState(false);
+  const { control, getValues, handleSubmit } = useSchemaForm(
     bookingEndpoints.cancelForWeather.body,
-    {
-      bookingIds: listDefaultIds(bookings, board.date),
-      note: '',
-    },
+    { bookingIds: listDefaultIds(bookings, date), note: '' },
   );
   const { value: selectedIds, onChange: setSelectedIds } = useController({
     control,
     name: 'bookingIds',
   }).field;
-  useSheetDiscardGuard(formState.dirtyFields.note === true);
   const cancellation = useMutation({
-    mutationFn: (body: { bookingIds: string[]; note: string }) =>
-      callApi(bookingEndpoints.cancelForWeather, { params: { id: board.resortId }, body }),
+    mutationFn: async (body: { bookingIds: string[]; note: string }) => {
+      // Closing first keeps new requests out of the freed capacity, and is safe to repeat.
+      if (closesDay) await callApi(resortEndpoints.addClosedDay, { params: { id, date } });
+      return callApi(bookingEndpoints.cancelForWeather, { params: { id }, body });
+    },
     onSuccess: ({ cancelledIds, skippedIds }) => {
       showToast(
         joinFacts([
@@ -58,37 +62,49 @@ function WeatherForm({ board, onClose }: WeatherSheetProps): ReactElement {
     onSettled: refreshBookings,
   });
 
+  async function requestClose(): Promise<void> {
+    if (!getValues('note') || (await confirmDiscard())) onClose();
+  }
+
   if (bookings.length === 0) {
     return (
-      <EmptyState
-        icon="weather-windy"
-        title={t('weather.emptyTitle')}
-        hint={t('weather.checkedInHint')}
-      />
+      <Sheet visible title={t('weather.title')} onClose={onClose}>
+        <EmptyState
+          icon="weather-windy"
+          title={t('weather.emptyTitle')}
+          hint={t('weather.earlierCheckInHint')}
+        />
+      </Sheet>
     );
   }
-  return (
-    <>
-      <Text>{t('weather.hint')}</Text>
-      <GuestChecklist bookings={bookings} selectedIds={selectedIds} onChange={setSelectedIds} />
-      <Text variant="caption">{t('weather.checkedInHint')}</Text>
-      <FormTextField control={control} name="note" label={t('bookings:noteToGuest')} multiline />
-      <Button
-        variant="danger"
-        label={t('weather.submit', { count: selectedIds.length })}
-        disabled={selectedIds.length === 0}
-        loading={cancellation.isPending}
-        onPress={handleSubmit((values) => cancellation.mutate(values))}
-      />
-    </>
+  const submitButton = (
+    <Button
+      variant="danger"
+      label={t('weather.submit', { count: selectedIds.length })}
+      disabled={selectedIds.length === 0}
+      loading={cancellation.isPending}
+      onPress={handleSubmit((values) => cancellation.mutate(values))}
+    />
   );
-}
-
-export function WeatherSheet(props: WeatherSheetProps): ReactElement {
-  const { t } = useTranslation('desk');
   return (
-    <FormSheet title={t('weather.title')} onClose={props.onClose}>
-      <WeatherForm {...props} />
-    </FormSheet>
+    <Sheet visible title={t('weather.title')} onClose={requestClose} footer={submitButton}>
+      <Text>{t('weather.hint')}</Text>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('bookings:noteToGuest')}
+        placeholder={t('weather.notePlaceholder')}
+      />
+      {!board.isClosed && date >= board.today && (
+        <SwitchRow label={t('weather.closeDay')} value={closesDay} onChange={setClosesDay} />
+      )}
+      <GuestChecklist
+        showsState
+        bookings={bookings}
+        selectedIds={selectedIds}
+        onChange={setSelectedIds}
+      />
+      <Text variant="caption">{t('weather.earlierCheckInHint')}</Text>
+    </Sheet>
   );
 }

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../components/ActionSheet';
 import { useLocale } from '../../hooks/useLocale';
 import { LANGUAGE_TAGS } from '../../lib/formatters';
+import { joinFacts } from '../../lib/joinFacts';
 import { printHtml, shareFile } from '../../services/files/fileOutput';
 import { showErrorToast } from '../../services/toast';
-import { joinFacts, useBookingTexts } from '../bookings/useBookingTexts';
+import { useBookingTexts } from '../bookings/useBookingTexts';
 import { sortByGuestName } from './sortGuests';
 
 const COLUMNS = [

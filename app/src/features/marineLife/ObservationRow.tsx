@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { radii } from '../../config/tokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
+import { joinFacts } from '../../lib/joinFacts';
 import { usePlace } from '../places/placeStore';
 
 const PHOTO_SIZE = 68;
@@ -36,7 +37,7 @@ export function ObservationRow({ observation }: { observation: Observation }): R
             {observation.species.scientificName}
           </Text>
         )}
-        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{joinFacts(facts)}</Text>
       </View>
       {observation.count > 1 && (
         <Badge tone="accent" label={`×${formatNumber(observation.count)}`} />

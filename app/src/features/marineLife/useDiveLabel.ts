@@ -1,4 +1,5 @@
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinFacts } from '../../lib/joinFacts';
 import { useLogbookState } from '../logbook/useLogbook';
 
 /** Describes a linked dive in one line, or returns undefined if the log no longer has it. */
@@ -7,7 +8,5 @@ export function useDiveLabel(diveId: string | null): string | undefined {
   const dive = useLogbookState().divesById.get(diveId ?? '');
   if (!dive || dive.deletedAt) return undefined;
   const { date, entryTime, maxDepthM } = dive.fields;
-  return [formatDate(date), entryTime, formatMeasurement(maxDepthM, 'length')]
-    .filter(Boolean)
-    .join(' · ');
+  return joinFacts([formatDate(date), entryTime, formatMeasurement(maxDepthM, 'length')]);
 }

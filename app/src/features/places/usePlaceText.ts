@@ -7,6 +7,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
+import { joinFacts } from '../../lib/joinFacts';
 import { usePreference } from '../../stores/preferenceStore';
 
 const MAX_DISTANCE_WITH_FRACTION = 10;
@@ -33,15 +34,13 @@ export function usePlaceText(): PlaceText {
       getLocation,
       getName: (place) => getPlaceName(place, locale),
       getSubtitle: (place) =>
-        [
+        joinFacts([
           place.isPrivate && t('status.private'),
           getLocation(place),
           place.difficulty && t(`difficulties.${place.difficulty}`),
           place.maxDepthM !== null && formatMeasurement(place.maxDepthM, 'length'),
           place.kind === 'resort' && t(place.isBookable ? 'status.bookable' : 'status.directory'),
-        ]
-          .filter(Boolean)
-          .join(' · '),
+        ]),
       formatDistance(from, to) {
         const distance = convertFromMetric(getDistanceKm(from, to), 'distance', units);
         const fractionDigits = distance < MAX_DISTANCE_WITH_FRACTION ? 1 : 0;

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinFacts } from '../bookings/useBookingTexts';
+import { joinFacts } from '../../lib/joinFacts';
 import { CourseSheet } from './CourseSheet';
 
 export function CoursesCard({ resort }: { resort: ResortSettings }): ReactElement {

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRealtime } from '../../hooks/useRealtime';
-import { joinFacts } from '../bookings/useBookingTexts';
+import { joinFacts } from '../../lib/joinFacts';
 import { useOwnApplications } from './resortQueries';
 
 const STATE_TONES = { open: 'warning', approved: 'success', rejected: 'danger' } as const;

@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { routes } from '../../config/routes';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { joinFacts } from '../bookings/useBookingTexts';
+import { joinFacts } from '../../lib/joinFacts';
 import { MemberRow } from '../members/MemberRow';
 import { formatPosition } from '../places/formatPosition';
 import { DecisionSheet, type PendingDecision } from './DecisionSheet';

@@ -204,6 +204,7 @@ export const bookings = {
       decline_change: 'Change declined',
       expire: 'Request expired',
       complete: 'Booking completed',
+      cancel_for_weather: 'Booking cancelled',
     },
   },
 };

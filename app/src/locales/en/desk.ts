@@ -79,14 +79,16 @@ export const desk = {
   },
   weather: {
     title: 'Cancel for weather',
-    hint: 'Each selected booking is cancelled for all of its days, and its guest is notified.',
-    checkedInHint: 'To include a guest who checked in today, undo their check-in first.',
+    hint: 'Each selected booking is cancelled for all of its days, even if it checked in today. Its guest is notified.',
     emptyTitle: 'No bookings to cancel on this day',
     submit_one: 'Cancel {{count}} booking',
     submit_other: 'Cancel {{count}} bookings',
     cancelled_one: '{{count}} booking cancelled',
     cancelled_other: '{{count}} bookings cancelled',
     skipped: '{{skipped}} had already changed',
+    earlierCheckInHint: 'Guests who checked in on an earlier day keep their booking.',
+    notePlaceholder: '3 m swell, port closed…',
+    closeDay: 'Close this day to new bookings',
   },
   boatDive: {
     listTitle: 'Boat dives',

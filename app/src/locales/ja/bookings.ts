@@ -204,6 +204,7 @@ export const bookings: Translation<typeof english> = {
       decline_change: '変更不成立',
       expire: 'リクエスト期限切れ',
       complete: '日程終了',
+      cancel_for_weather: '予約キャンセル',
     },
   },
 };

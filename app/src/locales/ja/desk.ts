@@ -82,12 +82,14 @@ export const desk: Translation<typeof english> = {
   },
   weather: {
     title: '悪天候でキャンセル',
-    hint: '選んだ予約は全日程がキャンセルされ、ゲストに通知されます。',
-    checkedInHint: '今日チェックインしたゲストは、先にチェックインを取り消してください。',
+    hint: '選んだ予約は、今日チェックイン済みでも全日程がキャンセルされ、ゲストに通知されます。',
     emptyTitle: 'この日にキャンセルできる予約はありません',
     submit_other: '{{count}}件の予約をキャンセル',
     cancelled_other: '{{count}}件の予約をキャンセルしました',
     skipped: '{{skipped}}件はすでに変更されていました',
+    earlierCheckInHint: '前日までにチェックインしたゲストの予約はそのまま残ります。',
+    notePlaceholder: '波高3m、出航中止など',
+    closeDay: 'この日の新規予約を停止する',
   },
   boatDive: {
     listTitle: 'ボートダイブ',

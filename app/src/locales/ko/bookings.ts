@@ -204,6 +204,7 @@ export const bookings: Translation<typeof english> = {
       decline_change: '변경 거절',
       expire: '요청 만료',
       complete: '이용 완료',
+      cancel_for_weather: '예약 취소',
     },
   },
 };

@@ -82,12 +82,14 @@ export const desk: Translation<typeof english> = {
   },
   weather: {
     title: '기상 악화로 취소',
-    hint: '선택한 예약은 전체 일정이 취소되고 손님에게 알림이 가요.',
-    checkedInHint: '오늘 체크인한 손님은 체크인을 되돌린 뒤에 취소할 수 있어요.',
+    hint: '선택한 예약은 오늘 체크인했더라도 전체 일정이 취소되고 손님에게 알림이 가요.',
     emptyTitle: '이날은 취소할 예약이 없어요',
     submit_other: '예약 {{count}}건 취소',
     cancelled_other: '예약 {{count}}건을 취소했어요',
     skipped: '{{skipped}}건은 이미 상태가 바뀌었어요',
+    earlierCheckInHint: '오늘 이전에 체크인한 손님의 예약은 그대로 유지돼요.',
+    notePlaceholder: '풍랑주의보, 출항 통제 등',
+    closeDay: '이날은 새 예약 받지 않기',
   },
   boatDive: {
     listTitle: '보트 다이빙',

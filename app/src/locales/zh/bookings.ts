@@ -204,6 +204,7 @@ export const bookings: Translation<typeof english> = {
       decline_change: '拒绝变更',
       expire: '申请失效',
       complete: '行程结束',
+      cancel_for_weather: '取消预订',
     },
   },
 };

@@ -82,12 +82,14 @@ export const desk: Translation<typeof english> = {
   },
   weather: {
     title: '因天气取消',
-    hint: '所选预订的全部日期都会取消，并会通知客人。',
-    checkedInHint: '如需取消今天已签到的客人，请先撤销签到。',
+    hint: '所选预订的全部日期都会取消（包括今天已签到的），并会通知客人。',
     emptyTitle: '当天没有可取消的预订',
     submit_other: '取消 {{count}} 个预订',
     cancelled_other: '已取消 {{count}} 个预订',
     skipped: '{{skipped}} 个已被更改',
+    earlierCheckInHint: '今天之前已签到的客人，其预订保持不变。',
+    notePlaceholder: '浪高 3 米、港口封航等',
+    closeDay: '当天停止接受新预订',
   },
   boatDive: {
     listTitle: '船潜',

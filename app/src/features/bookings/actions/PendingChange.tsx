@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
-import { joinFacts, useBookingTexts } from '../useBookingTexts';
+import { joinFacts } from '../../../lib/joinFacts';
+import { useBookingTexts } from '../useBookingTexts';
 import { ActionButton } from './ActionButton';
 
 /** The booking's change request, if it has one, with the viewer's answers to it. */

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { joinFacts, useBookingTexts } from '../useBookingTexts';
+import { joinFacts } from '../../../lib/joinFacts';
+import { useBookingTexts } from '../useBookingTexts';
 
 function HistoryEntry({
   booking,

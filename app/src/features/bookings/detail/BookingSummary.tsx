@@ -10,11 +10,12 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { routes } from '../../../config/routes';
+import { joinFacts } from '../../../lib/joinFacts';
 import { OperatorActions } from '../actions/OperatorActions';
 import { PendingChange } from '../actions/PendingChange';
 import { BookingStateBadge } from '../BookingStateBadge';
 import { GuestAvatar } from '../GuestAvatar';
-import { joinFacts, useBookingTexts } from '../useBookingTexts';
+import { useBookingTexts } from '../useBookingTexts';
 
 /** The other side of the booking: the resort for its guest, and the guest for an operator. */
 function CounterpartRow({ booking }: { booking: Booking }): ReactElement {

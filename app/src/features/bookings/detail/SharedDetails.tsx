@@ -7,10 +7,10 @@ import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { joinFacts } from '../../../lib/joinFacts';
 import { SharedLicenseCard } from '../../training/SharedLicenseCard';
 import { refreshBookings } from '../bookingQueries';
 import { SharingSheet } from '../form/SharingSheet';
-import { joinFacts } from '../useBookingTexts';
 import { FactRow } from './FactRow';
 
 /** What the guest shares with the resort. It exists only while the booking is live. */

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { CheckRow } from '../../../components/CheckRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { joinFacts } from '../../../lib/joinFacts';
 import { CoursePrice } from '../CoursePrice';
-import { joinFacts } from '../useBookingTexts';
 
 /** The optional course of the surrounding FormProvider, with its price for the party. */
 export function CourseField({ courses }: { courses: Course[] }): ReactElement {

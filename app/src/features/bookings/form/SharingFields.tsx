@@ -8,9 +8,9 @@ import { FormTextField } from '../../../components/fields/FormTextField';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { describeError } from '../../../lib/errorMessages';
+import { joinFacts } from '../../../lib/joinFacts';
 import { toggleItem } from '../../../lib/toggleItem';
 import { useLicenses } from '../../training/useLicenses';
-import { joinFacts } from '../useBookingTexts';
 
 /** What the guest shares with the resort, in the surrounding FormProvider. */
 export function SharingFields(): ReactElement {

@@ -12,10 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/states/QueryContent';
+import { joinFacts } from '../../../lib/joinFacts';
 import { playSelectionHaptic } from '../../../services/haptics';
 import { useAvailability } from '../bookingQueries';
 import { MonthCalendar, type CalendarCell } from '../MonthCalendar';
-import { joinFacts, useBookingTexts } from '../useBookingTexts';
+import { useBookingTexts } from '../useBookingTexts';
 
 /** A day shows its remaining capacity from this figure down. */
 const LOW_CAPACITY = 5;

@@ -10,11 +10,12 @@ import { TextField } from '../../../components/fields/TextField';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { describeError } from '../../../lib/errorMessages';
+import { joinFacts } from '../../../lib/joinFacts';
 import { callApi } from '../../../services/api/api';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { useBookingAction } from '../../bookings/actions/useBookingAction';
 import { refreshBookings } from '../../bookings/bookingQueries';
-import { joinFacts, useBookingTexts } from '../../bookings/useBookingTexts';
+import { useBookingTexts } from '../../bookings/useBookingTexts';
 import { PassScanner } from './PassScanner';
 
 /** A pass must be out of view for this long before it counts as scanned again. */

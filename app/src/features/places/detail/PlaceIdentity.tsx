@@ -9,6 +9,7 @@ import { MediaImage } from '../../../components/media/MediaImage';
 import { Stars } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { joinFacts } from '../../../lib/joinFacts';
 import { PLACE_KIND_STYLES } from '../placeKinds';
 import { usePlaceText } from '../usePlaceText';
 
@@ -68,7 +69,7 @@ export function PlaceIdentity({
       )}
       <View className="flex-1 gap-0.5">
         <Text variant={compact ? 'heading' : 'title'}>{name}</Text>
-        <Text variant="caption">{captions.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{joinFacts(captions)}</Text>
         {rating && <RatingLine rating={rating} />}
       </View>
       {accessory}

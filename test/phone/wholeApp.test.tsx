@@ -5,6 +5,7 @@ import { memberEndpoints } from '@sumbi/core/members/endpoints';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import { openTestThread, sendTestMessage } from '../support/messageFixtures';
 import { createTestPost } from '../support/postFixtures';
 import { stubEndpoint } from './apiStubs';
@@ -62,7 +63,8 @@ test("the default tabs show the member's data", async () => {
   await renderRoutes('/', { member });
   await expectTabContents({
     Feed: 'Twenty metres of visibility',
-    Map: 'Seogwipo Divers',
+    // Without a map key, Android shows the place list in place of the map.
+    Map: Platform.select({ ios: '1 place worldwide', android: 'Seogwipo Divers' }),
     Log: 'House reef',
     Guides: 'Safety',
     Profile: 'Weekends in Jeju',

@@ -1,7 +1,12 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer, type VideoSource } from 'expo-video';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { isVideoTrackDecodable, releasePlayer, startPlayback } from './playerControls';
+import {
+  isVideoTrackDecodable,
+  releasePlayer,
+  startBuffering,
+  startPlayback,
+} from './playerControls';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
 const FORWARD_BUFFER_SEC = 8;
@@ -45,6 +50,7 @@ export function VideoSurface({ ref, ...props }: VideoSurfaceProps): ReactElement
   );
   const timeUpdateEventInterval = isPlaying && onTimeUpdate ? TIME_UPDATE_INTERVAL_SEC : 0;
 
+  useEffect(() => startBuffering(viewRef.current), []);
   useEffect(() => {
     configurePlayer(player, { muted: isMuted, timeUpdateEventInterval });
   }, [player, isMuted, timeUpdateEventInterval]);

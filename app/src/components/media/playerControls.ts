@@ -1,5 +1,8 @@
 import type { VideoPlayer, VideoView } from 'expo-video';
 
+/** A native player buffers as soon as it has a source. */
+export function startBuffering(_view: VideoView | null): void {}
+
 export function startPlayback(player: VideoPlayer, _view: VideoView | null): void {
   player.play();
 }

@@ -4,6 +4,11 @@ function getVideoElement(view: VideoView | null): HTMLVideoElement | undefined {
   return view?.nativeRef.current;
 }
 
+/** By default a browser loads only the metadata of a paused video. */
+export function startBuffering(view: VideoView | null): void {
+  getVideoElement(view)?.setAttribute('preload', 'auto');
+}
+
 /**
  * `player.play()` leaves the element's promise unhandled. It rejects when a pause interrupts it,
  * and on a load error, which the player also reports as its status.

@@ -69,6 +69,9 @@ test('Feed keeps its scroll position until the reader asks for new posts', async
   await getPost(page, 'Log entry 21').hover();
   await page.mouse.wheel(0, 700);
   await getButton(getPost(page, 'Log entry 15'), 'Comments').click();
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  // A covered list that measures 0 loses its position whenever it renders meanwhile.
+  await expect(page.getByTestId('post-list')).not.toHaveJSProperty('offsetHeight', 0);
   await getButton(page, 'Back').click();
   await expect(getPost(page, 'Log entry 15')).toBeInViewport();
 

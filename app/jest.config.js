@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   '@notifee',
   '@shopify',
   '@exodus',
-  'd3-',
   'encoding-sniffer',
   'kdbush',
   'nativewind',

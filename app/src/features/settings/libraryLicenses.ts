@@ -10,7 +10,6 @@ export const LIBRARIES_BY_LICENSE: Record<string, string[]> = {
     '@tanstack/react-query',
     '@tanstack/react-query-persist-client',
     'axios',
-    'chardet',
     'clsx',
     'dequal',
     'encoding-sniffer',
@@ -48,8 +47,9 @@ export const LIBRARIES_BY_LICENSE: Record<string, string[]> = {
     'zod',
     'zustand',
   ],
-  ISC: ['d3-shape', 'idb', 'intl-pluralrules', 'supercluster', 'topojson-client', 'world-atlas'],
+  ISC: ['idb', 'intl-pluralrules', 'supercluster', 'topojson-client', 'world-atlas'],
   'BSD-2-Clause': ['entities', 'leaflet'],
+  '0BSD': ['jschardet'],
   'Apache-2.0': ['jsqr'],
   'OFL-1.1': ['pretendard'],
 };

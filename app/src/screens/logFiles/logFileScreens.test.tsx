@@ -1,3 +1,4 @@
+import '../../lib/installTextDecoder';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';
@@ -114,8 +115,7 @@ beforeEach(async () => {
 
 afterEach(() => active.close());
 
-test("reads a file from Korean Excel although the phone's TextDecoder cannot", async () => {
-  expect(() => new TextDecoder('euc-kr')).toThrow();
+test('reads a file from Korean Excel', async () => {
   await importFile('korean-excel.csv');
   expect(listDives()).toMatchObject([{ fields: { placeName: '문섬', maxDepthM: 18.5 } }]);
 });

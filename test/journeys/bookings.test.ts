@@ -72,9 +72,12 @@ test('a diver and an operator go from the request to the review', async ({
 
   await test.step('check in by code', async () => {
     await pressButton(desk, 'Scan pass');
-    await desk.getByLabel('Pass code').fill(await phone.getByTestId('pass-code').innerText());
-    await desk.keyboard.press('Enter');
+    // A hand scanner types each code and presses Enter. No pass code contains 0.
+    await desk.getByLabel('Pass code').pressSequentially('000000\n');
+    await expect(desk.getByRole('dialog')).toContainText('000-000 · No active booking');
+    await desk.keyboard.type(`${await phone.getByTestId('pass-code').innerText()}\n`);
     await expect(desk.getByRole('dialog')).toContainText('Mina Park is checked in');
+    await expect(desk.getByRole('dialog')).toContainText('BCD M');
     await pressButton(desk, 'Close');
     await expect(phone.getByTestId('booking-summary')).toContainText('Checked in');
   });

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { createBookingScenario, insertBooking } from '../support/bookingFixtures';
 import { pressButton, pressCalendarDay } from '../support/bookingPages';
 import { goOffline, VIEWPORTS } from '../support/browser';
+import { chooseFieldPhoto } from '../support/filePicker';
 import { expect, test } from '../support/journey';
 import { insertResort } from '../support/placeFixtures';
 
@@ -131,17 +132,33 @@ test('a member claims a resort and sets it up', async ({ server, openDevice }) =
     await expect(page.getByText('SSI · $149.50')).toBeVisible();
   });
 
+  await test.step('add a staff member', async () => {
+    await server.createMember({ displayName: 'Sora Kim', handle: 'cove_clerk' });
+    await pressButton(page, 'Add staff');
+    await dialog.getByRole('searchbox').fill('cove_clerk');
+    await dialog.getByRole('button', { name: 'Sora Kim' }).click();
+    await pressButton(dialog, 'Add');
+    await expect(page.getByLabel('Remove Sora Kim from the staff')).toBeVisible();
+  });
+
   await test.step('edit the page', async () => {
     await page.getByRole('button', { name: 'Edit the resort’s page' }).click();
     await page.getByRole('textbox', { name: 'Description' }).fill('Small groups.');
     await page.getByRole('checkbox', { name: 'Nitrox' }).click();
+    await chooseFieldPhoto(page);
+    await expect(page.getByLabel('Remove photo 1')).toBeVisible();
+    await page.getByRole('button', { name: 'Location: 33.2400°N 126.5600°E' }).click();
+    await dialog.locator('.leaflet-container').press('ArrowRight');
+    await expect(dialog).not.toContainText('126.5600°E');
+    await pressButton(dialog, 'Use this position');
     await pressButton(page, 'Save');
     await expect(page.getByText('Resort page saved')).toBeVisible();
   });
 
-  expect(
-    await server.guest.call(placeEndpoints.getResort, { params: { id: resortId } }),
-  ).toMatchObject({
+  const resort = await server.guest.call(placeEndpoints.getResort, { params: { id: resortId } });
+  expect(resort.lng).toBeGreaterThan(126.56);
+  expect(resort).toMatchObject({
+    photos: [{ kind: 'image', width: 320 }],
     isBookable: true,
     dailyCapacity: 12,
     description: 'Small groups.',

@@ -1,8 +1,12 @@
 import { enrollMember } from '@sumbi/api/server/services/training/enrollments';
+import { trainingEndpoints } from '@sumbi/core/training/endpoints';
 import { randomUUID } from 'node:crypto';
+import { createBookingScenario } from '../support/bookingFixtures';
+import { pressButton } from '../support/bookingPages';
 import { goOffline } from '../support/browser';
 import { fillPhotoField } from '../support/filePicker';
 import { expect, test } from '../support/journey';
+import { uploadTestImage } from '../support/mediaFixtures';
 import { insertResort } from '../support/placeFixtures';
 import { waitForPersistedQuery } from '../support/queryCache';
 
@@ -54,4 +58,36 @@ test('a student sees the course state that the operator sets', async ({ server, 
   await operatorPage.getByRole('tab', { name: 'Students' }).click();
   await operatorPage.getByRole('radio', { name: 'Passed' }).click();
   await expect(studentPage.getByText('Passed')).toBeVisible();
+});
+
+test('an operator verifies a license once the guest shares it', async ({ server, openDevice }) => {
+  const { diver, operator, createConfirmedBooking } = await createBookingScenario(server);
+  const { id } = await createConfirmedBooking();
+  const photo = await uploadTestImage(diver);
+  await diver.call(trainingEndpoints.putLicense, {
+    params: { id: randomUUID() },
+    body: {
+      agency: 'SSI',
+      level: 'Rescue Diver',
+      number: 'KR-1',
+      issuedOn: '2024-06-15',
+      photoKey: photo.key,
+    },
+  });
+  const desk = await openDevice(`/bookings/${id}`, { member: operator });
+  await expect(desk.getByText('No licenses, experience or emergency contact')).toBeVisible();
+
+  const phone = await openDevice(`/bookings/${id}`, { member: diver });
+  await pressButton(phone, 'Change what you share');
+  await phone.getByRole('checkbox', { name: 'Rescue Diver' }).click();
+  await pressButton(phone, 'Save');
+  const sharedPhoto = desk.getByRole('button', { name: 'Card photo' }).locator('img').last();
+  await expect(sharedPhoto).toHaveJSProperty('naturalWidth', 320);
+
+  await phone.goto('/training');
+  await phone.getByRole('button', { name: 'Rescue Diver' }).click();
+  await expect(phone.getByText('No resort has checked it yet')).toBeVisible();
+  await pressButton(desk, 'Mark as checked');
+  await expect(desk.getByText('Checked by Test Divers')).toBeVisible();
+  await expect(phone.getByText('Checked by Test Divers')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCalendarFullWidth } from './CalendarCard';
 
 const DAYS_PER_WEEK = 7;
 // A cell is a seventh of the width, so its text cannot grow as far as other text.
@@ -112,6 +113,7 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation('bookings');
   const { formatDate } = useFormatters();
+  const isFullWidth = useIsCalendarFullWidth();
   const firstDate = cells[0]?.date ?? today;
   const month = getMonthOfDate(firstDate);
   const weeks = listWeeks(firstDate, cells.length);
@@ -126,7 +128,7 @@ export function MonthCalendar({
   }
 
   return (
-    <View className="-mx-2.5">
+    <View className={isFullWidth ? '-mx-5' : '-mx-2.5'}>
       <View className="flex-row items-center">
         <IconButton
           icon="chevron-left"

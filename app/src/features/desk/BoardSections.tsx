@@ -9,6 +9,8 @@ import { HeadCountCard } from './HeadCountCard';
 
 // A guest row needs about 440 dp for its avatar, facts and two controls.
 const TWO_COLUMN_MIN_WINDOW_WIDTH = 1000;
+// Requests for later dates must not push the day's guests off the screen.
+const INITIAL_AWAITING_ROW_COUNT = 3;
 
 interface BoardSectionsProps {
   board: Board;
@@ -32,7 +34,13 @@ export function BoardSections({ board, onDateChange }: BoardSectionsProps): Reac
   const arriving = (
     <GuestSection name="arriving" bookings={sections.arriving} hint={getArrivingHint()} />
   );
-  const awaiting = <GuestSection name="awaiting" bookings={sections.awaiting} />;
+  const awaiting = (
+    <GuestSection
+      name="awaiting"
+      bookings={sections.awaiting}
+      initialRowCount={INITIAL_AWAITING_ROW_COUNT}
+    />
+  );
   const checkedIn = (
     <>
       <GuestSection

@@ -26,7 +26,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../lib/navigation';
 import { callApi } from '../../services/api/api';
-import { showToast } from '../../services/toast';
+import { showErrorToast, showToast } from '../../services/toast';
 import { usePreference } from '../../stores/preferenceStore';
 import { refreshBookings } from '../bookings/bookingQueries';
 import { FormUnitsContext, getKeyboardType, useUnitLabel } from '../logbook/editor/formUnits';
@@ -92,7 +92,7 @@ function SiteFields(): ReactElement {
 }
 
 export function BoatDiveForm({ board }: { board: Board }): ReactElement {
-  const { t } = useTranslation(['desk', 'logbook']);
+  const { t } = useTranslation(['desk', 'logbook', 'common']);
   const { resortId, date } = board;
   const units = usePreference('units');
   const isOnline = useIsOnline();
@@ -121,12 +121,17 @@ export function BoatDiveForm({ board }: { board: Board }): ReactElement {
     },
     onSettled: refreshBookings,
   });
+  const submitForm = form.handleSubmit(
+    (values) => creation.mutate(values),
+    // The invalid field may be scrolled out of view.
+    () => showErrorToast(t('common:errors.invalid_input')),
+  );
   const submitButton = (
     <Button
       label={t('boatDive.submit')}
       disabled={!isOnline || selectedIds.length === 0}
       loading={creation.isPending}
-      onPress={form.handleSubmit((values) => creation.mutate(values))}
+      onPress={submitForm}
     />
   );
   return (

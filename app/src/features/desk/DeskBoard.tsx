@@ -32,6 +32,12 @@ export function DeskBoard({ board, fetchedAtMs, onDateChange }: DeskBoardProps):
   const [openSheet, setOpenSheet] = useState<'checkIn' | 'walkIn' | null>(null);
   const query = searchText.trim();
 
+  /** Both sheets check guests in for today, whichever date the board shows. */
+  function openSheetForToday(sheet: typeof openSheet): void {
+    onDateChange(board.today);
+    setOpenSheet(sheet);
+  }
+
   const mainButtons = (
     <View className="flex-row gap-2">
       <Button
@@ -39,14 +45,14 @@ export function DeskBoard({ board, fetchedAtMs, onDateChange }: DeskBoardProps):
         icon="walk"
         label={t('walkIn.open')}
         disabled={!isOnline}
-        onPress={() => setOpenSheet('walkIn')}
+        onPress={() => openSheetForToday('walkIn')}
         className="shrink grow"
       />
       <Button
         icon="qrcode-scan"
         label={t('checkIn.open')}
         disabled={!isOnline}
-        onPress={() => setOpenSheet('checkIn')}
+        onPress={() => openSheetForToday('checkIn')}
         className="shrink grow"
       />
     </View>

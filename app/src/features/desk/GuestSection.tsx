@@ -1,8 +1,9 @@
 import type { Booking } from '@sumbi/core/bookings/booking';
 import { countDivers, type BoardSection } from '@sumbi/core/bookings/desk';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -28,12 +29,22 @@ interface GuestSectionProps {
   bookings: Booking[];
   /** A line below the title. Without one, a section that has no bookings is not shown. */
   hint?: string;
+  /** Folds the further rows behind a button. */
+  initialRowCount?: number;
 }
 
-export function GuestSection({ name, bookings, hint }: GuestSectionProps): ReactElement | null {
+export function GuestSection({
+  name,
+  bookings,
+  hint,
+  initialRowCount,
+}: GuestSectionProps): ReactElement | null {
   const { t } = useTranslation(['desk', 'bookings']);
+  const [showsAllRows, setShowsAllRows] = useState(false);
   if (bookings.length === 0 && !hint) return null;
   const spansDates = name === 'awaiting' || name === 'otherDates';
+  const sortedBookings = spansDates ? bookings : sortByGuestName(bookings);
+  const visibleBookings = showsAllRows ? sortedBookings : sortedBookings.slice(0, initialRowCount);
   return (
     <Card flush testID={`section-${name}`}>
       <View className="flex-row items-center gap-2.5 px-4 py-3">
@@ -48,9 +59,17 @@ export function GuestSection({ name, bookings, hint }: GuestSectionProps): React
           {hint}
         </Text>
       ) : null}
-      {(spansDates ? bookings : sortByGuestName(bookings)).map((booking) => (
+      {visibleBookings.map((booking) => (
         <GuestRow key={booking.id} booking={booking} isExpanded={spansDates} />
       ))}
+      {visibleBookings.length < bookings.length && (
+        <Button
+          variant="text"
+          label={t('showAll', { total: bookings.length })}
+          onPress={() => setShowsAllRows(true)}
+          className="border-t border-border"
+        />
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Sheet } from '../../components/Sheet';
 import { ErrorState } from '../../components/states/ErrorState';
+import { ConnectionError } from '../../services/api/apiClient';
 
 export interface LinkViewer {
   openLink(url: string): void;
@@ -21,7 +22,10 @@ export function useLinkViewer(): LinkViewer {
         startInLoadingState
         renderError={() => (
           <View className="absolute inset-0 bg-card">
-            <ErrorState error={null} onRetry={() => webViewRef.current?.reload()} />
+            <ErrorState
+              error={new ConnectionError()}
+              onRetry={() => webViewRef.current?.reload()}
+            />
           </View>
         )}
       />

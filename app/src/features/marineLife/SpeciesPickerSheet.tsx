@@ -7,6 +7,7 @@ import { HOUR_MS } from '@sumbi/core/time/calendar';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { SearchField } from '../../components/fields/SearchField';
 import { ItemList } from '../../components/layout/ItemList';
@@ -14,6 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { QueryFallback } from '../../components/states/QueryContent';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/useLocale';
 import { fetchAllPages } from '../../lib/fetchAllPages';
 import { callApi } from '../../services/api/api';
@@ -73,16 +75,20 @@ function CandidateList({ region, onSelect }: CandidateListProps): ReactElement {
           )
         }
         renderItem={(species) => (
-          <ListRow
-            title={getSpeciesName(species, locale)}
-            subtitle={species.scientificName}
-            trailing={
-              region && species.regions.includes(region) ? (
-                <Badge tone="success" label={t('picker.inRegion')} />
-              ) : null
-            }
+          <Touchable
             onPress={() => onSelect({ species, candidateLabel: getSpeciesName(species, locale) })}
-          />
+            className="min-h-14 flex-row items-center gap-3 px-5 py-2"
+          >
+            <View className="flex-1">
+              <Text variant="strong">{getSpeciesName(species, locale)}</Text>
+              <Text variant="caption" className="italic">
+                {species.scientificName}
+              </Text>
+            </View>
+            {region && species.regions.includes(region) && (
+              <Badge tone="success" label={t('picker.inRegion')} />
+            )}
+          </Touchable>
         )}
       />
     </>

@@ -17,12 +17,13 @@ export interface ObservationDraft extends Pick<
   countText: string;
 }
 
-/** Returns the draft fields that a linked dive decides. */
+/** Returns the draft fields that a linked dive decides. A dive without a location keeps the site. */
 export function getDiveContext({ id, fields }: LocalDive): Partial<ObservationDraft> {
   const { date, entryTime, utcOffsetMin, siteId, lat, lng } = fields;
   const wallTime = moment.utc(`${date}T${entryTime ?? '12:00'}`);
   const observedAt = wallTime.utcOffset(utcOffsetMin ?? moment().utcOffset(), true).format();
-  return { diveLogId: id, observedAt, siteId, lat, lng };
+  const hasLocation = siteId !== null || lat !== null;
+  return { diveLogId: id, observedAt, ...(hasLocation && { siteId, lat, lng }) };
 }
 
 export function createEmptyDraft(dive: LocalDive | undefined): ObservationDraft {

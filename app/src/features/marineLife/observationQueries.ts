@@ -1,8 +1,10 @@
+import type { Page } from '@sumbi/core/contract/paging';
 import { marineLifeEndpoints } from '@sumbi/core/marineLife/endpoints';
 import type { Observation, ObservationInput } from '@sumbi/core/marineLife/observation';
 import {
   useMutation,
   useQuery,
+  type InfiniteData,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -29,10 +31,21 @@ export function useObservations(diveLogId?: string): PagedQuery<Observation> {
   });
 }
 
+function findListedObservation(id: string): Observation | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Observation>>>({ queryKey: OBSERVATION_LISTS_KEY })
+    .flatMap(([_queryKey, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((observation) => observation.id === id);
+}
+
+/** Starts from the copy in a list, so that every listed observation opens at once and offline. */
 export function useObservation(id: string): UseQueryResult<Observation> {
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: getObservationKey(id),
+    initialData: () => findListedObservation(id),
+    initialDataUpdatedAt: 0,
     queryFn: () => callApi(marineLifeEndpoints.getObservation, { params: { id } }),
   });
 }

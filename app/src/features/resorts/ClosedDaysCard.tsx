@@ -3,12 +3,12 @@ import { resortEndpoints } from '@sumbi/core/resorts/endpoints';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { confirmAction } from '../../components/ConfirmHost';
 import { Text } from '../../components/Text';
 import { callApi } from '../../services/api/api';
 import { playSelectionHaptic } from '../../services/haptics';
 import { refreshBookings } from '../bookings/bookingQueries';
+import { CalendarCard } from '../bookings/CalendarCard';
 import { OccupancyCalendar } from '../desk/OccupancyCalendar';
 
 export function ClosedDaysCard({ resortId }: { resortId: string }): ReactElement {
@@ -33,9 +33,9 @@ export function ClosedDaysCard({ resortId }: { resortId: string }): ReactElement
   }
 
   return (
-    <Card title={t('closedDays.title')}>
+    <CalendarCard title={t('closedDays.title')}>
       <Text variant="caption">{t('closedDays.hint')}</Text>
       <OccupancyCalendar resortId={resortId} onDayPress={toggleDay} />
-    </Card>
+    </CalendarCard>
   );
 }

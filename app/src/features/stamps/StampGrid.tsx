@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ItemList } from '../../components/layout/ItemList';
+import { Notice } from '../../components/Notice';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useLocale } from '../../hooks/useLocale';
 import { usePlace, usePlaces, useWishListIds } from '../places/placeStore';
@@ -48,6 +49,7 @@ export function StampGrid({ stamps }: { stamps: Stamp[] }): ReactElement {
   return (
     <ItemList
       data={rows}
+      header={stamps.length === 0 && <Notice icon="seal-variant" message={t('earningHint')} />}
       getKey={({ section, rowIndex }) => `${section}-${rowIndex}`}
       renderItem={({ section, rowIndex, slots }) => (
         <>

@@ -1,7 +1,7 @@
 import { getPlaceName } from '@sumbi/core/places/placeName';
 import type { Enrollment, EnrollmentState } from '@sumbi/core/training/enrollment';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -16,6 +16,7 @@ import { routes } from '../../config/routes';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
 import { openTab } from '../../lib/navigation';
+import { useOperatedResort } from '../resorts/useOperatedResort';
 import { EnrollmentStatePills } from './EnrollmentControl';
 import { useEnrollments } from './useEnrollments';
 
@@ -62,7 +63,8 @@ function StudentCard({ enrollment }: { enrollment: Enrollment }): ReactElement {
           <Text variant="caption">{`${enrollment.courseName} · ${formatDate(enrollment.createdAt)}`}</Text>
         </View>
       </View>
-      <EnrollmentStatePills enrollment={enrollment} />
+      {/* The key resets the pending state when the row is recycled. */}
+      <EnrollmentStatePills key={enrollment.id} enrollment={enrollment} />
     </Card>
   );
 }
@@ -84,18 +86,13 @@ export function CourseList(): ReactElement {
   );
 }
 
-export function StudentList({
-  resortId,
-  header,
-}: {
-  resortId: string;
-  header: ReactNode;
-}): ReactElement {
+export function StudentList(): ReactElement {
   const { t } = useTranslation('training');
+  const { resortId, picker } = useOperatedResort();
   return (
     <PagedList
       query={useEnrollments(resortId)}
-      header={header}
+      header={picker}
       getKey={(enrollment) => enrollment.id}
       renderItem={(enrollment) => <StudentCard enrollment={enrollment} />}
       emptyState={{

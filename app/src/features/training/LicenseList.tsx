@@ -7,12 +7,18 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Touchable } from '../../components/Touchable';
 import { routes } from '../../config/routes';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { LicenseFace } from './LicenseFace';
 import { useLicenses } from './useLicenses';
 
 export function LicenseList(): ReactElement {
   const { t } = useTranslation('training');
-  const addAction = { label: t('licenses.add'), onPress: () => router.push(routes.newLicense) };
+  const isOnline = useIsOnline();
+  const addAction = {
+    label: t('licenses.add'),
+    disabled: !isOnline,
+    onPress: () => router.push(routes.newLicense),
+  };
   return (
     <QueryContent query={useLicenses()}>
       {(licenses) =>

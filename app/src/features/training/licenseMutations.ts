@@ -2,12 +2,7 @@ import { trainingEndpoints } from '@sumbi/core/training/endpoints';
 import type { License, LicenseInput } from '@sumbi/core/training/license';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { callApi } from '../../services/api/api';
-import { queryClient } from '../../services/queryClient';
-import { LICENSES_KEY } from './useLicenses';
-
-function refreshLicenses(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: LICENSES_KEY });
-}
+import { refreshLicenses } from './useLicenses';
 
 export function useSaveLicense(id: string): UseMutationResult<License, Error, LicenseInput> {
   return useMutation({

@@ -27,7 +27,6 @@ export const bookings = {
   },
   signInHint: 'Book dive resorts and keep your check-in passes here.',
   formerMember: 'Former member',
-  resort: 'Resort',
   walkIn: 'Walk-in',
   dates: 'Dates',
   note: 'Note',
@@ -100,7 +99,7 @@ export const bookings = {
       own: 'My bookings',
     },
     filter: 'Booking status',
-    emptyTitle: 'No trips booked yet',
+    emptyTitle: 'No upcoming trips',
     emptyHint: 'Find a resort on the map and send a request. You pay at the resort.',
     findResort: 'Find a resort',
     noIncomingTitle: 'No upcoming guests',
@@ -127,6 +126,8 @@ export const bookings = {
     notePlaceholder: 'Arrival time, nitrox, sites you hope to dive…',
     terms: 'You pay at the resort. You can cancel here until the day before you start.',
     notBookableHint: 'Contact the resort directly.',
+    alreadySent:
+      'Your first request had already reached the resort. You can change or cancel it here.',
   },
   party: {
     title: 'Party',
@@ -159,6 +160,7 @@ export const bookings = {
     diveCount_one: '{{count}} dive',
     diveCount_other: '{{count}} dives',
     lastDive: 'Last dive: {{date}}',
+    addLicense: 'Add a license to share',
   },
   change: {
     title: 'Change dates or party',

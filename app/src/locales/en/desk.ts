@@ -103,4 +103,5 @@ export const desk = {
     guests: 'Members on the boat',
     submit: 'Offer to guests',
   },
+  showAll: 'Show all {{total}}',
 };

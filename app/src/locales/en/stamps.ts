@@ -1,5 +1,5 @@
 export const stamps = {
-  guestHint: 'Earn a stamp for every new dive site, resort and milestone.',
+  earningHint: 'Earn a stamp for every new dive site, resort and milestone.',
   sections: {
     milestones: 'Milestones',
     earned: 'Places you’ve been',

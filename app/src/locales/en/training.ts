@@ -10,7 +10,7 @@ export const training = {
     add: 'Add a license',
     edit: 'Edit license',
     emptyTitle: 'No licenses yet',
-    emptyHint: 'Keep your cards here and show them at any dive centre, even without a signal.',
+    emptyHint: 'Keep your cards here and show them at any resort, even without a signal.',
     agency: 'Agency',
     level: 'Level',
     levelExample: 'e.g. Advanced Open Water',
@@ -36,9 +36,8 @@ export const training = {
   },
   students: {
     title: 'Students',
-    resort: 'Resort',
     emptyTitle: 'No students yet',
-    emptyHint: 'Confirming a course booking enrols the guest.',
+    emptyHint: 'Confirming a course booking enrolls the guest.',
   },
   states: {
     enrolled: 'Enrolled',

@@ -103,4 +103,5 @@ export const desk: Translation<typeof english> = {
     guests: '乗船したメンバー',
     submit: 'ゲストに送る',
   },
+  showAll: '{{total}}件すべて表示',
 };

@@ -2,7 +2,7 @@ import type { stamps as english } from '../en/stamps';
 import type { Translation } from '../translation';
 
 export const stamps: Translation<typeof english> = {
-  guestHint: '新しいポイント、リゾート、記念ダイブごとにスタンプがもらえます。',
+  earningHint: '新しいポイント、リゾート、記念ダイブごとにスタンプがもらえます。',
   sections: {
     milestones: '記念ダイブ',
     earned: '訪れた場所',

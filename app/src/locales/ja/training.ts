@@ -39,7 +39,6 @@ export const training: Translation<typeof english> = {
   },
   students: {
     title: '受講生',
-    resort: 'リゾート',
     emptyTitle: '受講生はまだいません',
     emptyHint: '講習の予約を確定すると受講生に登録されます。',
   },

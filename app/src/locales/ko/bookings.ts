@@ -16,7 +16,7 @@ export const bookings: Translation<typeof english> = {
     pass_not_found: '이 리조트에는 해당 코드의 유효한 예약이 없어요.',
     pass_not_confirmed: '예약을 확정한 뒤에 체크인해 주세요.',
     pass_already_used: '이미 체크인한 손님이에요.',
-    resort_not_bookable: '이 리조트는 아직 Sumbi에서 예약을 받지 않아요.',
+    resort_not_bookable: '이 리조트는 아직 숨비에서 예약을 받지 않아요.',
     start_date_in_past: '리조트 현지 시간으로 이미 지난 날짜예요.',
     course_unavailable: '더 이상 운영하지 않는 교육 과정이에요.',
     license_unavailable: '선택한 자격증 중 삭제된 것이 있어요.',
@@ -30,7 +30,6 @@ export const bookings: Translation<typeof english> = {
   },
   signInHint: '다이빙 리조트를 예약하고 체크인 패스를 여기에 보관하세요.',
   formerMember: '탈퇴한 회원',
-  resort: '리조트',
   walkIn: '현장 접수',
   dates: '일정',
   note: '메모',
@@ -128,6 +127,7 @@ export const bookings: Translation<typeof english> = {
     notePlaceholder: '도착 시간, 나이트록스, 가고 싶은 포인트 등',
     terms: '결제는 리조트에서 해요. 시작 전날까지 앱에서 취소할 수 있어요.',
     notBookableHint: '리조트에 직접 문의해 주세요.',
+    alreadySent: '처음 보낸 요청이 이미 리조트에 전달됐어요. 여기에서 변경하거나 취소할 수 있어요.',
   },
   party: {
     title: '일행',
@@ -159,6 +159,7 @@ export const bookings: Translation<typeof english> = {
     edit: '공유 항목 변경',
     diveCount_other: '로그 {{count}}회',
     lastDive: '마지막 다이빙: {{date}}',
+    addLicense: '공유할 자격증 추가',
   },
   change: {
     title: '일정·인원 변경',

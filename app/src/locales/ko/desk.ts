@@ -103,4 +103,5 @@ export const desk: Translation<typeof english> = {
     guests: '승선한 회원',
     submit: '손님에게 보내기',
   },
+  showAll: '{{total}}건 모두 보기',
 };

@@ -110,7 +110,7 @@ export const places: Translation<typeof english> = {
     nearbyResorts: '주변 리조트',
     noDescription: '아직 알려진 설명이 없어요.',
     unverifiedHint:
-      '아직 운영진이 확인하지 않은 정보예요. 다이빙 계획은 현지 가이드와 세워 주세요.',
+      '아직 관리자가 확인하지 않은 정보예요. 다이빙 계획은 현지 가이드와 세워 주세요.',
     verify: '이 포인트 확인하기',
     verifyMessage:
       '모두에게 확인된 포인트로 표시돼요. 이름, 위치, 수심, 난이도를 먼저 살펴봐 주세요.',
@@ -157,17 +157,17 @@ export const places: Translation<typeof english> = {
     manage: '관리',
     notBookableTitle: '아직 숨비에서 예약할 수 없어요',
     notBookableHint:
-      '정보만 제공되는 곳이에요. 운영자라면 운영 권한을 신청해 페이지를 수정하고 예약을 받을 수 있어요.',
-    claim: '운영 권한 신청',
+      '정보만 제공되는 곳이에요. 운영자라면 신청을 거쳐 페이지를 수정하고 예약을 받을 수 있어요.',
+    claim: '리조트 운영자 신청',
     nearbySites: '주변 포인트',
   },
   proposal: {
     correct: '정보 수정 제안',
     publish: '공개 포인트로 제안',
     publishMessage:
-      '운영진이 이 포인트를 검토해요. 승인되면 이름과 정확한 위치가 공개되고 되돌릴 수 없어요.',
+      '관리자가 이 포인트를 검토해요. 승인되면 이름과 정확한 위치가 공개되고 되돌릴 수 없어요.',
     send: '제안 보내기',
-    sent: '운영진에게 보냈어요. 고마워요!',
+    sent: '관리자에게 보냈어요. 고마워요!',
     pending: '제안을 검토하고 있어요',
     pendingHint: '결과는 알림으로 알려 드려요.',
   },
@@ -175,7 +175,7 @@ export const places: Translation<typeof english> = {
     newTitle: '비공개 포인트 추가',
     editTitle: '포인트 수정',
     privateHint: '나만 볼 수 있는 포인트예요. 나중에 공개 포인트로 제안할 수 있어요.',
-    correctionHint: '틀리거나 빠진 정보를 고쳐 주세요. 운영진이 검토한 뒤 반영돼요.',
+    correctionHint: '틀리거나 빠진 정보를 고쳐 주세요. 관리자가 검토한 뒤 반영돼요.',
     details: '상세 정보',
     optionalHint: '모르는 항목은 비워 두세요.',
     useMyPosition: '현재 위치',
@@ -184,7 +184,7 @@ export const places: Translation<typeof english> = {
     lng: '경도',
     latHint: '남위는 음수',
     lngHint: '서경은 음수',
-    note: '운영진에게 남길 말',
+    note: '관리자에게 남길 말',
     noteHint: '어떻게 알게 됐는지 등을 적어 주세요.',
   },
 };

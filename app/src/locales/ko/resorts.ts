@@ -16,7 +16,7 @@ export const resorts: Translation<typeof english> = {
   apply: {
     listingTitle: '내 리조트 등록',
     claimTitle: '리조트 운영자 신청',
-    signInHint: 'Sumbi에서 예약을 받고 프런트 데스크를 운영해 보세요.',
+    signInHint: '숨비에서 예약을 받고 프런트 데스크를 운영해 보세요.',
     newResort: '새 리조트',
     listingHint:
       '관리자가 승인하면 지도에 표시되고 예약을 받을 수 있어요. 이미 지도에 있다면 그 리조트 페이지에서 운영자 신청을 해 주세요.',

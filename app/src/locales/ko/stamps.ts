@@ -2,7 +2,7 @@ import type { stamps as english } from '../en/stamps';
 import type { Translation } from '../translation';
 
 export const stamps: Translation<typeof english> = {
-  guestHint: '새로운 포인트, 리조트, 로그 달성마다 스탬프를 모아 보세요.',
+  earningHint: '새로운 포인트, 리조트, 로그 달성마다 스탬프를 모아 보세요.',
   sections: {
     milestones: '로그 달성',
     earned: '다녀온 곳',

@@ -39,7 +39,6 @@ export const training: Translation<typeof english> = {
   },
   students: {
     title: '교육생',
-    resort: '리조트',
     emptyTitle: '아직 교육생이 없어요',
     emptyHint: '교육 예약을 확정하면 교육생으로 등록돼요.',
   },

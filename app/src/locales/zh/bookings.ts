@@ -30,7 +30,6 @@ export const bookings: Translation<typeof english> = {
   },
   signInHint: '在这里预订潜店并保存签到凭证。',
   formerMember: '已注销会员',
-  resort: '潜店',
   walkIn: '现场登记',
   dates: '日期',
   note: '备注',
@@ -101,7 +100,7 @@ export const bookings: Translation<typeof english> = {
       own: '我的预订',
     },
     filter: '预订状态',
-    emptyTitle: '还没有预订行程',
+    emptyTitle: '暂无即将到来的行程',
     emptyHint: '在地图上找一家潜店并发送申请，到店再付款。',
     findResort: '查找潜店',
     noIncomingTitle: '暂无即将到店的客人',
@@ -128,6 +127,7 @@ export const bookings: Translation<typeof english> = {
     notePlaceholder: '到店时间、高氧、想去的潜点等',
     terms: '到店付款。开始日期前一天及之前可在此取消。',
     notBookableHint: '请直接联系潜店。',
+    alreadySent: '你的第一份申请已送达潜店，可在此更改或取消。',
   },
   party: {
     title: '同行人员',
@@ -159,6 +159,7 @@ export const bookings: Translation<typeof english> = {
     edit: '更改分享内容',
     diveCount_other: '潜水 {{count}} 次',
     lastDive: '最近潜水：{{date}}',
+    addLicense: '添加要分享的证书',
   },
   change: {
     title: '更改日期或人数',
@@ -183,8 +184,8 @@ export const bookings: Translation<typeof english> = {
   },
   review: {
     title: '这次潜水感觉如何？',
-    hint: '你的点评能帮助其他潜水员挑选潜店。',
-    write: '写点评',
+    hint: '你的评价能帮助其他潜水员挑选潜店。',
+    write: '写评价',
   },
   history: {
     title: '记录',

@@ -103,4 +103,5 @@ export const desk: Translation<typeof english> = {
     guests: '随船会员',
     submit: '发送给客人',
   },
+  showAll: '查看全部 {{total}} 条',
 };

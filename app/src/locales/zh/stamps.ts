@@ -2,7 +2,7 @@ import type { stamps as english } from '../en/stamps';
 import type { Translation } from '../translation';
 
 export const stamps: Translation<typeof english> = {
-  guestHint: '每到一个新潜点、新潜店或达成里程碑，都能获得印章。',
+  earningHint: '每到一个新潜点、新潜店或达成里程碑，都能获得印章。',
   sections: {
     milestones: '里程碑',
     earned: '去过的地方',

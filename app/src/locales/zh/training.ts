@@ -39,7 +39,6 @@ export const training: Translation<typeof english> = {
   },
   students: {
     title: '学员',
-    resort: '潜店',
     emptyTitle: '还没有学员',
     emptyHint: '确认课程预订后，客人即成为学员。',
   },

@@ -35,7 +35,7 @@ function MemberBookings({ user }: { user: User }): ReactElement {
         </TabBarRow>
       )}
       {isOperator && tab === 'incoming' ? (
-        <IncomingBookings resortIds={user.operatedResortIds} selection={selection} />
+        <IncomingBookings selection={selection} />
       ) : (
         <BookingList selection={selection} />
       )}

@@ -111,19 +111,27 @@ describe('the booking form', () => {
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
     expect(createBooking).not.toHaveBeenCalled();
   });
+
+  it('says so when the server stored a different version of the request', async () => {
+    const storedBooking = { ...buildBooking('guest'), state: 'requested', divers: 3 };
+    stubEndpoint(bookingEndpoints.createBooking, () => storedBooking);
+    await renderFormWithDate();
+    fireEvent.press(screen.getByLabelText('Send request'));
+    expect(await screen.findByText(/had already reached the resort/)).toBeOnTheScreen();
+  });
 });
 
 describe('the front desk', () => {
   const booking = buildBooking('operator');
 
-  async function renderDesk() {
+  async function renderDesk(bookings = [booking]) {
     const board = {
       resortId: RESORT_ID,
       resort: RESORT,
       date: TODAY,
       today: TODAY,
       dailyCapacity: 10,
-      bookings: [booking],
+      bookings,
       boatDives: [],
     };
     useLocalSearchParams.mockReturnValue({ id: RESORT_ID });
@@ -178,6 +186,17 @@ describe('the front desk', () => {
     fireEvent.press(screen.getByLabelText('Check in: Mina'));
 
     expect(await screen.findByText(/Someone has just changed this booking/)).toBeOnTheScreen();
+  });
+
+  it('folds the requests after the first three', async () => {
+    const requests = Array.from({ length: 4 }, () => ({
+      ...buildBooking('operator'),
+      state: 'requested',
+    }));
+    await renderDesk(requests);
+    expect(screen.getAllByTestId('guest-row')).toHaveLength(3);
+    fireEvent.press(screen.getByLabelText('Show all 4'));
+    expect(screen.getAllByTestId('guest-row')).toHaveLength(4);
   });
 
   it('hands the manifest to the print dialog', async () => {

@@ -17,10 +17,12 @@ export default function GuidesScreen(): ReactElement {
   const { t } = useTranslation('guides');
   const guides = useGuides();
   const selection = useSplitSelection(routes.guide);
-  const [category, setCategory] = useState<GuideCategory>('safety');
+  const [chosenCategory, setChosenCategory] = useState<GuideCategory>();
+  const selectedArticle = guides.data?.find((article) => article.slug === selection.selectedId);
+  const category = chosenCategory ?? selectedArticle?.category ?? 'safety';
   const list = (
     <ScrollContent>
-      <CategoryTabs value={category} onChange={setCategory} />
+      <CategoryTabs value={category} onChange={setChosenCategory} />
       <QueryContent query={guides}>
         {(articles) =>
           articles

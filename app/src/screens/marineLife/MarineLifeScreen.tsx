@@ -12,13 +12,19 @@ import { useObservations } from '../../features/marineLife/observationQueries';
 import { observationRoutes } from '../../features/marineLife/observationRoutes';
 import { ObservationRow } from '../../features/marineLife/ObservationRow';
 import { TabScreen } from '../../features/shell/TabScreen';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSplitSelection } from '../../hooks/useSplitSelection';
 
 function Observations(): ReactElement {
   const { t } = useTranslation('marineLife');
   const observations = useObservations();
   const selection = useSplitSelection(observationRoutes.detail);
-  const addAction = { label: t('add'), onPress: () => router.push(observationRoutes.create()) };
+  const isOnline = useIsOnline();
+  const addAction = {
+    label: t('add'),
+    disabled: !isOnline,
+    onPress: () => router.push(observationRoutes.create()),
+  };
   const list = (
     <>
       <PagedList

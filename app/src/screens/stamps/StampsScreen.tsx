@@ -14,7 +14,7 @@ export default function StampsScreen(): ReactElement {
       title={t('common:menu.stamps')}
       subtitle={stamps.data && t('total', { count: stamps.data.length })}
     >
-      <MemberOnly icon="seal-variant" hint={t('guestHint')}>
+      <MemberOnly icon="seal-variant" hint={t('earningHint')}>
         {() => (
           <QueryContent query={stamps}>
             {(earnedStamps) => <StampGrid stamps={earnedStamps} />}

@@ -9,6 +9,7 @@ import { routes } from '../../config/routes';
 import { LicenseDetails } from '../../features/training/LicenseDetails';
 import { useDeleteLicense } from '../../features/training/licenseMutations';
 import { OwnLicense } from '../../features/training/OwnLicense';
+import { useLicenses } from '../../features/training/useLicenses';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { goBack } from '../../lib/navigation';
 
@@ -17,6 +18,7 @@ export default function LicenseScreen(): ReactElement {
   const { t } = useTranslation(['training', 'common']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const isOnline = useIsOnline();
+  const isOwnLicense = useLicenses().data?.some((license) => license.id === id);
   const deletion = useDeleteLicense(id);
 
   async function confirmDeletion(): Promise<void> {
@@ -46,7 +48,7 @@ export default function LicenseScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title={t('licenses.viewTitle')} actions={actions}>
+    <Screen title={t('licenses.viewTitle')} actions={isOwnLicense && actions}>
       <OwnLicense id={id}>
         {(license, owner) => (
           <ScrollContent>

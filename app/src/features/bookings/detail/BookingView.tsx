@@ -36,8 +36,10 @@ function BookingSections({
 export function BookingView({ id }: { id: string }): ReactElement {
   const { data: detail, error, refetch } = useBooking(id);
   const storedBooking = useStoredBooking(id);
+  // The list is refreshed while this page is closed, so it can hold a pass that `detail` lacks.
+  const isDetailCurrent = detail && detail.updatedAt >= (storedBooking?.updatedAt ?? '');
   return (
-    <QueryContent query={{ data: detail ?? storedBooking, error, refetch }}>
+    <QueryContent query={{ data: isDetailCurrent ? detail : storedBooking, error, refetch }}>
       {(booking) => <BookingSections booking={booking} detail={detail} />}
     </QueryContent>
   );

@@ -18,7 +18,7 @@ import { showErrorToast } from '../../../services/toast';
 import { refreshBookings } from '../bookingQueries';
 import { CourseField } from './CourseField';
 import { BLANK_CONTACT, bookingFormSchema } from './formSchemas';
-import { sendBookingRequest } from './sendBookingRequest';
+import { getRequestFingerprint, sendBookingRequest } from './sendBookingRequest';
 import { SharingFields } from './SharingFields';
 import { StayFields } from './StayFields';
 import { StaySubmitBar } from './StaySubmitBar';
@@ -47,7 +47,11 @@ export function BookingForm({ userId, resort, initialCourseId }: BookingFormProp
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
   const request = useMutation({
     mutationFn: (input: BookingInput) => sendBookingRequest(userId, { ...input, id }),
-    onSuccess: (booking) => {
+    onSuccess: (booking, input) => {
+      // After a lost response, the server answers with the request that it stored first.
+      if (getRequestFingerprint(booking) !== getRequestFingerprint(input))
+        showErrorToast(t('form.alreadySent'));
+
       playSuccessHaptic();
       releaseGuard();
       router.replace(routes.booking(booking.id));
@@ -74,7 +78,7 @@ export function BookingForm({ userId, resort, initialCourseId }: BookingFormProp
         <StayFields resortId={resort.id} />
         {resort.courses.length > 0 && <CourseField courses={resort.courses} />}
         <Card title={t('sharing.formTitle')}>
-          <SharingFields />
+          <SharingFields onAddLicense={() => router.push(routes.newLicense)} />
         </Card>
         <Card>
           <FormTextField

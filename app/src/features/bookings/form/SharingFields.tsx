@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { FormTextField } from '../../../components/fields/FormTextField';
 import { Notice } from '../../../components/Notice';
@@ -12,8 +13,13 @@ import { joinFacts } from '../../../lib/joinFacts';
 import { toggleItem } from '../../../lib/toggleItem';
 import { useLicenses } from '../../training/useLicenses';
 
+interface SharingFieldsProps {
+  /** Opens the license form. A sheet omits it, because it would cover that screen. */
+  onAddLicense?(): void;
+}
+
 /** What the guest shares with the resort, in the surrounding FormProvider. */
-export function SharingFields(): ReactElement {
+export function SharingFields({ onAddLicense }: SharingFieldsProps): ReactElement {
   const { t } = useTranslation(['bookings', 'common']);
   const { control } = useFormContext<Sharing>();
   const { data: licenses, error: licensesError, refetch: refetchLicenses } = useLicenses();
@@ -43,8 +49,18 @@ export function SharingFields(): ReactElement {
             onPress={() => setLicenseIds(toggleItem(licenseIds, id))}
           />
         ))}
-        {licenses?.length === 0 && <Text variant="caption">{t('sharing.noLicenses')}</Text>}
       </View>
+      {licenses?.length === 0 &&
+        (onAddLicense ? (
+          <Button
+            variant="secondary"
+            icon="card-account-details-outline"
+            label={t('sharing.addLicense')}
+            onPress={onAddLicense}
+          />
+        ) : (
+          <Text variant="caption">{t('sharing.noLicenses')}</Text>
+        ))}
       {!licenses && licensesError && (
         <Notice
           tone="warning"

@@ -9,12 +9,12 @@ import {
 import { countStayDays, type Stay } from '@sumbi/core/bookings/booking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { joinFacts } from '../../../lib/joinFacts';
 import { playSelectionHaptic } from '../../../services/haptics';
 import { useAvailability } from '../bookingQueries';
+import { CalendarCard } from '../CalendarCard';
 import { MonthCalendar, type CalendarCell } from '../MonthCalendar';
 import { useBookingTexts } from '../useBookingTexts';
 
@@ -111,8 +111,8 @@ export function StayCalendar({
   }
 
   return (
-    <Card title={t('dates')}>
+    <CalendarCard title={t('dates')}>
       <QueryContent query={availabilityQuery}>{renderMonth}</QueryContent>
-    </Card>
+    </CalendarCard>
   );
 }

@@ -6,8 +6,13 @@ import { createAccountValue } from '../../../services/storage/storedValue';
 
 interface UnansweredRequest {
   id: string;
-  /** Identifies what was requested, without the guest's personal details. */
   fingerprint: string;
+}
+
+/** Identifies what was requested, without the guest's personal details. */
+export function getRequestFingerprint(request: Booking | BookingInput): string {
+  const { resortId, startDate, endDate, divers, courseId } = request;
+  return [resortId, startDate, endDate, divers, courseId].join();
 }
 
 /**
@@ -19,13 +24,7 @@ export async function sendBookingRequest(
   input: BookingInput & { id: string },
 ): Promise<Booking> {
   const storedRequest = createAccountValue<UnansweredRequest>(userId, 'unansweredBookingRequest');
-  const fingerprint = [
-    input.resortId,
-    input.startDate,
-    input.endDate,
-    input.divers,
-    input.courseId,
-  ].join();
+  const fingerprint = getRequestFingerprint(input);
   const earlierRequest = await storedRequest.read();
   const id = earlierRequest?.fingerprint === fingerprint ? earlierRequest.id : input.id;
 

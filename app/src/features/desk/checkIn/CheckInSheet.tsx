@@ -1,5 +1,5 @@
 import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
-import { parsePassCode } from '@sumbi/core/bookings/pass';
+import { formatPassCode, parsePassCode } from '@sumbi/core/bookings/pass';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
@@ -16,6 +16,7 @@ import { playSuccessHaptic } from '../../../services/haptics';
 import { useBookingAction } from '../../bookings/actions/useBookingAction';
 import { refreshBookings } from '../../bookings/bookingQueries';
 import { useBookingTexts } from '../../bookings/useBookingTexts';
+import { ArrivalDetails } from './ArrivalDetails';
 import { PassScanner } from './PassScanner';
 
 /** A pass must be out of view for this long before it counts as scanned again. */
@@ -37,15 +38,17 @@ function CheckInForm({ resortId }: { resortId: string }): ReactElement {
     },
     onSuccess: () => {
       playSuccessHaptic();
-      setCodeText('');
       void refreshBookings();
     },
   });
   const { data: booking, error } = checkIn;
-  const canSubmit = parsePassCode(codeText) !== null;
+  const submittedCode = parsePassCode(checkIn.variables ?? '');
 
   function submitTypedCode(): void {
-    if (canSubmit && !checkIn.isPending) checkIn.mutate(codeText);
+    if (codeText === '') return;
+    checkIn.mutate(codeText);
+    // A hand scanner would append the next code to a refused one.
+    setCodeText('');
   }
 
   function handleScan(text: string): void {
@@ -74,7 +77,16 @@ function CheckInForm({ resortId }: { resortId: string }): ReactElement {
           }}
         />
       )}
-      {error && <Notice tone="danger" message={describeError(error)} />}
+      {booking && <ArrivalDetails booking={booking} />}
+      {error && (
+        <Notice
+          tone="danger"
+          message={joinFacts([
+            submittedCode && formatPassCode(submittedCode),
+            describeError(error),
+          ])}
+        />
+      )}
       {!booking && !error && <Notice tone="neutral" message={t('checkIn.hint')} />}
       <View className="flex-row items-end gap-2">
         <TextField
@@ -94,7 +106,7 @@ function CheckInForm({ resortId }: { resortId: string }): ReactElement {
         />
         <Button
           label={t('bookings:actions.check_in')}
-          disabled={!canSubmit}
+          disabled={parsePassCode(codeText) === null}
           loading={checkIn.isPending}
           onPress={submitTypedCode}
         />

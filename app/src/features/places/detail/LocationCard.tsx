@@ -27,11 +27,11 @@ export function LocationCard({
         onPress={() => showOnMap(place, places)}
       />
       {children}
-      {place.credit && (
+      {place.credit ? (
         <Text variant="caption" className="px-4 py-2">
           {t('source', { credit: place.credit })}
         </Text>
-      )}
+      ) : null}
     </Card>
   );
 }

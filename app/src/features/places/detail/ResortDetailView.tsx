@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { routes } from '../../../config/routes';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { joinFacts } from '../../../lib/joinFacts';
 import { useCurrentUser } from '../../../stores/sessionStore';
 import { openPlace } from '../placeKinds';
 import { useResortDetail } from '../placeQueries';
@@ -38,12 +39,7 @@ function CoursesCard({ resort }: { resort: Resort }): ReactElement | null {
           icon="school-outline"
           tone="resort"
           title={course.name}
-          subtitle={course.agency}
-          trailing={
-            <Text variant="strong" className="pr-1">
-              {formatMoney(course.priceMinor, course.currency)}
-            </Text>
-          }
+          subtitle={joinFacts([course.agency, formatMoney(course.priceMinor, course.currency)])}
           onPress={
             canBook
               ? () => openAsMember(routes.bookResort(resort.id, { courseId: course.id }))

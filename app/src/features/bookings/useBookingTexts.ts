@@ -16,6 +16,8 @@ export interface BookingTexts {
   getGuestName(booking: Booking): string;
   getResortName(resort: NamedPlace): string;
   formatDateRange(range: DateRange): string;
+  /** Returns the same text in parts, between which a line may break. */
+  formatDateRangeParts(range: DateRange): string[];
   formatStay(stay: Stay): string;
   formatReason(reason: BookingReason | null, note: string): string;
   /** Returns the cert level and the rentals. */
@@ -27,17 +29,22 @@ export function useBookingTexts(): BookingTexts {
   const { formatDate } = useFormatters();
   const locale = useLocale();
 
-  function formatDateRange({ startDate, endDate }: DateRange): string {
-    if (startDate === endDate) return formatDate(startDate, 'weekday');
+  function formatDateRangeParts({ startDate, endDate }: DateRange): string[] {
+    if (startDate === endDate) return [formatDate(startDate, 'weekday')];
     // The language decides which end of a range within one year carries the year.
     const shortStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'monthDay' : 'medium';
     return locale === 'en'
-      ? `${formatDate(startDate, shortStyle)} – ${formatDate(endDate)}`
-      : `${formatDate(startDate)} – ${formatDate(endDate, shortStyle)}`;
+      ? [`${formatDate(startDate, shortStyle)} –`, formatDate(endDate)]
+      : [`${formatDate(startDate)} –`, formatDate(endDate, shortStyle)];
+  }
+
+  function formatDateRange(range: DateRange): string {
+    return formatDateRangeParts(range).join(' ');
   }
 
   return {
     formatDateRange,
+    formatDateRangeParts,
     getGuestName: ({ guest, walkInName }) => guest?.displayName ?? walkInName ?? t('formerMember'),
     getResortName: (resort) => getPlaceName(resort, locale),
     formatStay: (stay) =>

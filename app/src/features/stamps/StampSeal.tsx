@@ -1,6 +1,7 @@
 import { getPlaceName } from '@sumbi/core/places/placeName';
 import type { StampKind } from '@sumbi/core/stamps/stamp';
 import { router } from 'expo-router';
+import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import type { ColorName } from '../../config/tokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
+import { LANGUAGE_TAGS } from '../../lib/formatters';
 import { openTab } from '../../lib/navigation';
 import { usePlace } from '../places/placeStore';
 import type { StampSlot } from './stampSlots';
@@ -92,7 +94,8 @@ export function StampSeal({ slot }: { slot: StampSlot }): ReactElement {
       </Text>
       {slot.earnedAt ? (
         <Text variant="micro" className="text-center">
-          {formatDate(slot.earnedAt)}
+          {/* Only a numeric date fits a quarter of a narrow window. */}
+          {moment(slot.earnedAt).locale(LANGUAGE_TAGS[locale]).format('L')}
         </Text>
       ) : null}
     </Touchable>

@@ -88,7 +88,7 @@ export const bookings: Translation<typeof english> = {
   reasonSheet: {
     reason: '理由',
     titles: {
-      decline: 'リクエストをお断りしますか？',
+      decline: '予約をお断りしますか？',
       cancel: '予約をキャンセルしますか？',
       no_show: '無断キャンセルにしますか？',
       decline_change: '変更をお断りして、元の予約のままにしますか？',

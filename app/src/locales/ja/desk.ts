@@ -97,7 +97,7 @@ export const desk: Translation<typeof english> = {
     hint: '一度記録すると、チェックイン済みのメンバー全員がログに追加できます。',
     offered_other: '{{count}}人のメンバーに送りました',
     site: 'ポイント',
-    chooseSite: '登録済みのポイントから選ぶ',
+    chooseSite: '一覧から選ぶ',
     conditions: 'コンディション',
     conditionsHint: 'すべて任意です。各ダイバーが自分のログで変更できます。',
     guests: '乗船したメンバー',

@@ -66,7 +66,7 @@ describe('the booking page', () => {
     await renderBookingPage();
 
     expect(await screen.findByText('K7M-2QX')).toBeOnTheScreen();
-    expect(screen.getByLabelText('QR code of the pass')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('QR code of the pass')).toBeOnTheScreen();
   });
 
   it('hands the calendar file to the share sheet', async () => {

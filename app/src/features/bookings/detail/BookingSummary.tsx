@@ -48,7 +48,7 @@ function CounterpartRow({ booking }: { booking: Booking }): ReactElement {
 
 export function BookingSummary({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation('bookings');
-  const { formatDateRange, formatReason } = useBookingTexts();
+  const { formatDateRangeParts, formatReason } = useBookingTexts();
   const isOperator = booking.viewerRoles.includes('operator');
   const reasonText = formatReason(booking.reason, booking.reasonNote);
   return (
@@ -57,7 +57,13 @@ export function BookingSummary({ booking }: { booking: Booking }): ReactElement 
         <CounterpartRow booking={booking} />
       </View>
       <View className="gap-3 p-4">
-        <Text variant="title">{formatDateRange(booking)}</Text>
+        <View className="flex-row flex-wrap gap-x-1.5">
+          {formatDateRangeParts(booking).map((part) => (
+            <Text key={part} variant="title">
+              {part}
+            </Text>
+          ))}
+        </View>
         <View className="flex-row flex-wrap gap-1.5">
           <BookingStateBadge state={booking.state} />
           <Badge

@@ -38,13 +38,13 @@ export function CameraFrame({ children }: { children?: ReactNode }): ReactElemen
   );
 }
 
-/** Replaces the frame while the camera cannot be used. */
+/** Replaces the frame until the camera permission is asked for. */
 export function CameraPrompt({
   message,
   action,
 }: {
   message: string;
-  action?: ButtonProps;
+  action: ButtonProps;
 }): ReactElement {
   return (
     <View className="min-h-60 items-center justify-center gap-3 rounded-card border border-border bg-inset p-5">
@@ -52,7 +52,7 @@ export function CameraPrompt({
       <Text variant="caption" className="text-center">
         {message}
       </Text>
-      {action && <Button {...action} />}
+      <Button {...action} />
     </View>
   );
 }

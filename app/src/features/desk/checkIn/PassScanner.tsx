@@ -2,6 +2,7 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking, StyleSheet } from 'react-native';
+import { Notice } from '../../../components/Notice';
 import { CameraFrame, CameraPrompt, useCameraFacing, type PassScannerProps } from './CameraFrame';
 
 export function PassScanner({ onScan }: PassScannerProps): ReactElement {
@@ -19,7 +20,8 @@ export function PassScanner({ onScan }: PassScannerProps): ReactElement {
   }, [refreshPermission]);
 
   if (!permission) return <CameraFrame />;
-  if (hasMountError) return <CameraPrompt message={t('camera.unavailable')} />;
+  if (hasMountError)
+    return <Notice tone="warning" icon="camera-off-outline" message={t('camera.unavailable')} />;
   if (!permission.granted && permission.canAskAgain) {
     return (
       <CameraPrompt
@@ -30,7 +32,9 @@ export function PassScanner({ onScan }: PassScannerProps): ReactElement {
   }
   if (!permission.granted) {
     return (
-      <CameraPrompt
+      <Notice
+        tone="warning"
+        icon="camera-off-outline"
         message={t('camera.denied')}
         action={{ label: t('common:actions.openSettings'), onPress: () => Linking.openSettings() }}
       />

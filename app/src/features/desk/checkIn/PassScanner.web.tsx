@@ -1,7 +1,8 @@
 // expo-camera's web scanner downloads its decoder from a CDN, and the app contacts no other host.
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CameraFrame, CameraPrompt, useCameraFacing, type PassScannerProps } from './CameraFrame';
+import { Notice } from '../../../components/Notice';
+import { CameraFrame, useCameraFacing, type PassScannerProps } from './CameraFrame';
 
 const SCAN_INTERVAL_MS = 200;
 const FRAME_WIDTH_PX = 640;
@@ -75,13 +76,11 @@ export function PassScanner({ onScan }: PassScannerProps): ReactElement {
   const [error, setError] = useState<Error | null>(null);
   if (error) {
     return (
-      <CameraPrompt
+      <Notice
+        tone="warning"
+        icon="camera-off-outline"
         message={t(error.name === 'NotAllowedError' ? 'camera.denied' : 'camera.unavailable')}
-        action={{
-          label: t('common:actions.retry'),
-          variant: 'secondary',
-          onPress: () => setError(null),
-        }}
+        action={{ label: t('common:actions.retry'), onPress: () => setError(null) }}
       />
     );
   }

@@ -46,6 +46,20 @@ test('an oversized body answers 413', async () => {
   });
 });
 
+test.each([
+  ['a large response', '/places/changes', 'gzip', 'gzip'],
+  ['a large response', '/places/changes', 'identity', null],
+  ['the species catalogue', '/species', 'gzip', 'gzip'],
+  ['a small response', '/resorts', 'gzip', null],
+])(
+  '%s at %s with Accept-Encoding %s has Content-Encoding %s',
+  async (_name, path, accepted, expected) => {
+    const response = await server.guest.fetch(path, { headers: { 'Accept-Encoding': accepted } });
+    expect(response.headers.get('Content-Encoding')).toBe(expected);
+    expect(await response.json()).toHaveProperty('items');
+  },
+);
+
 test('mail queued during an SMTP outage is delivered once afterwards', async () => {
   server.inbox.isUnavailable = true;
   await enqueueMail(server.db, { to: 'mina@sumbi.test', subject: '숨비', text: 'Hello' });

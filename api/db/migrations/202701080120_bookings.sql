@@ -26,6 +26,7 @@ CREATE TABLE bookings (
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX bookings_by_user ON bookings (user_id, start_date, id);
+CREATE INDEX bookings_by_resort_start ON bookings (resort_id, start_date, id);
 CREATE INDEX bookings_by_resort_state ON bookings (resort_id, state, start_date, id);
 -- The board and the capacity check scan from a date onwards, so past bookings cost nothing.
 CREATE INDEX bookings_by_resort_end ON bookings (resort_id, end_date, start_date);

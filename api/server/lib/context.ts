@@ -21,7 +21,7 @@ export interface ServerContext extends ServerServices {
   settings: Settings;
   logger: Logger;
   db: Database;
-  /** For named prepared statements on hot paths. */
+  /** The connections of `db`, for hot paths and for libraries that take a pool. */
   pool: pg.Pool;
   authKey: KeyObject;
   mediaStore: MediaStore;
@@ -30,7 +30,7 @@ export interface ServerContext extends ServerServices {
 
 export function createContext(settings: Settings, services: ServerServices): ServerContext {
   const logger = services.logger ?? createLogger(settings.LOG_LEVEL);
-  const pool = createPool(settings.DATABASE_URL, logger);
+  const pool = createPool(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE);
   return {
     ...services,
     settings,

@@ -2,11 +2,16 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Schema } from '../../db/schema';
+import { createPreparingPool } from './preparedStatements';
 
 /** The query builder, on the pool or inside a transaction. */
 export type Database = Kysely<Schema>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A connection holds its prepared statements, so it outlives a pause and is renewed only rarely.
+const IDLE_TIMEOUT_MS = 300_000;
+const CONNECTION_LIFETIME_SEC = 3600;
+const MIN_IDLE_CONNECTIONS = 2;
 const UNIQUE_VIOLATION = '23505';
 
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -19,10 +24,16 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, size?: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SEC,
+    min: MIN_IDLE_CONNECTIONS,
+    max: size,
+    // JIT compilation and parallel workers take longer to start than a request's queries run.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     types: createTypeParsers(),
   });
   // Without these listeners a dropped connection would terminate the process.
@@ -35,7 +46,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Schema>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -17,13 +17,17 @@ async function readMigrations(directory: string): Promise<Record<string, Migrati
   return migrations;
 }
 
-/** Applies the pending SQL files in `directory` in one transaction. */
-export async function applyMigrations(db: Database, directory: string): Promise<void> {
+/** Applies the pending SQL files in `directory` in one transaction, up to `lastName` if given. */
+export async function applyMigrations(
+  db: Database,
+  directory: string,
+  lastName?: string,
+): Promise<void> {
   const migrator = new Migrator({
     db,
     provider: { getMigrations: () => readMigrations(directory) },
     allowUnorderedMigrations: true,
   });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (lastName ? migrator.migrateTo(lastName) : migrator.migrateToLatest());
   if (error) throw error;
 }

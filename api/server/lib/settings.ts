@@ -9,6 +9,7 @@ const DATABASE_URL_HINT = 'must be a URL such as postgres://user:password@localh
 
 export const settingsSchema = z.object({
   DATABASE_URL: z.string(DATABASE_URL_HINT).regex(/^postgres(ql)?:\/\//, DATABASE_URL_HINT),
+  DATABASE_POOL_SIZE: z.coerce.number('must be a whole number').int().min(1).default(10),
   PUBLIC_URL: createUrlSchema(/^https?$/, 'https://sumbi.example').transform((url) =>
     url.replace(/\/+$/, ''),
   ),

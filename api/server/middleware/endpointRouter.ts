@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import type { ServerContext } from '../lib/context';
 import type { NamedRateLimitRule } from '../lib/rateLimiter';
 import type { Route } from '../lib/route';
+import { sendJson } from '../lib/sendJson';
 import type { Viewer } from '../lib/viewer';
 import { authenticateAccessToken } from '../services/accounts/sessions';
 
@@ -62,7 +63,7 @@ function createRequestHandler(context: ServerContext, route: Route): RequestHand
       query: parseInput(endpoint.query, request.query),
       body: parseInput(endpoint.body, request.body),
     });
-    if (endpoint.binary !== 'response') response.set('Cache-Control', 'no-store').json(result);
+    if (endpoint.binary !== 'response') await sendJson(request, response, result);
   };
 }
 

@@ -1,15 +1,20 @@
-import { CLOSE_CODE_UNAUTHORIZED, REALTIME_PATH } from '@sumbi/core/contract/realtime';
+import { CLOSE_CODE_UNAUTHORIZED } from '@sumbi/core/contract/realtime';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
-import { randomUUID } from 'node:crypto';
-import { on, once } from 'node:events';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { WebSocket } from 'ws';
 import { startSuiteServer } from '../../../test/support/apiSuite';
 import { openTestThread, sendTestMessage } from '../../../test/support/messageFixtures';
+import {
+  openAuthenticatedSocket,
+  openSocket,
+  publishMarker,
+} from '../../../test/support/socketClient';
 import { parseSettings, settingsSchema } from '../lib/settings';
 import { startServer } from '../server';
-import { authenticateAccessToken, createSession, endSessions } from '../services/accounts/sessions';
-import { publishEvent } from '../services/realtime/publishEvent';
+import {
+  authenticateAccessToken,
+  createSession,
+  revokeSession,
+} from '../services/accounts/sessions';
 
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
 const CLOSE_CODE_TOO_LARGE = 1009;
@@ -17,42 +22,14 @@ const CLOSE_CODE_SERVICE_RESTART = 1012;
 
 const server = await startSuiteServer();
 
-async function openSocket(origin = server.origin) {
-  const socket = new WebSocket(origin + REALTIME_PATH);
-  onTestFinished(() => socket.terminate());
-  const messages = on(socket, 'message');
-  const closeCode = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  return {
-    closeCode,
-    sendRaw: (data) => socket.send(data),
-    sendFrame: (frame) => socket.send(JSON.stringify(frame)),
-    readFrame: async () => JSON.parse((await messages.next()).value[0]),
-  };
-}
-
-async function openAuthenticatedSocket({ accessToken }, origin) {
-  const client = await openSocket(origin);
-  client.sendFrame({ type: 'authenticate', accessToken });
-  expect(await client.readFrame()).toEqual({ type: 'ready' });
-  return client;
-}
-
-async function connectNewMember(origin) {
+async function connectNewMember(origin = server.origin) {
   const member = await server.createMember();
-  return { member, client: await openAuthenticatedSocket(await member.getSession(), origin) };
-}
-
-/** Events arrive in commit order, so receiving this one first proves that no other was sent. */
-async function publishMarker(member, db = server.db) {
-  const marker = { type: 'booking.updated', bookingId: randomUUID(), resortId: randomUUID() };
-  await publishEvent(db, [member.id], marker);
-  return marker;
+  return { member, client: await openAuthenticatedSocket(origin, await member.getSession()) };
 }
 
 describe('authentication', () => {
   test('an invalid token closes the socket', async () => {
-    const client = await openSocket();
+    const client = await openSocket(server.origin);
     client.sendFrame({ type: 'authenticate', accessToken: 'not-a-token' });
     expect(await client.closeCode).toBe(CLOSE_CODE_UNAUTHORIZED);
   });
@@ -60,7 +37,7 @@ describe('authentication', () => {
   test('an expired token closes the socket', async () => {
     const { accessToken } = await (await server.createMember()).getSession();
     server.clock.advanceBy(16 * MINUTE_MS);
-    const client = await openSocket();
+    const client = await openSocket(server.origin);
     client.sendFrame({ type: 'authenticate', accessToken });
     expect(await client.closeCode).toBe(CLOSE_CODE_UNAUTHORIZED);
   });
@@ -68,12 +45,12 @@ describe('authentication', () => {
   test("ending a session closes its socket and leaves the member's other device connected", async () => {
     const { member, client: otherDevice } = await connectNewMember();
     const session = await createSession(server.context, member.id);
-    const client = await openAuthenticatedSocket(session);
+    const client = await openAuthenticatedSocket(server.origin, session);
     const { sessionId } = await authenticateAccessToken(server.context, session.accessToken);
-    await endSessions(server.db, member.id, { onlySessionId: sessionId });
+    await revokeSession(server.db, sessionId);
 
     expect(await client.closeCode).toBe(CLOSE_CODE_UNAUTHORIZED);
-    const marker = await publishMarker(member);
+    const marker = await publishMarker(server.db, member);
     expect(await otherDevice.readFrame()).toEqual(marker);
   });
 
@@ -117,10 +94,10 @@ describe('delivery', () => {
   test('an event of a rolled-back transaction is not delivered', async () => {
     const { member, client } = await connectNewMember();
     const transaction = await server.db.startTransaction().execute();
-    await publishMarker(member, transaction);
+    await publishMarker(transaction, member);
     await transaction.rollback().execute();
 
-    const marker = await publishMarker(member);
+    const marker = await publishMarker(server.db, member);
     expect(await client.readFrame()).toEqual(marker);
   });
 
@@ -131,8 +108,8 @@ describe('delivery', () => {
       WHERE datname = current_database() AND query LIKE 'LISTEN %'`);
     expect(await client.closeCode).toBe(CLOSE_CODE_SERVICE_RESTART);
 
-    const reconnected = await openAuthenticatedSocket(await member.getSession());
-    const marker = await publishMarker(member);
+    const reconnected = await openAuthenticatedSocket(server.origin, await member.getSession());
+    const marker = await publishMarker(server.db, member);
     expect(await reconnected.readFrame()).toEqual(marker);
   });
 });
@@ -153,7 +130,7 @@ describe('frames', () => {
     ['binary data', Buffer.from([0, 255, 1]), CLOSE_CODE_POLICY_VIOLATION],
     ['an oversized frame', 'x'.repeat(5000), CLOSE_CODE_TOO_LARGE],
   ])('%s closes the socket', async (_name, data, expectedCode) => {
-    const client = await openSocket();
+    const client = await openSocket(server.origin);
     client.sendRaw(data);
     expect(await client.closeCode).toBe(expectedCode);
   });

@@ -14,7 +14,7 @@ export function createMessageRoutes(context: ServerContext): Route[] {
   const { db } = context;
   return [
     handleEndpoint(messageEndpoints.listThreads, ({ viewer, query }) =>
-      listThreads(context, viewer.id, query),
+      listThreads(db, viewer.id, query),
     ),
     handleEndpoint(messageEndpoints.openDirectThread, ({ viewer, body }) =>
       openDirectThread(db, viewer.id, body.memberId),

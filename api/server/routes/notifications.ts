@@ -9,14 +9,13 @@ import {
   markNotificationRead,
 } from '../services/notifications/notifications';
 
-export function createNotificationRoutes(context: ServerContext): Route[] {
-  const { db } = context;
+export function createNotificationRoutes({ db }: ServerContext): Route[] {
   return [
     handleEndpoint(notificationEndpoints.listNotifications, ({ viewer, query }) =>
       listNotifications(db, viewer.id, query),
     ),
     handleEndpoint(notificationEndpoints.getUnreadCounts, ({ viewer }) =>
-      getUnreadCounts(context, viewer.id),
+      getUnreadCounts(db, viewer.id),
     ),
     handleEndpoint(notificationEndpoints.getNotification, ({ viewer, params }) =>
       getNotification(db, viewer.id, params.id),

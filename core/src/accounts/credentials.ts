@@ -16,7 +16,7 @@ export const emailSchema = z
 
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
-export const existingPasswordSchema = z
+const existingPasswordSchema = z
   .string()
   .max(MAX_PASSWORD_LENGTH)
   .refine((password) => password !== '', 'required');

@@ -13,7 +13,7 @@ import {
 import { profileSchema } from './profile';
 import { preferencesSchema, sessionSchema, signInResultSchema, userSchema } from './user';
 
-export const userUpdateSchema = profileSchema.extend(preferencesSchema.shape).partial();
+const userUpdateSchema = profileSchema.extend(preferencesSchema.shape).partial();
 export type UserUpdate = z.output<typeof userUpdateSchema>;
 
 /** A guest's settings, which a new account starts with. */

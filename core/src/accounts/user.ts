@@ -17,10 +17,10 @@ export type CertLevel = z.infer<typeof certLevelSchema>;
 export const THEMES = ['system', 'light', 'dark'] as const;
 export type ThemeSetting = (typeof THEMES)[number];
 
-export const roleSchema = z.enum(['moderator', 'operator']);
+const roleSchema = z.enum(['moderator', 'operator']);
 export type Role = z.infer<typeof roleSchema>;
 
-export const membershipSchema = z.enum(['none', 'active', 'lapsed']);
+const membershipSchema = z.enum(['none', 'active', 'lapsed']);
 export type Membership = z.infer<typeof membershipSchema>;
 
 export const NOTIFICATION_CATEGORIES = [

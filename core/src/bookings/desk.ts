@@ -14,7 +14,7 @@ import {
 import { formatPassCode } from './pass';
 import { OCCUPYING_STATES } from './stateMachine';
 
-export const MAX_BOOKINGS_PER_BATCH = 500;
+const MAX_BOOKINGS_PER_BATCH = 500;
 export const bookingIdsSchema = z.array(idSchema).min(1).max(MAX_BOOKINGS_PER_BATCH);
 
 export const walkInSchema = z

@@ -1,6 +1,5 @@
 import { accountErrors } from '../accounts/errors';
 import { diveErrors } from '../dives/errors';
-import { diveOfferErrors } from '../diveOffers/errors';
 import { mediaErrors } from '../media/errors';
 import { placeErrors } from '../places/errors';
 import { memberErrors } from '../members/errors';
@@ -9,7 +8,6 @@ import { moderationErrors } from '../moderation/errors';
 import { bookingErrors } from '../bookings/errors';
 import { resortErrors } from '../resorts/errors';
 import { messageErrors } from '../messages/errors';
-import { notificationErrors } from '../notifications/errors';
 import { trainingErrors } from '../training/errors';
 import { paymentErrors } from '../payments/errors';
 import { privacyErrors } from '../privacy/errors';
@@ -20,7 +18,6 @@ export const allErrors = {
   ...commonErrors,
   ...accountErrors,
   ...diveErrors,
-  ...diveOfferErrors,
   ...mediaErrors,
   ...placeErrors,
   ...memberErrors,
@@ -29,7 +26,6 @@ export const allErrors = {
   ...bookingErrors,
   ...resortErrors,
   ...messageErrors,
-  ...notificationErrors,
   ...trainingErrors,
   ...paymentErrors,
   ...privacyErrors,

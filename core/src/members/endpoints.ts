@@ -7,10 +7,10 @@ import { createPageSchema, pageQuerySchema } from '../contract/paging';
 const MAX_QUERY_LENGTH = 100;
 
 /** A member in a list, with whether the viewer follows them. */
-export const listedMemberSchema = memberSummarySchema.extend({ isFollowing: z.boolean() });
+const listedMemberSchema = memberSummarySchema.extend({ isFollowing: z.boolean() });
 export type ListedMember = z.infer<typeof listedMemberSchema>;
 
-export const memberProfileSchema = listedMemberSchema.extend({
+const memberProfileSchema = listedMemberSchema.extend({
   bio: z.string(),
   certLevel: certLevelSchema,
   postCount: z.int(),

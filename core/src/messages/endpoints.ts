@@ -18,7 +18,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 export const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH);
 export const messageSequenceSchema = z.int32().min(0);
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   /** The 1-based position in the thread, in commit order. */
@@ -32,7 +32,7 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const threadSchema = z.object({
+const threadSchema = z.object({
   id: idSchema,
   /** The other member. Null when the viewer is the guest of the booking and writes to the resort. */
   peer: memberSummarySchema.nullable(),

@@ -9,7 +9,7 @@ import {
 } from '../contract/fields';
 import { getSiteFields, siteFieldsSchema, siteSchema, type Site, type SiteFields } from './site';
 
-export const siteChangesSchema = siteFieldsSchema.partial();
+const siteChangesSchema = siteFieldsSchema.partial();
 export type SiteChanges = z.infer<typeof siteChangesSchema>;
 
 export const proposalNoteSchema = createTextSchema(500);

@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from '../contract/fields';
 
 export const DIVE_MILESTONES = [10, 25, 50, 100] as const;
 
-export const stampKindSchema = z.enum(['site_visit', 'resort_checkin', 'dive_milestone']);
+const stampKindSchema = z.enum(['site_visit', 'resort_checkin', 'dive_milestone']);
 export type StampKind = z.infer<typeof stampKindSchema>;
 
 export const stampSchema = z.object({

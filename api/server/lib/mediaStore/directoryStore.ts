@@ -2,8 +2,8 @@ import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { ObjectStore } from './objectStore';
 
-async function flushFile(path: string): Promise<void> {
-  const file = await open(path, 'r+');
+async function flushToDisk(path: string, flags: 'r' | 'r+'): Promise<void> {
+  const file = await open(path, flags);
   try {
     await file.sync();
   } finally {
@@ -17,8 +17,10 @@ export function createDirectoryStore(rootDirectory: string): ObjectStore {
     async writeObject(name, sourcePath) {
       const path = join(rootDirectory, name);
       await mkdir(dirname(path), { recursive: true });
-      await flushFile(sourcePath);
+      await flushToDisk(sourcePath, 'r+');
       await rename(sourcePath, path);
+      // The new name survives a power loss once its directory is flushed, which Windows cannot do.
+      if (process.platform !== 'win32') await flushToDisk(dirname(path), 'r');
     },
     async getObjectSize(name) {
       try {

@@ -80,10 +80,11 @@ export async function sendAccountMail(
   const { token, code } = await issueChallenge(context, email, purpose);
   // Mail clients do not link custom schemes, so the web page passes the token on to the app.
   const query = `token=${token}${offersApp ? '&client=app' : ''}`;
-  const content = composeAccountMail(purpose, owner?.locale ?? fallbackLocale, {
+  const mail = composeAccountMail(purpose, owner?.locale ?? fallbackLocale, {
+    to: email,
     link: `${context.settings.PUBLIC_URL}/${MAIL_LINK_PATHS[purpose]}?${query}`,
     code,
     lifetimeMs: CHALLENGE_LIFETIMES_MS[purpose],
   });
-  await sendMail(context.settings, { to: email, ...content });
+  await sendMail(context.settings, mail);
 }

@@ -1,6 +1,8 @@
 import type { MailPurpose } from '@sumbi/core/accounts/mailLinks';
 import type { Locale } from '@sumbi/core/contract/fields';
 import { HOUR_MS, MINUTE_MS } from '@sumbi/core/time/calendar';
+import { composeMail } from '../mail/composeMail';
+import type { Mail } from '../mail/mailQueue';
 
 interface MailTexts {
   purposes: Record<MailPurpose, { subject: string; linkLead: string }>;
@@ -84,10 +86,10 @@ function formatLifetime(lifetimeMs: number, locale: Locale): string {
 export function composeAccountMail(
   purpose: MailPurpose,
   locale: Locale,
-  { link, code, lifetimeMs }: { link: string; code: string; lifetimeMs: number },
-): { subject: string; text: string } {
+  { to, link, code, lifetimeMs }: { to: string; link: string; code: string; lifetimeMs: number },
+): Mail {
   const { purposes, codeLead, formatFooter } = MAIL_TEXTS[locale];
   const { subject, linkLead } = purposes[purpose];
   const footer = formatFooter(formatLifetime(lifetimeMs, locale));
-  return { subject, text: `${linkLead}\n${link}\n\n${codeLead}\n${code}\n\n${footer}\n` };
+  return composeMail(to, subject, [[linkLead, link], [codeLead, code], [footer]]);
 }

@@ -53,7 +53,7 @@ export async function replacePassword(
 ): Promise<void> {
   await deleteUserChallenges(transaction, userId);
   await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-  await endSessions(transaction, userId, { exceptSessionId: keptSessionId });
+  await endSessions(transaction, userId, keptSessionId);
 }
 
 export async function changePassword(

@@ -1,22 +1,19 @@
 import type { Session, SignInResult } from '@sumbi/core/accounts/user';
 import { ApiError } from '@sumbi/core/contract/errors';
-import { DAY_MS, SECOND_MS } from '@sumbi/core/time/calendar';
-import jwt from 'jsonwebtoken';
+import { DAY_MS } from '@sumbi/core/time/calendar';
 import { createHmac, randomBytes } from 'node:crypto';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { computeSha256 } from '../../lib/digest';
+import { executeStatement } from '../../lib/preparedStatements';
+import { signToken, verifyToken, type TokenKind } from '../../lib/signedToken';
 import type { Viewer } from '../../lib/viewer';
 import { publishSessionEnd } from '../realtime/publishEvent';
 import { getUser } from './users';
 
-const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
+const ACCESS_TOKEN: TokenKind = { audience: 'api', claim: 'sid', lifetimeSec: 15 * 60 };
 // Many divers take one trip a year.
 const SESSION_IDLE_LIFETIME_MS = 400 * DAY_MS;
-
-function getEpochSeconds({ clock }: ServerContext): number {
-  return Math.floor(clock.now().getTime() / SECOND_MS);
-}
 
 function getIdleCutoff({ clock }: ServerContext): string {
   return new Date(clock.now().getTime() - SESSION_IDLE_LIFETIME_MS).toISOString();
@@ -28,9 +25,7 @@ async function buildSession(
   refreshToken: string,
   db: Database = context.db,
 ): Promise<Session> {
-  const accessToken = jwt.sign({ sid: row.id, iat: getEpochSeconds(context) }, context.authKey, {
-    expiresIn: ACCESS_TOKEN_LIFETIME_SEC,
-  });
+  const accessToken = signToken(context, ACCESS_TOKEN, row.id);
   return { accessToken, refreshToken, user: await getUser(db, row.userId) };
 }
 
@@ -95,43 +90,31 @@ export async function refreshSession(
   return buildSession(context, row, nextToken);
 }
 
-function readSessionId(context: ServerContext, accessToken: string): string {
-  try {
-    const claims = jwt.verify(accessToken, context.authKey, {
-      algorithms: ['HS256'],
-      clockTimestamp: getEpochSeconds(context),
-    });
-    return (claims as { sid: string }).sid;
-  } catch {
-    throw new ApiError('unauthorized');
-  }
-}
-
 /** Reads the session row on every call, so that an ended session stops working at once. */
 export async function authenticateAccessToken(
   context: ServerContext,
   accessToken: string,
 ): Promise<Viewer> {
-  const { rows } = await context.pool.query<Viewer>({
-    name: 'authenticate_session',
-    text: `SELECT users.id, sessions.id AS "sessionId", users.is_moderator AS "isModerator"
+  const sessionId = verifyToken(context, ACCESS_TOKEN, accessToken);
+  if (!sessionId) throw new ApiError('unauthorized');
+  const [viewer] = await executeStatement<Viewer>(context.pool, {
+    sql: `SELECT users.id, sessions.id AS "sessionId", users.is_moderator AS "isModerator"
       FROM sessions JOIN users ON users.id = sessions.user_id
       WHERE sessions.id = $1 AND users.deleted_requested_at IS NULL`,
-    values: [readSessionId(context, accessToken)],
+    parameters: [sessionId],
   });
-  if (!rows[0]) throw new ApiError('unauthorized');
-  return rows[0];
+  if (!viewer) throw new ApiError('unauthorized');
+  return viewer;
 }
 
-/** Ends the member's sessions, all of them unless `filter` narrows it, and closes their sockets. */
+/** Ends the member's sessions, except `keptSessionId`, and closes their sockets. */
 export async function endSessions(
   db: Database,
   userId: string,
-  filter: { onlySessionId?: string; exceptSessionId?: string } = {},
+  keptSessionId?: string,
 ): Promise<void> {
   let query = db.deleteFrom('sessions').where('userId', '=', userId);
-  if (filter.onlySessionId) query = query.where('id', '=', filter.onlySessionId);
-  if (filter.exceptSessionId) query = query.where('id', '!=', filter.exceptSessionId);
+  if (keptSessionId) query = query.where('id', '!=', keptSessionId);
   for (const session of await query.returning('id').execute()) {
     await publishSessionEnd(db, userId, session.id);
   }

@@ -1,9 +1,9 @@
-import { decideAction, LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
+import { decideAction } from '@sumbi/core/bookings/stateMachine';
 import { sql } from 'kysely';
 import type { Database } from '../../lib/database';
 import type { Settings } from '../../lib/settings';
 import { applyAction } from './bookingActions';
-import { lockBooking } from './bookingRows';
+import { IS_LIVE, lockBooking } from './bookingRows';
 
 /** Cancels, as their guest, the member's bookings that have not started. The resorts are told. */
 export async function cancelFutureBookings(
@@ -17,7 +17,7 @@ export async function cancelFutureBookings(
     .selectFrom('bookings')
     .select('id')
     .where('userId', '=', userId)
-    .where('state', 'in', LIVE_STATES)
+    .where(IS_LIVE)
     // Locking the resorts in one order prevents a deadlock between two deletions.
     .orderBy('resortId')
     .execute();

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { offerDive } from '../diveOffers/offerDive';
 import type { OperatorScope } from '../resorts/resortLock';
-import { selectBookings, toBooking } from './bookingRows';
+import { buildStayOverlap, selectBookings, toBooking } from './bookingRows';
 import { runDeskWrite } from './bookingWrite';
 import { publishBookingUpdate } from './recordEvent';
 
@@ -43,8 +43,7 @@ export function createBoatDive(
 
     const rows = await selectBookings(transaction, operatorId)
       .where('resortId', '=', resortId)
-      .where('endDate', '>=', date)
-      .where('startDate', '<=', date)
+      .where(buildStayOverlap({ startDate: date, endDate: date }))
       .execute();
     const bookings = rows
       .map((row) => toBooking(row, write))

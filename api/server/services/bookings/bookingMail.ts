@@ -3,6 +3,7 @@ import { formatPassCode, hasPass } from '@sumbi/core/bookings/pass';
 import type { Locale } from '@sumbi/core/contract/fields';
 import { getPlaceName } from '@sumbi/core/places/placeName';
 import type { Settings } from '../../lib/settings';
+import { composeMail } from '../mail/composeMail';
 import type { Mail } from '../mail/mailQueue';
 import { BOOKING_TEXTS, type BookingNotificationKind } from './bookingTexts';
 
@@ -54,7 +55,7 @@ export function buildBookingMail(
   const texts = BOOKING_TEXTS[locale];
   const subject = `${texts.subjects[kind]} · ${getPlaceName(booking.resort, locale)}`;
   // An unconfirmed address may be a stranger's, so it gets no names, dates or pass code.
-  const details = emailConfirmedAt ? [describeBooking(booking, locale, facts)] : [];
-  const link = `${texts.openBooking}\n${buildBookingUrl(settings, booking.id)}`;
-  return { to: email, subject, text: [subject, ...details, link].join('\n\n') };
+  const details = emailConfirmedAt ? [[describeBooking(booking, locale, facts)]] : [];
+  const link = [texts.openBooking, buildBookingUrl(settings, booking.id)];
+  return composeMail(email, subject, [[subject], ...details, link]);
 }

@@ -1,9 +1,16 @@
 import type { CertLevel, MemberSummary } from '@sumbi/core/accounts/user';
-import type { Booking } from '@sumbi/core/bookings/booking';
-import { isLiveBooking, type BookingRole } from '@sumbi/core/bookings/stateMachine';
+import type { DateRange } from '@sumbi/core/bookings/availability';
+import { MAX_STAY_DAYS, type Booking } from '@sumbi/core/bookings/booking';
+import { isLiveBooking, LIVE_STATES, type BookingRole } from '@sumbi/core/bookings/stateMachine';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { getDateInZone } from '@sumbi/core/time/timeZone';
-import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type AliasedRawBuilder,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { Database } from '../../lib/database';
 import { selectMemberSummary } from '../accounts/users';
@@ -28,10 +35,18 @@ export interface BookingViewer {
   now: Date;
 }
 
+// The states are literals, so that a prepared statement can use the partial indexes.
+export const IS_LIVE = sql<boolean>`bookings.state IN (${sql.join(LIVE_STATES.map((state) => sql.lit(state)))})`;
 export const AWAITS_ANSWER = sql<boolean>`(state = 'requested' OR pending_change IS NOT NULL)`;
 
 const WITHHELD_DETAILS = { party: [], emergencyContact: null, sharesExperience: false };
 const WITHHELD_IDENTITY = { userId: null, note: '', reasonNote: '', pendingChange: null };
+
+/** Holds for a booking with a day in the range. Both bounds of `end_date` narrow the index scan. */
+export function buildStayOverlap({ startDate, endDate }: DateRange): RawBuilder<boolean> {
+  return sql`(start_date <= ${endDate}
+    AND end_date BETWEEN ${startDate} AND ${endDate}::date + ${sql.lit(MAX_STAY_DAYS)})`;
+}
 
 /** The columns of a BookingRow that come from other tables. */
 export function selectRelatedColumns(viewerId: string | null): RelatedColumns {

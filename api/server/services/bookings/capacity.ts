@@ -7,15 +7,17 @@ import {
   type DayOccupancy,
   type Occupancy,
 } from '@sumbi/core/bookings/availability';
-import type { Stay } from '@sumbi/core/bookings/booking';
+import { countStayDays, type Stay } from '@sumbi/core/bookings/booking';
 import { OCCUPYING_STATES } from '@sumbi/core/bookings/stateMachine';
 import { ApiError } from '@sumbi/core/contract/errors';
+import { addDays } from '@sumbi/core/time/calendar';
 import { getDateInZone } from '@sumbi/core/time/timeZone';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { assertOperator } from '../resorts/operators';
 import type { OperatorScope } from '../resorts/resortLock';
+import { buildStayOverlap } from './bookingRows';
 
 interface OccupancyQuery extends DateRange {
   resortId: string;
@@ -23,30 +25,31 @@ interface OccupancyQuery extends DateRange {
 }
 
 async function listDayOccupancy(db: Database, query: OccupancyQuery): Promise<DayOccupancy[]> {
-  const { resortId, excludedBookingId } = query;
-  const firstDate = sql`${query.startDate}::date`;
-  const lastDate = sql`${query.endDate}::date`;
+  const { resortId, startDate, excludedBookingId } = query;
+  const dates = Array.from({ length: countStayDays(query) }, (_, index) =>
+    addDays(startDate, index),
+  );
   const { rows } = await sql<DayOccupancy>`
-    WITH totals AS (
-      SELECT day_index,
+    WITH stays AS MATERIALIZED (
+      SELECT start_date, end_date,
         sum(divers) FILTER (WHERE state = ANY(${OCCUPYING_STATES})) AS booked,
         sum(divers) FILTER (WHERE state = 'requested') AS requested
-      FROM bookings, generate_series(start_date - ${firstDate}, end_date - ${firstDate}) AS day_index
-      WHERE resort_id = ${resortId} AND end_date >= ${firstDate} AND start_date <= ${lastDate}
+      FROM bookings
+      WHERE resort_id = ${resortId} AND ${buildStayOverlap(query)}
         AND id IS DISTINCT FROM ${excludedBookingId}
-      GROUP BY day_index
+      GROUP BY start_date, end_date
     )
-    SELECT ${firstDate} + day_index AS date,
-      closed_days.date IS NOT NULL AS is_closed,
-      coalesce(booked, 0) AS booked_divers,
-      coalesce(requested, 0) AS requested_divers,
-      daily_capacity - least(daily_capacity, coalesce(booked, 0)) AS remaining_capacity
-    FROM generate_series(0, ${lastDate} - ${firstDate}) AS day_index
-    LEFT JOIN totals USING (day_index)
-    JOIN resorts ON resorts.id = ${resortId}
-    LEFT JOIN resort_closed_days AS closed_days
-      ON closed_days.resort_id = ${resortId} AND closed_days.date = ${firstDate} + day_index
-    ORDER BY day_index`.execute(db);
+    SELECT day AS date, booked_divers, requested_divers,
+      (SELECT true FROM resort_closed_days WHERE resort_id = resorts.id AND date = day)
+        IS TRUE AS is_closed,
+      daily_capacity - least(daily_capacity, booked_divers) AS remaining_capacity
+    FROM resorts, unnest(${dates}::date[]) AS day, LATERAL (
+      SELECT coalesce(sum(booked), 0)::integer AS booked_divers,
+        coalesce(sum(requested), 0)::integer AS requested_divers
+      FROM stays WHERE day BETWEEN start_date AND end_date
+    ) AS totals
+    WHERE resorts.id = ${resortId}
+    ORDER BY day`.execute(db);
   return rows;
 }
 

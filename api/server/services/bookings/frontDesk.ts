@@ -1,14 +1,21 @@
 import type { Booking } from '@sumbi/core/bookings/booking';
 import { matchesGuestSearch, type Board } from '@sumbi/core/bookings/desk';
 import { parsePassCode } from '@sumbi/core/bookings/pass';
-import { findWeatherAction, LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
+import { findWeatherAction } from '@sumbi/core/bookings/stateMachine';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { getDateInZone } from '@sumbi/core/time/timeZone';
 import type { ServerContext } from '../../lib/context';
 import { assertOperator } from '../resorts/operators';
 import type { OperatorScope } from '../resorts/resortLock';
 import { applyAction } from './bookingActions';
-import { AWAITS_ANSWER, getBooking, selectBookings, toBooking } from './bookingRows';
+import {
+  AWAITS_ANSWER,
+  buildStayOverlap,
+  getBooking,
+  IS_LIVE,
+  selectBookings,
+  toBooking,
+} from './bookingRows';
 import { runDeskWrite } from './bookingWrite';
 import { findLiveBookingId } from './passCodes';
 
@@ -32,8 +39,7 @@ export async function getBoard(
   const resortBookings = selectBookings(db, operatorId).where('resortId', '=', resortId);
   const [dayRows, awaitingRows, boatDives, closedDay] = await Promise.all([
     resortBookings
-      .where('endDate', '>=', date)
-      .where('startDate', '<=', date)
+      .where(buildStayOverlap({ startDate: date, endDate: date }))
       .where('state', '!=', 'declined')
       .execute(),
     resortBookings
@@ -69,7 +75,7 @@ export async function searchGuests(
   await assertOperator(db, resortId, operatorId);
   const rows = await selectBookings(db, operatorId)
     .where('resortId', '=', resortId)
-    .where('state', 'in', LIVE_STATES)
+    .where(IS_LIVE)
     .orderBy('startDate')
     .orderBy('id')
     .execute();

@@ -1,7 +1,7 @@
 import { PASS_CODE_ALPHABET, PASS_CODE_LENGTH } from '@sumbi/core/bookings/pass';
-import { LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
 import { randomInt } from 'node:crypto';
 import type { Database } from '../../lib/database';
+import { IS_LIVE } from './bookingRows';
 
 export function generatePassCode(): string {
   return Array.from({ length: PASS_CODE_LENGTH }, () =>
@@ -19,7 +19,7 @@ export async function findLiveBookingId(
     .select('id')
     .where('resortId', '=', resortId)
     .where('code', '=', code)
-    .where('state', 'in', LIVE_STATES)
+    .where(IS_LIVE)
     .executeTakeFirst();
   return booking?.id;
 }

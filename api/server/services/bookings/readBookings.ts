@@ -8,12 +8,13 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { fetchPage, mapPage, type PageOrder } from '../../lib/paging';
 import { assertOperator } from '../resorts/operators';
 import { listLicenses } from '../training/licenses';
 import {
   AWAITS_ANSWER,
   getBooking,
+  IS_LIVE,
   selectBookings,
   toBooking,
   type BookingQuery,
@@ -25,7 +26,7 @@ const dateAndIdKeySchema = z.tuple([dateSchema, idSchema]);
 const UPCOMING_FILTERS: readonly BookingFilter[] = ['live', 'awaiting', ...LIVE_STATES];
 
 function filterByState(query: BookingQuery, filter: BookingFilter): BookingQuery {
-  if (filter === 'live') return query.where('state', 'in', LIVE_STATES);
+  if (filter === 'live') return query.where(IS_LIVE);
   if (filter === 'awaiting') return query.where(AWAITS_ANSWER);
   return query.where('state', '=', filter);
 }
@@ -33,26 +34,20 @@ function filterByState(query: BookingQuery, filter: BookingFilter): BookingQuery
 export async function listBookings(
   { db, clock }: ServerContext,
   viewerId: string,
-  { resortId, state, cursor, limit }: BookingListQuery,
+  { resortId, state, ...pageQuery }: BookingListQuery,
 ): Promise<Page<Booking>> {
   if (resortId) await assertOperator(db, resortId, viewerId);
-  const direction = state && UPCOMING_FILTERS.includes(state) ? 'asc' : 'desc';
-  const key = decodeCursor(cursor, dateAndIdKeySchema);
+  const order: PageOrder = {
+    columns: ['startDate', 'id'],
+    direction: state && UPCOMING_FILTERS.includes(state) ? 'asc' : 'desc',
+    keySchema: dateAndIdKeySchema,
+  };
   let query = selectBookings(db, viewerId);
   query = resortId ? query.where('resortId', '=', resortId) : query.where('userId', '=', viewerId);
   if (state) query = filterByState(query, state);
-  if (key) {
-    const comparison = direction === 'asc' ? '>' : '<';
-    query = query.where(sql`(start_date, id)`, comparison, sql`(${key[0]}, ${key[1]})`);
-  }
-  const rows = await query
-    .orderBy('startDate', direction)
-    .orderBy('id', direction)
-    .limit(limit + 1)
-    .execute();
+  const page = await fetchPage(query, order, pageQuery, (row) => [row.startDate, row.id]);
   const viewer = { viewerId, now: clock.now() };
-  const bookings = rows.map((row) => toBooking(row, viewer));
-  return buildPage(bookings, limit, (booking) => [booking.startDate, booking.id]);
+  return mapPage(page, (row) => toBooking(row, viewer));
 }
 
 /** A guest sees that the resort acted, but not which of its operators. */

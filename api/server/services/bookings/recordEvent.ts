@@ -1,10 +1,11 @@
 import type { Booking, BookingEvent } from '@sumbi/core/bookings/booking';
+import type { Locale } from '@sumbi/core/contract/fields';
 import { getPlaceName } from '@sumbi/core/places/placeName';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 import { enqueueMail } from '../mail/mailQueue';
 import { createNotification } from '../notifications/createNotification';
-import { publishEvent } from '../realtime/publishEvent';
-import { listOperatorIds } from '../resorts/operators';
+import { buildPublication } from '../realtime/publishEvent';
 import { buildBookingMail, type EventFacts } from './bookingMail';
 import type { BookingNotificationKind } from './bookingTexts';
 import type { BookingWrite } from './bookingWrite';
@@ -29,47 +30,55 @@ const NOTIFICATION_KINDS: Record<BookingEvent['action'], BookingNotificationKind
   decline_change: 'booking_change_declined',
 };
 
-/** Sends `booking.updated` to the guest and the operators, and returns their ids. */
-export async function publishBookingUpdate(
-  db: Database,
-  { id, userId, resortId }: Booking,
-): Promise<{ guestIds: string[]; operatorIds: string[] }> {
-  const guestIds = userId ? [userId] : [];
-  const operatorIds = await listOperatorIds(db, resortId);
-  await publishEvent(db, [...guestIds, ...operatorIds], {
-    type: 'booking.updated',
-    bookingId: id,
-    resortId,
-  });
-  return { guestIds, operatorIds };
+interface Participant {
+  id: string;
+  email: string | null;
+  emailConfirmedAt: string | null;
+  locale: Locale;
 }
 
-async function notifyMembers(
+/** Lists the guest and the operators, without those who await deletion. */
+function listParticipants(db: Database, { userId, resortId }: Booking): Promise<Participant[]> {
+  const operatorIds = sql`array(SELECT user_id FROM resort_operators WHERE resort_id = ${resortId})`;
+  return db
+    .selectFrom('users')
+    .select(['id', 'email', 'emailConfirmedAt', 'locale'])
+    .where(sql<boolean>`id = ANY(${operatorIds} || ${userId}::uuid)`)
+    .where('deletedRequestedAt', 'is', null)
+    .execute();
+}
+
+function buildUpdatePublication(
+  { id, resortId }: Booking,
+  participants: Participant[],
+): RawBuilder<unknown> {
+  const userIds = participants.map((participant) => participant.id);
+  return buildPublication(userIds, { type: 'booking.updated', bookingId: id, resortId });
+}
+
+/** Sends `booking.updated` to the guest and the operators. */
+export async function publishBookingUpdate(db: Database, booking: Booking): Promise<void> {
+  const participants = await listParticipants(db, booking);
+  await sql`SELECT ${buildUpdatePublication(booking, participants)}`.execute(db);
+}
+
+async function notifyParticipant(
   { transaction, settings, viewerId }: BookingWrite,
   booking: Booking,
   event: NewEvent,
-  userIds: string[],
+  { id, email, ...recipient }: Participant,
 ): Promise<void> {
-  if (userIds.length === 0) return;
   const kind = NOTIFICATION_KINDS[event.action];
-  const recipients = await transaction
-    .selectFrom('users')
-    .select(['id', 'email', 'emailConfirmedAt', 'locale'])
-    .where('id', 'in', userIds)
-    .where('deletedRequestedAt', 'is', null)
-    .execute();
-  for (const { id, email, ...recipient } of recipients) {
-    await createNotification(transaction, {
-      kind,
-      userId: id,
-      actorId: event.role === 'guest' && booking.guest ? viewerId : null,
-      refId: booking.id,
-      subjectName: getPlaceName(booking.resort, recipient.locale),
-    });
-    if (!email) continue;
-    const mailOptions = { kind, booking, facts: event, recipient: { ...recipient, email } };
-    await enqueueMail(transaction, buildBookingMail(settings, mailOptions));
-  }
+  await createNotification(transaction, {
+    kind,
+    userId: id,
+    actorId: event.role === 'guest' && booking.guest ? viewerId : null,
+    refId: booking.id,
+    subjectName: getPlaceName(booking.resort, recipient.locale),
+  });
+  if (!email) return;
+  const mailOptions = { kind, booking, facts: event, recipient: { ...recipient, email } };
+  await enqueueMail(transaction, buildBookingMail(settings, mailOptions));
 }
 
 /** Appends `event` to the history of the changed `booking`, and tells the side that did not act. */
@@ -79,6 +88,7 @@ export async function recordEvent(
   event: NewEvent,
 ): Promise<void> {
   const { transaction, viewerId, now } = write;
+  const participants = await listParticipants(transaction, booking);
   await transaction
     .insertInto('bookingEvents')
     .values({
@@ -88,9 +98,10 @@ export async function recordEvent(
       actorId: viewerId,
       createdAt: now,
     })
+    .returning(buildUpdatePublication(booking, participants).as('publication'))
     .execute();
-  const { guestIds, operatorIds } = await publishBookingUpdate(transaction, booking);
-  const otherSideIds = event.role === 'guest' ? operatorIds : guestIds;
-  const recipientIds = otherSideIds.filter((id) => id !== viewerId);
-  await notifyMembers(write, booking, event, recipientIds);
+  const recipients = participants.filter(
+    ({ id }) => id !== viewerId && (event.role === 'guest' || id === booking.userId),
+  );
+  for (const recipient of recipients) await notifyParticipant(write, booking, event, recipient);
 }

@@ -1,8 +1,8 @@
-import { findDueAction, LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
+import { findDueAction } from '@sumbi/core/bookings/stateMachine';
 import { getDateAtOffset, MAX_UTC_OFFSET_MIN } from '@sumbi/core/time/calendar';
 import type { ServerContext } from '../../lib/context';
 import { applyAction } from './bookingActions';
-import { lockBooking, selectBookings, toBooking, type BookingRow } from './bookingRows';
+import { IS_LIVE, lockBooking, selectBookings, toBooking, type BookingRow } from './bookingRows';
 import { runBookingWrite } from './bookingWrite';
 
 const BATCH_SIZE = 500;
@@ -24,7 +24,7 @@ export async function settleDueBookings(context: ServerContext): Promise<void> {
   let lastId: string | undefined = LOWEST_ID;
   while (lastId) {
     const rows: BookingRow[] = await selectBookings(context.db, null)
-      .where('state', 'in', LIVE_STATES)
+      .where(IS_LIVE)
       .where('startDate', '<', latestDateOnEarth)
       .where('id', '>', lastId)
       .orderBy('id')

@@ -1,6 +1,6 @@
-import { LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { Database } from '../../lib/database';
+import { IS_LIVE } from './bookingRows';
 
 interface LicenseAccess {
   licenseId: string;
@@ -22,7 +22,7 @@ export async function canOperatorViewLicense(
     .select('bookings.id')
     .where('bookingLicenses.licenseId', '=', licenseId)
     .where('resortOperators.userId', '=', operatorId)
-    .where('bookings.state', 'in', LIVE_STATES)
+    .where(IS_LIVE)
     .where('users.deletedRequestedAt', 'is', null);
   if (resortId) query = query.where('bookings.resortId', '=', resortId);
   return (await query.limit(1).executeTakeFirst()) !== undefined;

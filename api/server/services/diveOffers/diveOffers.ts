@@ -4,7 +4,7 @@ import type { DiveOffer } from '@sumbi/core/diveOffers/diveOffer';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { buildBlockCondition } from '../members/blockRule';
 
@@ -31,30 +31,20 @@ export async function countOpenOffers(
   return offerCount;
 }
 
-export async function listDiveOffers(
+export function listDiveOffers(
   db: Database,
   recipientId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<DiveOffer>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
   const sender = sql<DiveOffer['sender']>`
     CASE WHEN sender_id IS NOT NULL THEN ${selectMemberSummary('users')} END`;
-  let query = selectOpenOffers(db, recipientId)
+  const query = selectOpenOffers(db, recipientId)
     .leftJoin('users', 'users.id', 'diveOffers.senderId')
     .select(['diveOffers.id', 'facts', 'diveOffers.createdAt', sender.as('sender')])
     .where('users.deletedRequestedAt', 'is', null)
     .where(sql<boolean>`(${buildBlockCondition(recipientId, sql.ref('senderId'))}) IS NOT TRUE`);
-  if (key) {
-    query = query.where(
-      sql<boolean>`(dive_offers.created_at, dive_offers.id) < (${key[0]}, ${key[1]})`,
-    );
-  }
-  const rows = await query
-    .orderBy('diveOffers.createdAt', 'desc')
-    .orderBy('diveOffers.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (offer) => [offer.createdAt, offer.id]);
+  const order = orderByTime('diveOffers.createdAt', 'diveOffers.id');
+  return fetchPage(query, order, pageQuery, (offer) => [offer.createdAt, offer.id]);
 }
 
 export async function dismissDiveOffer(

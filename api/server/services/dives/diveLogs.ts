@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { buildPage, decodeCursor, mapPage } from '../../lib/paging';
 import { pushDiveWrites } from './diveSync';
 
 interface DiveRow {
@@ -75,7 +75,7 @@ export async function listDiveLogs(
     .limit(limit + 1)
     .execute();
   const page = buildPage(rows, limit, ({ id, ordinal }) => ({ id, ordinal }));
-  return { ...page, items: page.items.map(convertToDiveLog) };
+  return mapPage(page, convertToDiveLog);
 }
 
 export async function getDiveLog(

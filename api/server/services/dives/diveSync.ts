@@ -12,6 +12,7 @@ import {
   type DiveWriteResult,
 } from '@sumbi/core/dives/sync';
 import { decideWrite, type StoredDiveState } from '@sumbi/core/dives/writeDecision';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
@@ -87,7 +88,7 @@ export async function pushDiveWrites(
     const storedRows = await transaction
       .selectFrom('diveLogs')
       .select(STORED_DIVE_COLUMNS)
-      .where('id', 'in', diveIds)
+      .where(sql<boolean>`id = ANY(${diveIds})`)
       .execute();
     const storedById = new Map(storedRows.map((row) => [row.id, row]));
 
@@ -128,7 +129,11 @@ export async function pullDiveChanges(
   const sampledIds = batch.filter((row) => row.sampleCount > 0).map((row) => row.id);
   const profiles =
     sampledIds.length > 0
-      ? await db.selectFrom('diveProfiles').selectAll().where('diveId', 'in', sampledIds).execute()
+      ? await db
+          .selectFrom('diveProfiles')
+          .selectAll()
+          .where(sql<boolean>`dive_id = ANY(${sampledIds})`)
+          .execute()
       : [];
   const profilesById = new Map(profiles.map((row) => [row.diveId, row.samples]));
   return {

@@ -5,16 +5,19 @@ import type { GuideQuery } from '@sumbi/core/guides/endpoints';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { buildPage, mapPage, selectPage, type PageOrder } from '../../lib/paging';
 
-const pageKeySchema = z.tuple([z.int32(), guideSlugSchema]);
+const GUIDE_ORDER: PageOrder = {
+  columns: ['sequenceNo', 'guides.slug'],
+  direction: 'asc',
+  keySchema: z.tuple([z.int32(), guideSlugSchema]),
+};
 
 export async function listGuides(
   db: Database,
   viewerId: string | null,
-  { locale, category, cursor, limit }: GuideQuery,
+  { locale, category, ...pageQuery }: GuideQuery,
 ): Promise<Page<GuideArticle>> {
-  const key = decodeCursor(cursor, pageKeySchema);
   let query = db
     .selectFrom('guides')
     .innerJoin('guideArticles', 'guideArticles.slug', 'guides.slug')
@@ -30,15 +33,9 @@ export async function listGuides(
     ])
     .where('locale', 'in', [locale, 'en']);
   if (category) query = query.where('category', '=', category);
-  if (key) query = query.where(sql<boolean>`(sequence_no, guides.slug) > (${key[0]}, ${key[1]})`);
-  const rows = await query
-    .orderBy('sequenceNo')
-    .orderBy('guides.slug')
-    .orderBy('isFallback')
-    .limit(limit + 1)
-    .execute();
-  const page = buildPage(rows, limit, (row) => [row.sequenceNo, row.slug]);
-  return { ...page, items: page.items.map(({ sequenceNo, ...article }) => article) };
+  const rows = await selectPage(query, GUIDE_ORDER, pageQuery).orderBy('isFallback').execute();
+  const page = buildPage(rows, pageQuery.limit, (row) => [row.sequenceNo, row.slug]);
+  return mapPage(page, ({ sequenceNo, ...article }) => article);
 }
 
 export async function bookmarkGuide(db: Database, userId: string, slug: string): Promise<void> {

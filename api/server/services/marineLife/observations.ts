@@ -11,7 +11,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, orderByTime } from '../../lib/paging';
 import { attachMedia, detachMedia } from '../media/attachments';
 
 function selectObservations(
@@ -32,21 +32,15 @@ function selectObservations(
     .where('ownerId', '=', ownerId);
 }
 
-export async function listObservations(
+export function listObservations(
   db: Database,
   ownerId: string,
-  { diveLogId, cursor, limit }: PageQuery & { diveLogId?: string },
+  { diveLogId, ...pageQuery }: PageQuery & { diveLogId?: string },
 ): Promise<Page<Observation>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
   let query = selectObservations(db, ownerId);
   if (diveLogId) query = query.where('diveLogId', '=', diveLogId);
-  if (key) query = query.where(sql<boolean>`(observed_at, id) < (${key[0]}, ${key[1]})`);
-  const rows = await query
-    .orderBy('observedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (row) => [row.observedAt, row.id]);
+  const order = orderByTime('observedAt', 'id');
+  return fetchPage(query, order, pageQuery, (row) => [row.observedAt, row.id]);
 }
 
 export async function getObservation(

@@ -4,21 +4,20 @@ import type { SpeciesEntry } from '@sumbi/core/marineLife/speciesTable';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { fetchPage, mapPage, type PageOrder } from '../../lib/paging';
 
-export async function listSpecies(
-  db: Database,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Species>> {
-  const rows = await db
+const SPECIES_ORDER: PageOrder = {
+  columns: ['sequenceNo'],
+  direction: 'asc',
+  keySchema: z.tuple([z.int()]),
+};
+
+export async function listSpecies(db: Database, pageQuery: PageQuery): Promise<Page<Species>> {
+  const query = db
     .selectFrom('species')
-    .select(['id', 'scientificName', 'commonNames', 'regions', 'credit', 'sequenceNo'])
-    .where('sequenceNo', '>', decodeCursor(cursor, z.int()) ?? 0)
-    .orderBy('sequenceNo')
-    .limit(limit + 1)
-    .execute();
-  const page = buildPage(rows, limit, (row) => row.sequenceNo);
-  return { ...page, items: page.items.map(({ sequenceNo, ...species }) => species) };
+    .select(['id', 'scientificName', 'commonNames', 'regions', 'credit', 'sequenceNo']);
+  const page = await fetchPage(query, SPECIES_ORDER, pageQuery, (row) => [row.sequenceNo]);
+  return mapPage(page, ({ sequenceNo, ...species }) => species);
 }
 
 /** Adds new species, and the missing names and regions of known ones. Nothing is overwritten. */

@@ -3,22 +3,17 @@ import type { MediaQuery } from '@sumbi/core/media/endpoints';
 import { selectImageWidth } from '@sumbi/core/media/sizes';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import pLimit from 'p-limit';
 import type { ServerContext } from '../../lib/context';
 import type { MediaStore } from '../../lib/mediaStore/mediaStore';
 import type { StoredObject } from '../../lib/mediaStore/objectStore';
-import { readSignedSubject, signSubject, type SignatureKind } from '../../lib/urlSignature';
+import { signToken, verifyToken, type TokenKind } from '../../lib/signedToken';
 import type { Viewer } from '../../lib/viewer';
-import { resizeImage } from './images';
+import { limitImageProcessing, resizeImage } from './images';
 import { findMediaRow, type MediaRow } from './mediaRows';
 import { getObjectName, getResizedFile, IMAGE_FILE, VIDEO_FILE } from './objectNames';
 import { canViewMedia } from './permissions';
 
-const MEDIA_SIGNATURE: SignatureKind = { audience: 'media', lifetimeSec: 10 * 60 };
-// Half of libuv's thread pool, which also serves file reads and password hashing.
-const MAX_CONCURRENT_RESIZES = 2;
-
-const limitConcurrency = pLimit(MAX_CONCURRENT_RESIZES);
+const MEDIA_SIGNATURE: TokenKind = { audience: 'media', claim: 'sub', lifetimeSec: 10 * 60 };
 
 async function getViewableRow(
   context: ServerContext,
@@ -28,7 +23,7 @@ async function getViewableRow(
 ): Promise<MediaRow> {
   const row = await findMediaRow(context.db, key);
   if (row?.state !== 'ready') throw new ApiError('not_found');
-  if (signature && readSignedSubject(context, MEDIA_SIGNATURE, signature) === key) return row;
+  if (signature && verifyToken(context, MEDIA_SIGNATURE, signature) === key) return row;
   if (await canViewMedia(context.db, row, viewer)) return row;
   throw new ApiError('not_found');
 }
@@ -63,7 +58,7 @@ async function findResizedImage(
   const existing = await findObject(mediaStore, key, getResizedFile(width));
   if (existing) return existing;
   try {
-    await limitConcurrency(() => createResizedImage(mediaStore, key, width));
+    await limitImageProcessing(() => createResizedImage(mediaStore, key, width));
     return await findObject(mediaStore, key, getResizedFile(width));
   } catch (error) {
     logger.warn({ err: error }, 'resized image could not be stored');
@@ -107,7 +102,7 @@ export async function getMediaAccess(
 ): Promise<{ signature: string; hasLightRendition: boolean }> {
   const row = await getViewableRow(context, key, viewer);
   return {
-    signature: signSubject(context, MEDIA_SIGNATURE, key),
+    signature: signToken(context, MEDIA_SIGNATURE, key),
     hasLightRendition: row.lightFile !== null,
   };
 }

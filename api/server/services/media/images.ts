@@ -4,6 +4,7 @@ import type { Size } from '@sumbi/core/media/sizes';
 import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
@@ -15,6 +16,10 @@ const JPEG_PNG_OR_WEBP_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
 // Each image is processed once, so the operation cache would only hold memory and open files.
 sharp.cache(false);
+
+// Half of libuv's thread pool, which also serves file reads, password hashing and new connections.
+const MAX_CONCURRENT_IMAGES = 2;
+export const limitImageProcessing = pLimit(MAX_CONCURRENT_IMAGES);
 
 export interface NormalizedImage extends Size {
   thumbhash: string;
@@ -41,11 +46,7 @@ async function computeThumbhash(image: Buffer): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-/** Writes an upright sRGB JPEG with no metadata and a long edge of at most MAX_IMAGE_EDGE_PX. */
-export async function normalizeImage(
-  inputPath: string,
-  outputPath: string,
-): Promise<NormalizedImage> {
+async function convertImage(inputPath: string, outputPath: string): Promise<NormalizedImage> {
   await assertDecodable(inputPath);
   const { data, info } = await sharp(inputPath, { autoOrient: true, failOn: 'error' })
     .resize(MAX_IMAGE_EDGE_PX, MAX_IMAGE_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
@@ -55,6 +56,11 @@ export async function normalizeImage(
     .catch(throwUnreadable);
   await writeFile(outputPath, data);
   return { width: info.width, height: info.height, thumbhash: await computeThumbhash(data) };
+}
+
+/** Writes an upright sRGB JPEG with no metadata and a long edge of at most MAX_IMAGE_EDGE_PX. */
+export function normalizeImage(inputPath: string, outputPath: string): Promise<NormalizedImage> {
+  return limitImageProcessing(() => convertImage(inputPath, outputPath));
 }
 
 export async function resizeImage(image: Buffer, width: number, outputPath: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../lib/context';
 import { normalizeImage } from './images';
-import { lockMediaRow, type MediaRow } from './mediaRows';
+import { writeLockedMedia, type MediaRow } from './mediaRows';
 import { getObjectName, IMAGE_FILE, RESIZED_FILES } from './objectNames';
 
 /**
@@ -15,8 +15,7 @@ export async function storePoster(
 ): Promise<string | null> {
   const outputPath = `${inputPath}.jpg`;
   const { thumbhash } = await normalizeImage(inputPath, outputPath);
-  return db.transaction().execute(async (transaction) => {
-    const video = await lockMediaRow(transaction, key);
+  return writeLockedMedia(db, key, async (transaction, video) => {
     if (!isReplaceable(video)) return video.thumbhash;
     await mediaStore.writeObject(getObjectName(key, IMAGE_FILE), outputPath);
     for (const file of RESIZED_FILES) await mediaStore.deleteObject(getObjectName(key, file));

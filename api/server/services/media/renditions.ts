@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../lib/context';
 import type { JobType } from '../../lib/jobQueue';
 import { encodeLightVideo, extractFirstFrame, FfmpegMissingError } from './ffmpeg';
-import { findMediaRow, lockMediaRow } from './mediaRows';
+import { findMediaRow, writeLockedMedia } from './mediaRows';
 import { getObjectName, LIGHT_VIDEO_FILE, VIDEO_FILE } from './objectNames';
 import { storePoster } from './posters';
 
@@ -18,8 +18,7 @@ export const createRenditionJob: JobType<{ key: string }> = {
 };
 
 function storeLightVideo(context: ServerContext, key: string, path: string): Promise<void> {
-  return context.db.transaction().execute(async (transaction) => {
-    const { lightFile } = await lockMediaRow(transaction, key);
+  return writeLockedMedia(context.db, key, async (transaction, { lightFile }) => {
     // Players may already hold ranges of the existing file.
     if (lightFile) return;
     await context.mediaStore.writeObject(getObjectName(key, LIGHT_VIDEO_FILE), path);

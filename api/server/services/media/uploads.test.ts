@@ -2,6 +2,7 @@ import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { mediaEndpoints } from '@sumbi/core/media/endpoints';
 import { MAX_FILE_BYTES } from '@sumbi/core/media/limits';
 import { HOUR_MS } from '@sumbi/core/time/calendar';
+import { EventEmitter, once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import sharp from 'sharp';
@@ -18,6 +19,7 @@ import { insertResort } from '../../../../test/support/placeFixtures';
 import { createTestPost } from '../../../../test/support/postFixtures';
 import { attachMedia } from './attachments';
 import { deleteMemberMedia, UNATTACHED_RETENTION_MS } from './deleteMedia';
+import { writeLockedMedia } from './mediaRows';
 import { receiveMedia } from './uploads';
 
 const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
@@ -107,6 +109,19 @@ describe('uploading', () => {
     vi.spyOn(server.context.mediaStore, 'writeObject').mockRejectedValueOnce(new Error('ENOSPC'));
     expect(await putBody(key, image)).toMatchObject({ error: { code: 'media_store_unavailable' } });
     expect(await putBody(key, image)).toMatchObject({ key });
+  });
+
+  test('a stalled store leaves database connections for other requests', async () => {
+    const { key } = await reserveKey();
+    const store = new EventEmitter();
+    const storeRecovery = once(store, 'recover');
+    const writes = Array.from({ length: server.context.settings.DATABASE_POOL_SIZE }, () =>
+      writeLockedMedia(server.db, key, () => storeRecovery),
+    );
+    const { status } = await member.fetch('/me');
+    store.emit('recover');
+    await Promise.all(writes);
+    expect(status).toBe(200);
   });
 
   test.each(['', '?width=160'])('the file served at "%s" holds no location', async (query) => {

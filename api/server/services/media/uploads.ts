@@ -7,7 +7,7 @@ import type { Readable } from 'node:stream';
 import type { ServerContext } from '../../lib/context';
 import { enqueueJob } from '../../lib/jobQueue';
 import { normalizeImage } from './images';
-import { convertToMediaRef, findMediaRow, lockMediaRow, type MediaRow } from './mediaRows';
+import { convertToMediaRef, findMediaRow, writeLockedMedia, type MediaRow } from './mediaRows';
 import { getObjectName, IMAGE_FILE, VIDEO_FILE } from './objectNames';
 import { storePoster } from './posters';
 import { receiveBody } from './receiveBody';
@@ -53,8 +53,7 @@ export async function receiveMedia(context: ServerContext, upload: Upload): Prom
     if (byteCount < row.bytes) throw new ApiError('upload_incomplete');
     const properties = await normalizeFile(inputPath, outputPath);
     const { size: bytes } = await stat(outputPath);
-    return context.db.transaction().execute(async (transaction) => {
-      const lockedRow = await lockMediaRow(transaction, row.key);
+    return writeLockedMedia(context.db, row.key, async (transaction, lockedRow) => {
       // A concurrent upload of the same key finished first.
       if (lockedRow.state === 'ready') return convertToMediaRef(lockedRow);
       await context.mediaStore.writeObject(getObjectName(row.key, file), outputPath);

@@ -15,17 +15,6 @@ export function buildBlockCondition(
     SELECT blocker_id FROM blocks WHERE blocked_id = ${firstId})`;
 }
 
-export async function isBlockedBetween(
-  db: Database,
-  firstId: string,
-  secondId: string,
-): Promise<boolean> {
-  const { blocked } = await db
-    .selectNoFrom(buildBlockCondition(firstId, secondId).as('blocked'))
-    .executeTakeFirstOrThrow();
-  return blocked;
-}
-
 /** Serializes transactions on two members, so that a follow cannot commit past a block. */
 export async function lockMemberPair(
   transaction: Database,

@@ -1,10 +1,9 @@
 import type { MemberSummary } from '@sumbi/core/accounts/user';
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { Page, PageQuery } from '@sumbi/core/contract/paging';
-import { sql } from 'kysely';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, mapPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { lockMemberPair } from './blockRule';
 import { unfollowMember } from './follows';
@@ -48,21 +47,15 @@ export async function unblockMember(
 export async function listBlockedMembers(
   db: Database,
   blockerId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<MemberSummary>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
-  let query = db
+  const query = db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .select(['blocks.createdAt', selectMemberSummary('users').as('member')])
     .where('blockerId', '=', blockerId)
-    .where('users.deletedRequestedAt', 'is', null)
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('blockedId', 'desc')
-    .limit(limit + 1);
-  if (key) {
-    query = query.where(sql<boolean>`(blocks.created_at, blocked_id) < (${key[0]}, ${key[1]})`);
-  }
-  const page = buildPage(await query.execute(), limit, (row) => [row.createdAt, row.member.id]);
-  return { ...page, items: page.items.map((row) => row.member) };
+    .where('users.deletedRequestedAt', 'is', null);
+  const order = orderByTime('blocks.createdAt', 'blockedId');
+  const page = await fetchPage(query, order, pageQuery, (row) => [row.createdAt, row.member.id]);
+  return mapPage(page, (row) => row.member);
 }

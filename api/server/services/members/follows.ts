@@ -3,7 +3,7 @@ import type { ListedMember } from '@sumbi/core/members/endpoints';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, mapPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { createNotification } from '../notifications/createNotification';
 import { lockMemberPair } from './blockRule';
@@ -53,11 +53,10 @@ export async function listFollows(
   db: Database,
   viewerId: string | null,
   list: { handle: string; name: keyof typeof FOLLOW_LIST_COLUMNS },
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<ListedMember>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
   const { ownerColumn, memberColumn } = FOLLOW_LIST_COLUMNS[list.name];
-  let query = db
+  const query = db
     .selectFrom('follows')
     .innerJoin('users', 'users.id', memberColumn)
     .select([
@@ -66,18 +65,8 @@ export async function listFollows(
       buildFollowCondition(viewerId, sql.ref('users.id')).as('isFollowing'),
     ])
     .where(ownerColumn, '=', await getProfileId(db, viewerId, list.handle))
-    .where(buildMemberVisibility(memberColumn, viewerId))
-    .orderBy('follows.createdAt', 'desc')
-    .orderBy(memberColumn, 'desc')
-    .limit(limit + 1);
-  if (key) {
-    query = query.where(
-      sql<boolean>`(follows.created_at, ${sql.ref(memberColumn)}) < (${key[0]}, ${key[1]})`,
-    );
-  }
-  const page = buildPage(await query.execute(), limit, (row) => [row.createdAt, row.member.id]);
-  return {
-    ...page,
-    items: page.items.map(({ member, isFollowing }) => ({ ...member, isFollowing })),
-  };
+    .where(buildMemberVisibility(memberColumn, viewerId));
+  const order = orderByTime('follows.createdAt', memberColumn);
+  const page = await fetchPage(query, order, pageQuery, (row) => [row.createdAt, row.member.id]);
+  return mapPage(page, ({ member, isFollowing }) => ({ ...member, isFollowing }));
 }

@@ -7,13 +7,14 @@ import { buildPostVisibility } from '../posts/visibility';
 import type { MemberIdOperand } from './blockRule';
 import { buildMemberVisibility } from './memberVisibility';
 
+/** With EXISTS the planner would read all of the follower's follows for one page. */
 export function buildFollowCondition(
   followerId: MemberIdOperand,
   followeeId: MemberIdOperand,
 ): RawBuilder<boolean> {
-  return sql`EXISTS (
-    SELECT FROM follows AS relation
-    WHERE relation.follower_id = ${followerId} AND relation.followee_id = ${followeeId})`;
+  return sql`((
+    SELECT true FROM follows AS relation
+    WHERE relation.follower_id = ${followerId} AND relation.followee_id = ${followeeId}) IS TRUE)`;
 }
 
 function buildOneWayBlockCondition(

@@ -5,7 +5,7 @@ import { normalizeSearchText } from '@sumbi/core/text/normalize';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { fetchPage, mapPage, type PageOrder } from '../../lib/paging';
 import { buildSearchCondition } from '../../lib/textSearch';
 import { selectMemberSummary } from '../accounts/users';
 import { buildMemberVisibility } from './memberVisibility';
@@ -17,9 +17,8 @@ const rankAndHandleKeySchema = z.tuple([z.literal([0, 1]), handleSchema]);
 export async function searchMembers(
   db: Database,
   viewerId: string | null,
-  { q, cursor, limit }: PageQuery & { q: string },
+  { q, ...pageQuery }: PageQuery & { q: string },
 ): Promise<Page<ListedMember>> {
-  const key = decodeCursor(cursor, rankAndHandleKeySchema);
   const searchText = normalizeSearchText(q).replace(/^@ ?/, '');
   const candidateIds = searchText
     ? db
@@ -28,7 +27,7 @@ export async function searchMembers(
         .where(buildSearchCondition('memberSearch', searchText))
     : db.selectFrom('follows').select('followeeId as id').where('followerId', '=', viewerId);
   const rank = sql<number>`CASE WHEN starts_with(handle, ${searchText}) THEN 0 ELSE 1 END`;
-  let query = db
+  const query = db
     .selectFrom('users')
     .select([
       rank.as('rank'),
@@ -36,14 +35,12 @@ export async function searchMembers(
       buildFollowCondition(viewerId, sql.ref('users.id')).as('isFollowing'),
     ])
     .where('id', 'in', candidateIds)
-    .where(buildMemberVisibility('users.id', viewerId))
-    .orderBy('rank')
-    .orderBy('handle')
-    .limit(limit + 1);
-  if (key) query = query.where(sql<boolean>`(${rank}, handle) > (${key[0]}, ${key[1]})`);
-  const page = buildPage(await query.execute(), limit, (row) => [row.rank, row.member.handle]);
-  return {
-    ...page,
-    items: page.items.map(({ member, isFollowing }) => ({ ...member, isFollowing })),
+    .where(buildMemberVisibility('users.id', viewerId));
+  const order: PageOrder = {
+    columns: [rank, 'handle'],
+    direction: 'asc',
+    keySchema: rankAndHandleKeySchema,
   };
+  const page = await fetchPage(query, order, pageQuery, (row) => [row.rank, row.member.handle]);
+  return mapPage(page, ({ member, isFollowing }) => ({ ...member, isFollowing }));
 }

@@ -1,30 +1,33 @@
 import type { Page, PageQuery } from '@sumbi/core/contract/paging';
 import { messageSequenceSchema, type Message } from '@sumbi/core/messages/endpoints';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { fetchPage, mapPage, type PageOrder } from '../../lib/paging';
 import { buildMemberVisibility } from '../members/memberVisibility';
 import { selectMessage } from './selectMessage';
 import { getInboxEntry } from './threadAccess';
+
+const MESSAGE_ORDER: PageOrder = {
+  columns: ['sequence'],
+  direction: 'desc',
+  keySchema: z.tuple([messageSequenceSchema]),
+};
 
 export async function listMessages(
   db: Database,
   viewerId: string,
   threadId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<Message>> {
-  const cursorSequence = decodeCursor(cursor, messageSequenceSchema);
   await getInboxEntry(db, viewerId, threadId);
-  let query = db
+  const query = db
     .selectFrom('messages')
     .select(selectMessage().as('message'))
     .where('threadId', '=', threadId)
-    .where(buildMemberVisibility('messages.senderId', viewerId))
-    .orderBy('sequence', 'desc')
-    .limit(limit + 1);
-  if (cursorSequence !== null) query = query.where('sequence', '<', cursorSequence);
-  const messages = (await query.execute()).map((row) => row.message);
-  return buildPage(messages, limit, (message) => message.sequence);
+    .where(buildMemberVisibility('messages.senderId', viewerId));
+  const page = await fetchPage(query, MESSAGE_ORDER, pageQuery, (row) => [row.message.sequence]);
+  return mapPage(page, (row) => row.message);
 }
 
 /** The read position only moves forward. For a resort it moves for all of its staff. */

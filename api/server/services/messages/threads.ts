@@ -1,12 +1,17 @@
 import { ApiError } from '@sumbi/core/contract/errors';
-import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@sumbi/core/contract/paging';
+import type { Page, PageQuery } from '@sumbi/core/contract/paging';
 import type { Thread } from '@sumbi/core/messages/endpoints';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
-import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
-import { compileStatement, executeStatement } from '../../lib/preparedQuery';
+import {
+  buildKeysetCondition,
+  buildPage,
+  decodeCursor,
+  mapPage,
+  orderByTime,
+  timeAndIdKeySchema,
+} from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { assertMemberReachable, buildMemberVisibility } from '../members/memberVisibility';
 import { selectMessage } from './selectMessage';
@@ -41,14 +46,12 @@ function selectThreads(viewerId: string, entries: RawBuilder<unknown>): RawBuild
 
 /** A thread is listed once it has a message. */
 export async function listThreads(
-  { db, pool }: ServerContext,
+  db: Database,
   viewerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Thread>> {
   const key = decodeCursor(cursor, timeAndIdKeySchema);
-  const isAfterCursor = key
-    ? sql`(last_message_at, thread_id) < (${key[0]}, ${key[1]})`
-    : sql`true`;
+  const isAfterCursor = buildKeysetCondition(orderByTime('lastMessageAt', 'threadId'), key);
   const pageClause = sql`ORDER BY last_message_at DESC, thread_id DESC LIMIT ${sql.lit(limit + 1)}`;
   // Each inbox is read in index order, so a resort's years of threads cost nothing.
   const entries = sql`
@@ -58,11 +61,9 @@ export async function listThreads(
         AND ${isAfterCursor} AND ${buildPeerVisibility(viewerId)}
       ${pageClause}) AS latest
     ${pageClause}`;
-  const isNamed = limit === DEFAULT_PAGE_SIZE;
-  const statement = compileStatement(db, selectThreads(viewerId, entries), { isNamed });
-  const rows = await executeStatement(pool, statement, {});
+  const { rows } = await selectThreads(viewerId, entries).execute(db);
   const page = buildPage(rows, limit, (row) => [row.lastMessageAt, row.thread.id]);
-  return { ...page, items: page.items.map((row) => row.thread) };
+  return mapPage(page, (row) => row.thread);
 }
 
 export async function getThread(db: Database, viewerId: string, threadId: string): Promise<Thread> {

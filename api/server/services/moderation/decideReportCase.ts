@@ -31,14 +31,15 @@ export function decideReportCase(
   decision: ReportDecision,
 ): Promise<ReportCase> {
   return db.transaction().execute(async (transaction) => {
-    const { targetType, targetId } = await getReportCase(transaction, caseId);
-    const origin = await lockContent(transaction, { type: targetType, id: targetId });
-    await transaction
+    const targetQuery = transaction
       .selectFrom('reportCases')
-      .select('id')
-      .where('id', '=', caseId)
-      .forUpdate()
-      .execute();
+      .select(['targetType', 'targetId'])
+      .where('id', '=', caseId);
+    const { targetType, targetId } = await targetQuery.executeTakeFirstOrThrow(
+      () => new ApiError('not_found'),
+    );
+    const origin = await lockContent(transaction, { type: targetType, id: targetId });
+    await targetQuery.forUpdate().execute();
     const reportCase = await getReportCase(transaction, caseId);
     if (!listReportDecisions(reportCase).includes(decision)) {
       throw new ApiError('report_already_decided');

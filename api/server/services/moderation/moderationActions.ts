@@ -3,7 +3,7 @@ import type { ModerationAction } from '@sumbi/core/moderation/endpoints';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 
 interface NewModerationAction extends Pick<ModerationAction, 'targetType' | 'targetId' | 'action'> {
@@ -49,17 +49,12 @@ function selectActions(
     ]);
 }
 
-export async function listModerationActions(
+export function listModerationActions(
   db: Database,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<ModerationAction>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
-  let query = selectActions(db)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (key) query = query.where(sql<boolean>`(created_at, id) < (${key[0]}, ${key[1]})`);
-  return buildPage(await query.execute(), limit, (action) => [action.createdAt, action.id]);
+  const order = orderByTime('createdAt', 'id');
+  return fetchPage(selectActions(db), order, pageQuery, (action) => [action.createdAt, action.id]);
 }
 
 /** Returns the latest action on each of `targetIds` that has one. */

@@ -4,7 +4,7 @@ import type { ReportCase, ReportCaseState } from '@sumbi/core/moderation/endpoin
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { buildPage, orderByTime, selectPage, type SortDirection } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { buildMemberVisibility } from '../members/memberVisibility';
 import { listLatestActions } from './moderationActions';
@@ -21,7 +21,7 @@ function selectCases(db: Database): CaseQuery {
 async function loadCases(
   db: Database,
   caseQuery: CaseQuery,
-  direction: 'asc' | 'desc' = 'asc',
+  direction: SortDirection = 'asc',
 ): Promise<ReportCase[]> {
   const avatarMedia = sql`(
     SELECT json_agg(json_build_object('key', key, 'kind', kind, 'width', width, 'height', height,
@@ -61,20 +61,13 @@ async function loadCases(
 
 export async function listReportCases(
   db: Database,
-  { state, cursor, limit }: PageQuery & { state: ReportCaseState },
+  { state, ...pageQuery }: PageQuery & { state: ReportCaseState },
 ): Promise<Page<ReportCase>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
   const isOpen = state === 'open';
-  const direction = isOpen ? 'asc' : 'desc';
-  let query = selectCases(db)
-    .where('isOpen', '=', isOpen)
-    .orderBy('updatedAt', direction)
-    .orderBy('id', direction)
-    .limit(limit + 1);
-  if (key)
-    query = query.where(sql`(updated_at, id)`, isOpen ? '>' : '<', sql`(${key[0]}, ${key[1]})`);
-  const cases = await loadCases(db, query, direction);
-  return buildPage(cases, limit, (reportCase) => [reportCase.updatedAt, reportCase.id]);
+  const order = orderByTime('updatedAt', 'id', isOpen ? 'asc' : 'desc');
+  const query = selectPage(selectCases(db).where('isOpen', '=', isOpen), order, pageQuery);
+  const cases = await loadCases(db, query, order.direction);
+  return buildPage(cases, pageQuery.limit, (reportCase) => [reportCase.updatedAt, reportCase.id]);
 }
 
 export async function getReportCase(db: Database, caseId: string): Promise<ReportCase> {

@@ -13,9 +13,16 @@ export interface ContentOrigin {
   containerId: string;
 }
 
+/** Hiding a comment updates its post, and deleting a post locks it before its comments. */
+async function lockPostOfComment(db: Database, commentId: string): Promise<void> {
+  const postId = db.selectFrom('comments').select('postId').where('id', '=', commentId);
+  await db.selectFrom('posts').select('id').where('id', '=', postId).forKeyShare().execute();
+}
+
 /** Delays the content's deletion until commit. Call it before locking the case, as a deletion does. */
 export async function lockContent(db: Database, target: ReportTarget): Promise<ContentOrigin> {
   const { id } = target;
+  if (target.type === 'comment') await lockPostOfComment(db, id);
   const originQueries = {
     post: db.selectFrom('posts').select(['authorId', 'id as containerId']).where('id', '=', id),
     comment: db

@@ -3,9 +3,10 @@ import {
   type NotificationKind,
 } from '@sumbi/core/notifications/kinds';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../lib/database';
 import { buildBlockCondition } from '../members/blockRule';
-import { publishEvent } from '../realtime/publishEvent';
+import { buildPublication } from '../realtime/publishEvent';
 
 export interface NewNotification {
   userId: string;
@@ -27,21 +28,16 @@ export async function createNotification(
   { userId, actorId, kind, refId, subjectName }: NewNotification,
 ): Promise<boolean> {
   if (userId === actorId) return false;
-  const { rows } = await sql<{ id: string }>`
-    INSERT INTO notifications (user_id, actor_id, kind, ref_id, subject_name)
-    SELECT id, ${actorId}, ${kind}, ${refId}, ${subjectName ?? null} FROM users
+  const notificationId = randomUUID();
+  const event = { type: 'notification.new', notificationId, kind } as const;
+  const { rows } = await sql`
+    INSERT INTO notifications (id, user_id, actor_id, kind, ref_id, subject_name)
+    SELECT ${notificationId}, id, ${actorId}, ${kind}, ${refId}, ${subjectName ?? null} FROM users
     WHERE id = ${userId}
       AND deleted_requested_at IS NULL
       AND (${NOTIFICATION_KIND_CATEGORIES[kind]} = ANY(muted_notifications)) IS NOT TRUE
       AND NOT (${buildBlockCondition(actorId, userId)})
     ON CONFLICT DO NOTHING
-    RETURNING id`.execute(db);
-  const [notification] = rows;
-  if (!notification) return false;
-  await publishEvent(db, [userId], {
-    type: 'notification.new',
-    notificationId: notification.id,
-    kind,
-  });
-  return true;
+    RETURNING ${buildPublication([userId], event)}`.execute(db);
+  return rows.length > 0;
 }

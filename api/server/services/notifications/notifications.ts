@@ -6,8 +6,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
-import { compileStatement, executeStatement } from '../../lib/preparedQuery';
+import { fetchPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { buildMemberVisibility } from '../members/memberVisibility';
 import { buildEntryAccess } from '../messages/threadAccess';
@@ -38,18 +37,14 @@ function selectNotifications(
     .where(buildMemberVisibility('notifications.actorId', userId));
 }
 
-export async function listNotifications(
+export function listNotifications(
   db: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<Notification>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
-  let query = selectNotifications(db, userId)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (key) query = query.where(sql<boolean>`(created_at, id) < (${key[0]}, ${key[1]})`);
-  return buildPage(await query.execute(), limit, (row) => [row.createdAt, row.id]);
+  const query = selectNotifications(db, userId);
+  const order = orderByTime('createdAt', 'id');
+  return fetchPage(query, order, pageQuery, (row) => [row.createdAt, row.id]);
 }
 
 export function getNotification(db: Database, userId: string, id: string): Promise<Notification> {
@@ -58,10 +53,7 @@ export function getNotification(db: Database, userId: string, id: string): Promi
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
-export async function getUnreadCounts(
-  { db, pool }: ServerContext,
-  userId: string,
-): Promise<UnreadCounts> {
+export function getUnreadCounts(db: Database, userId: string): Promise<UnreadCounts> {
   const notificationCount = sql<number>`(
     SELECT count(*) FROM (
       SELECT FROM notifications
@@ -73,10 +65,9 @@ export async function getUnreadCounts(
       SELECT last_sequence - read_sequence AS unread_count FROM inbox_entries
       WHERE last_sequence > read_sequence AND ${buildEntryAccess(userId)}
       LIMIT ${sql.lit(MAX_UNREAD_COUNT)}) AS unread)`;
-  const counts = sql<UnreadCounts>`
-    SELECT ${notificationCount} AS notifications, ${messageCount} AS messages`;
-  const [row] = await executeStatement(pool, compileStatement(db, counts, { isNamed: true }), {});
-  return row!;
+  return db
+    .selectNoFrom([notificationCount.as('notifications'), messageCount.as('messages')])
+    .executeTakeFirstOrThrow();
 }
 
 export async function markNotificationRead(

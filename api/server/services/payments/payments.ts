@@ -6,7 +6,7 @@ import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, orderByTime } from '../../lib/paging';
 import type { ReceiptVerifier, VerifiedReceipt } from '../../lib/receiptVerifier';
 import { updateMembership } from './membership';
 
@@ -35,16 +35,13 @@ function selectPayments(
     .$narrowType<{ userId: NotNull }>();
 }
 
-export async function listPayments(
+export function listPayments(
   db: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<Payment>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
-  let query = selectPayments(db, userId).orderBy('createdAt', 'desc').orderBy('id', 'desc');
-  if (key) query = query.where(sql<boolean>`(created_at, id) < (${key[0]}, ${key[1]})`);
-  const rows = await query.limit(limit + 1).execute();
-  return buildPage(rows, limit, (payment) => [payment.createdAt, payment.id]);
+  const order = orderByTime('createdAt', 'id');
+  return fetchPage(selectPayments(db, userId), order, pageQuery, (row) => [row.createdAt, row.id]);
 }
 
 /** Advances the order's payment to the store's state, and updates its owner's membership. */

@@ -1,4 +1,3 @@
-import { idSchema } from '@sumbi/core/contract/fields';
 import type { Page, PageQuery } from '@sumbi/core/contract/paging';
 import { findDiveAreaId } from '@sumbi/core/places/diveAreas';
 import { estimateMarineRegion } from '@sumbi/core/places/regionEstimate';
@@ -6,7 +5,7 @@ import type { Course, Resort } from '@sumbi/core/places/resort';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { fetchPage, ID_ORDER, mapPage } from '../../lib/paging';
 
 const RESORT_COLUMNS = [
   'id',
@@ -55,16 +54,7 @@ export function convertResortRow<Row extends ResortRow>(row: Row): Row & Resort 
   };
 }
 
-export async function listResorts(
-  db: Database,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Resort>> {
-  const afterId = decodeCursor(cursor, idSchema);
-  let query = selectResorts(db);
-  if (afterId) query = query.where('id', '>', afterId);
-  const rows = await query
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows.map(convertResortRow), limit, (resort) => resort.id);
+export async function listResorts(db: Database, pageQuery: PageQuery): Promise<Page<Resort>> {
+  const page = await fetchPage(selectResorts(db), ID_ORDER, pageQuery, (row) => [row.id]);
+  return mapPage(page, convertResortRow);
 }

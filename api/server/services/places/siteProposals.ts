@@ -9,7 +9,7 @@ import { getSiteFields } from '@sumbi/core/places/site';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, mapPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { getVisibleSite, loadCatalogueSites } from './siteQueries';
 
@@ -55,10 +55,9 @@ export async function createSiteProposal(
 
 export async function listSiteProposals(
   db: Database,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<SiteProposal>> {
-  const afterKey = decodeCursor(cursor, timeAndIdKeySchema);
-  let query = db
+  const query = db
     .selectFrom('siteProposals as proposal')
     .innerJoin('users', 'users.id', 'proposal.proposerId')
     .select([
@@ -73,22 +72,12 @@ export async function listSiteProposals(
     ])
     .where('proposal.state', '=', 'open')
     .where('users.deletedRequestedAt', 'is', null);
-  if (afterKey) {
-    query = query.where(sql<boolean>`(proposal.created_at, proposal.id) > (${sql.join(afterKey)})`);
-  }
-  const rows = await query
-    .orderBy('proposal.createdAt')
-    .orderBy('proposal.id')
-    .limit(limit + 1)
-    .execute();
-
-  const sites = await loadCatalogueSites(
-    db,
-    rows.map((row) => row.siteId),
-  );
-  const proposals = rows.map(({ siteId, ...proposal }) => ({
+  const order = orderByTime('proposal.createdAt', 'proposal.id', 'asc');
+  const page = await fetchPage(query, order, pageQuery, (row) => [row.createdAt, row.id]);
+  const siteIds = page.items.map((row) => row.siteId);
+  const sites = await loadCatalogueSites(db, siteIds);
+  return mapPage(page, ({ siteId, ...proposal }) => ({
     ...proposal,
     site: sites.find((site) => site.id === siteId) ?? null,
   }));
-  return buildPage(proposals, limit, ({ createdAt, id }) => [createdAt, id]);
 }

@@ -1,12 +1,11 @@
 import { ApiError } from '@sumbi/core/contract/errors';
-import { idSchema } from '@sumbi/core/contract/fields';
 import type { Page, PageQuery } from '@sumbi/core/contract/paging';
 import { findDiveAreaId } from '@sumbi/core/places/diveAreas';
 import type { Site } from '@sumbi/core/places/site';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { fetchPage, ID_ORDER, mapPage } from '../../lib/paging';
 
 export const SITE_COLUMNS = [
   'id',
@@ -70,15 +69,9 @@ export async function loadCatalogueSites(db: Database, siteIds: string[]): Promi
 
 export async function listSites(
   db: Database,
-  { cursor, limit, status }: PageQuery & { status?: 'verified' | 'unverified' },
+  { status, ...pageQuery }: PageQuery & { status?: 'verified' | 'unverified' },
 ): Promise<Page<Site>> {
-  const afterId = decodeCursor(cursor, idSchema);
   let query = db.selectFrom('sites').select(SITE_COLUMNS).where('ownerId', 'is', null);
-  if (afterId) query = query.where('id', '>', afterId);
   if (status) query = query.where('verifiedAt', status === 'verified' ? 'is not' : 'is', null);
-  const rows = await query
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows.map(convertSiteRow), limit, (site) => site.id);
+  return mapPage(await fetchPage(query, ID_ORDER, pageQuery, (row) => [row.id]), convertSiteRow);
 }

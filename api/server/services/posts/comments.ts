@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor } from '../../lib/paging';
+import { buildPage, decodeCursor, mapPage } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { createNotification } from '../notifications/createNotification';
 import { notifyMentions } from './mentions';
@@ -42,7 +42,8 @@ export async function listComments(
     .where('postId', '=', postId)
     .orderBy('threadNo', 'desc')
     .orderBy('sequenceNo')
-    .limit(limit + 1);
+    .limit(sql.lit(limit + 1));
+  // The two columns sort in opposite directions, which a row comparison cannot express.
   if (key) {
     const [threadNo, sequenceNo] = key;
     query = query
@@ -50,7 +51,7 @@ export async function listComments(
       .where((eb) => eb('threadNo', '<', threadNo).or('sequenceNo', '>', sequenceNo));
   }
   const page = buildPage(await query.execute(), limit, (row) => [row.threadNo, row.sequenceNo]);
-  return { ...page, items: page.items.map(({ threadNo, sequenceNo, ...comment }) => comment) };
+  return mapPage(page, ({ threadNo, sequenceNo, ...comment }) => comment);
 }
 
 /** Sends each member one notification: a reply outranks a comment, which outranks a mention. */

@@ -1,7 +1,8 @@
 import type { PostFilter } from '@sumbi/core/posts/endpoints';
 import type { Post } from '@sumbi/core/posts/post';
 import { sql, type RawBuilder } from 'kysely';
-import { createPlaceholder } from '../../lib/preparedQuery';
+import { buildKeysetCondition, orderByTime } from '../../lib/paging';
+import { createPlaceholder } from '../../lib/preparedStatements';
 import { buildSearchCondition, buildSubstringCondition } from '../../lib/textSearch';
 import { selectPostColumns } from './postColumns';
 import { buildPostVisibility } from './visibility';
@@ -20,11 +21,10 @@ export type PostRow = Post & { savedAt?: string };
 const RECENT_POST_COUNT = sql.lit(1000);
 const MANY_FOLLOWEES = sql.lit(50);
 const VIEWER_ID = createPlaceholder('viewerId');
+const CURSOR_KEY = [createPlaceholder('cursorTime'), createPlaceholder('cursorId')];
 
-function buildCursorCondition({ hasCursor }: PageShape, sortKey: Sql): Sql {
-  if (!hasCursor) return sql`true`;
-  return sql`(${sortKey}) <
-    (${createPlaceholder('cursorTime')}::timestamptz, ${createPlaceholder('cursorId')}::uuid)`;
+function buildCursorCondition({ hasCursor }: PageShape, timeColumn: string, idColumn: string): Sql {
+  return buildKeysetCondition(orderByTime(timeColumn, idColumn), hasCursor ? CURSOR_KEY : null);
 }
 
 /** The visibility rule and every filter in `filter`, on a row aliased as `post`. */
@@ -51,7 +51,7 @@ function buildConditions(filter: PostFilter): Sql {
 
 function selectTimeline(shape: PageShape, source: Sql): Sql {
   return sql`SELECT post.* FROM ${source} post
-    WHERE ${buildCursorCondition(shape, sql`post.created_at, post.id`)}
+    WHERE ${buildCursorCondition(shape, 'post.created_at', 'post.id')}
       AND ${buildConditions(shape.filter)}
     ORDER BY post.created_at DESC, post.id DESC LIMIT ${sql.lit(shape.rowCount)}`;
 }
@@ -59,7 +59,7 @@ function selectTimeline(shape: PageShape, source: Sql): Sql {
 /** The keys, newest first, of the rows after the cursor in a table that refers to posts. */
 function selectEntries(shape: PageShape, table: string, condition: Sql): Sql {
   return sql`SELECT post_id, created_at FROM ${sql.table(table)}
-    WHERE ${condition} AND ${buildCursorCondition(shape, sql`created_at, post_id`)}
+    WHERE ${condition} AND ${buildCursorCondition(shape, 'created_at', 'post_id')}
     ORDER BY created_at DESC, post_id DESC`;
 }
 
@@ -90,7 +90,7 @@ function selectFollowing(shape: PageShape): Sql {
   const followees = sql`SELECT followee_id FROM follows WHERE follower_id = ${VIEWER_ID}`;
   const recentPosts = sql`(SELECT * FROM posts
     WHERE EXISTS (${followees} OFFSET ${MANY_FOLLOWEES})
-      AND ${buildCursorCondition(shape, sql`created_at, id`)}
+      AND ${buildCursorCondition(shape, 'created_at', 'id')}
     ORDER BY created_at DESC, id DESC LIMIT ${RECENT_POST_COUNT})`;
   const followeePage = selectTimeline(
     omitFilter(shape, 'following'),
@@ -105,7 +105,7 @@ function selectFollowing(shape: PageShape): Sql {
 }
 
 function selectSearchResults(shape: PageShape, query: string): Sql {
-  const isAfterCursor = buildCursorCondition(shape, sql`created_at, post_id`);
+  const isAfterCursor = buildCursorCondition(shape, 'created_at', 'post_id');
   const recentEntries = sql`SELECT post_id, created_at FROM (
       SELECT post_id, created_at, search_text FROM post_search WHERE ${isAfterCursor}
       ORDER BY created_at DESC, post_id DESC LIMIT ${RECENT_POST_COUNT}) recent

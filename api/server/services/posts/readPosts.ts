@@ -3,34 +3,32 @@ import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@sumbi/core/contra
 import type { PostFilter } from '@sumbi/core/posts/endpoints';
 import type { Post } from '@sumbi/core/posts/post';
 import { normalizeSearchText } from '@sumbi/core/text/normalize';
-import { sql } from 'kysely';
+import { sql, type CompiledQuery } from 'kysely';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
-import { compileStatement, executeStatement, type Statement } from '../../lib/preparedQuery';
+import { buildPage, decodeCursor, mapPage, timeAndIdKeySchema } from '../../lib/paging';
+import { executeStatement } from '../../lib/preparedStatements';
 import { buildPageQuery, type PageShape, type PostRow } from './pageQuery';
 import { selectPostColumns } from './postColumns';
 import { buildPostAccess, type PostViewer } from './visibility';
 
 /** A feed page, and the single post that the app polls for. */
-const PREPARED_PAGE_SIZES = [DEFAULT_PAGE_SIZE, 1];
-const MAX_PREPARED_FILTERS = 2;
+const CACHED_PAGE_SIZES = [DEFAULT_PAGE_SIZE, 1];
+const MAX_CACHED_FILTERS = 2;
 
-const statementsByShape = new Map<string, Statement<PostRow>>();
+const queriesByShape = new Map<string, CompiledQuery>();
 
-/** Planning costs more than reading a page, so the common shapes are prepared statements. */
-function getPageStatement(db: Database, shape: PageShape): Statement<PostRow> {
+/** Building the SQL of a page costs as much as reading it, so the common shapes are cached. */
+function compilePageQuery(db: Database, shape: PageShape): CompiledQuery {
   const filterNames = Object.entries(shape.filter).flatMap(([name, value]) => (value ? name : []));
-  const isNamed =
+  const isCacheable =
     !shape.filter.q &&
-    filterNames.length <= MAX_PREPARED_FILTERS &&
-    PREPARED_PAGE_SIZES.includes(shape.rowCount - 1);
-  if (!isNamed) return compileStatement(db, buildPageQuery(shape), { isNamed });
+    filterNames.length <= MAX_CACHED_FILTERS &&
+    CACHED_PAGE_SIZES.includes(shape.rowCount - 1);
   const shapeKey = [shape.rowCount, shape.hasCursor, ...filterNames].join();
-  const statement =
-    statementsByShape.get(shapeKey) ?? compileStatement(db, buildPageQuery(shape), { isNamed });
-  statementsByShape.set(shapeKey, statement);
-  return statement;
+  const query = queriesByShape.get(shapeKey) ?? buildPageQuery(shape).compile(db);
+  if (isCacheable) queriesByShape.set(shapeKey, query);
+  return query;
 }
 
 /** Loads a page of the posts that the viewer sees, in one query. `viewerId` is null for a guest. */
@@ -42,7 +40,7 @@ export async function listPosts(
   if ((filter.following || filter.saved) && !viewerId) throw new ApiError('unauthorized');
   const [cursorTime, cursorId] = decodeCursor(cursor, timeAndIdKeySchema) ?? [];
   const shape = { filter, hasCursor: cursorId !== undefined, rowCount: limit + 1 };
-  const rows = await executeStatement(pool, getPageStatement(db, shape), {
+  const rows = await executeStatement<PostRow>(pool, compilePageQuery(db, shape), {
     ...filter,
     tag: filter.tag && normalizeSearchText(filter.tag),
     viewerId,
@@ -50,7 +48,7 @@ export async function listPosts(
     cursorId,
   });
   const page = buildPage(rows, limit, (row) => [row.savedAt ?? row.createdAt, row.id]);
-  return filter.saved ? { ...page, items: page.items.map(({ savedAt, ...post }) => post) } : page;
+  return filter.saved ? mapPage(page, ({ savedAt, ...post }) => post) : page;
 }
 
 export async function getPost(

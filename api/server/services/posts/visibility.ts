@@ -67,22 +67,15 @@ export async function lockVisiblePost(
   return post;
 }
 
-/**
- * Hides or restores a post or comment, and returns its author and post. Returns null if it does not
- * exist or already has `status`. It sends no notification.
- */
+/** Hides or restores a post or comment. It sends no notification. */
 export async function setContentStatus(
   db: Database,
   target: { type: 'post' | 'comment'; id: string },
   status: ContentStatus,
-): Promise<{ authorId: string; postId: string } | null> {
-  const isPost = target.type === 'post';
-  const content = await db
-    .updateTable(isPost ? 'posts' : 'comments')
+): Promise<void> {
+  await db
+    .updateTable(target.type === 'post' ? 'posts' : 'comments')
     .set({ status })
     .where('id', '=', target.id)
-    .where('status', '!=', status)
-    .returning(['authorId', sql.ref<string>(isPost ? 'id' : 'postId').as('postId')])
-    .executeTakeFirst();
-  return content ?? null;
+    .execute();
 }

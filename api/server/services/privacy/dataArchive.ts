@@ -1,5 +1,5 @@
 import { makeZip } from 'client-zip';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { extname } from 'node:path';
 import { Readable } from 'node:stream';
 import type { Schema } from '../../../db/schema';
@@ -8,7 +8,8 @@ import type { Database } from '../../lib/database';
 import { getUser } from '../accounts/users';
 import { getObjectName, IMAGE_FILE, VIDEO_FILE } from '../media/objectNames';
 
-type ArchiveEntry = { name: string; input: string } | { name: string; input: Readable };
+type ArchiveEntry =
+  { name: string; input: string } | { name: string; input: AsyncIterable<string | Uint8Array> };
 
 /** The exported tables, each with the column that names the member who owns a row. */
 const OWNER_COLUMNS = {
@@ -37,24 +38,56 @@ const OWNER_COLUMNS = {
   media: 'ownerId',
 } satisfies { [Table in keyof Schema]?: keyof Schema[Table] };
 
+/** The column that is unique among a member's rows, for each table that has no `id`. */
+const KEY_COLUMNS: Record<string, string> = {
+  wishListSites: 'siteId',
+  likes: 'postId',
+  savedPosts: 'postId',
+  guideBookmarks: 'slug',
+  follows: 'followeeId',
+  blocks: 'blockedId',
+  media: 'key',
+};
+
+export const ROWS_PER_BATCH = 500;
+
 /** Sync bookkeeping, store secrets and the identities of moderators. */
 const OMITTED_COLUMNS = new Set(['editIds', 'changeNo', 'receipt', 'decidedBy', 'verifiedBy']);
 
-function createJsonEntry(name: string, content: unknown): ArchiveEntry {
-  const input = JSON.stringify(
-    content,
-    (key, value) => (OMITTED_COLUMNS.has(key) ? undefined : value),
-    2,
+function serializeRecord(record: object): string {
+  return JSON.stringify(
+    Object.fromEntries(Object.entries(record).filter(([column]) => !OMITTED_COLUMNS.has(column))),
   );
-  return { name: `${name}.json`, input };
+}
+
+/** Yields a JSON array with a line for each row that `readRows` returns for a batch of `keys`. */
+async function* generateJsonArray(
+  keys: string[],
+  readRows: (batchKeys: string[]) => Promise<{ rows: object[] }>,
+): AsyncGenerator<string> {
+  let separator = '';
+  yield '[';
+  for (let start = 0; start < keys.length; start += ROWS_PER_BATCH) {
+    const { rows } = await readRows(keys.slice(start, start + ROWS_PER_BATCH));
+    if (rows.length === 0) continue;
+    yield separator + rows.map((row) => `\n${serializeRecord(row)}`).join(',');
+    separator = ',';
+  }
+  yield '\n]\n';
 }
 
 async function* generateRecordEntries(db: Database, userId: string): AsyncGenerator<ArchiveEntry> {
-  yield createJsonEntry('account', await getUser(db, userId));
+  yield { name: 'account.json', input: JSON.stringify(await getUser(db, userId), null, 2) };
   for (const [table, ownerColumn] of Object.entries(OWNER_COLUMNS)) {
-    const { rows } = await sql`
-      SELECT * FROM ${sql.table(table)} WHERE ${sql.ref(ownerColumn)} = ${userId}`.execute(db);
-    if (rows.length > 0) yield createJsonEntry(table, rows);
+    const ownRows = sql`FROM ${sql.table(table)} WHERE ${sql.ref(ownerColumn)} = ${userId}`;
+    const keyColumn = sql.ref(KEY_COLUMNS[table] ?? 'id');
+    const { rows } = await sql<{ key: string }>`SELECT ${keyColumn} AS key ${ownRows}`.execute(db);
+    const keys = rows.map((row) => row.key);
+    if (keys.length === 0) continue;
+    const input = generateJsonArray(keys, (batchKeys) =>
+      sql<object>`SELECT * ${ownRows} AND ${keyColumn} = ANY(${batchKeys})`.execute(db),
+    );
+    yield { name: `${table}.json`, input };
   }
 }
 
@@ -106,7 +139,7 @@ async function* generateEntries(
   yield* generateMediaEntries(context, userId);
 }
 
-/** Returns a ZIP stream of the member's data. It holds one table or file in memory at a time. */
+/** Returns a ZIP stream of the member's data. It holds one batch of rows in memory at a time. */
 export function createDataArchive(context: ServerContext, userId: string): Readable {
   return Readable.from(makeZip(generateEntries(context, userId)));
 }

@@ -8,7 +8,7 @@ import { deleteUserChallenges } from '../accounts/mailChallenges';
 import { endSessions } from '../accounts/sessions';
 import { cancelFutureBookings } from '../bookings/accountRemoval';
 import { applyAction } from '../bookings/bookingActions';
-import { lockBooking } from '../bookings/bookingRows';
+import { IS_LIVE, lockBooking } from '../bookings/bookingRows';
 import { runBookingWrite, type BookingWrite } from '../bookings/bookingWrite';
 import { listOperatorIds } from '../resorts/operators';
 
@@ -48,7 +48,7 @@ async function cancelResortBookings(write: BookingWrite, resortId: string): Prom
     .selectFrom('bookings')
     .select('id')
     .where('resortId', '=', resortId)
-    .where('state', 'in', LIVE_STATES)
+    .where(IS_LIVE)
     .execute();
   for (const { id } of liveRows) {
     const booking = await lockBooking(write.transaction, id, write);

@@ -12,6 +12,7 @@ import { createBookingScenario } from '../../../../test/support/bookingFixtures'
 import { createActiveMember } from '../../../../test/support/memberActivity';
 import { insertResort } from '../../../../test/support/placeFixtures';
 import { createTestPost } from '../../../../test/support/postFixtures';
+import { ROWS_PER_BATCH } from './dataArchive';
 
 const server = await startSuiteServer();
 
@@ -28,6 +29,17 @@ async function getBookingState({ id }) {
 function fetchArchive({ signature }) {
   return server.guest.fetch(`/data-export?signature=${signature}`);
 }
+
+test('the data archive holds every row of a table that exceeds a batch', async () => {
+  const member = await server.createMember();
+  const refIds = Array.from({ length: ROWS_PER_BATCH + 1 }, (_, index) => String(index)).sort();
+  const stamps = refIds.map((refId) => ({ refId, userId: member.id, kind: 'site_visit' }));
+  await server.db.insertInto('stamps').values(stamps).execute();
+  const response = await fetchArchive(await member.call(allEndpoints.createDataExport, {}));
+  const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
+  const records = JSON.parse(strFromU8(files['stamps.json']));
+  expect(records.map((record) => record.refId).sort()).toEqual(refIds);
+});
 
 describe('the data archive', () => {
   let activity;

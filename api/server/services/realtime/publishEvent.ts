@@ -1,5 +1,5 @@
 import type { RealtimeEvent } from '@sumbi/core/contract/realtime';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../lib/database';
 
 export const REALTIME_CHANNEL = 'realtime_events';
@@ -10,8 +10,19 @@ const MAX_RECIPIENTS_PER_ENVELOPE = 150;
 export type EventEnvelope =
   { userIds: string[]; event: RealtimeEvent } | { userId: string; endedSessionId: string };
 
-async function publishEnvelope(db: Database, envelope: EventEnvelope): Promise<void> {
-  await sql`SELECT pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(envelope)})`.execute(db);
+function buildNotifyCall(envelope: EventEnvelope): RawBuilder<unknown> {
+  return sql`pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(envelope)})`;
+}
+
+/** An SQL expression that publishes `event`. In a RETURNING clause it saves a round trip. */
+export function buildPublication(userIds: string[], event: RealtimeEvent): RawBuilder<unknown> {
+  const recipients = [...new Set(userIds)];
+  const calls: RawBuilder<unknown>[] = [];
+  for (let start = 0; start < recipients.length; start += MAX_RECIPIENTS_PER_ENVELOPE) {
+    const batch = recipients.slice(start, start + MAX_RECIPIENTS_PER_ENVELOPE);
+    calls.push(buildNotifyCall({ userIds: batch, event }));
+  }
+  return calls.length > 0 ? sql`ROW(${sql.join(calls)})` : sql`NULL`;
 }
 
 /** Sends `event` to the members' sockets on every server process when the transaction commits. */
@@ -20,11 +31,7 @@ export async function publishEvent(
   userIds: string[],
   event: RealtimeEvent,
 ): Promise<void> {
-  const recipients = [...new Set(userIds)];
-  for (let start = 0; start < recipients.length; start += MAX_RECIPIENTS_PER_ENVELOPE) {
-    const batch = recipients.slice(start, start + MAX_RECIPIENTS_PER_ENVELOPE);
-    await publishEnvelope(db, { userIds: batch, event });
-  }
+  await sql`SELECT ${buildPublication(userIds, event)}`.execute(db);
 }
 
 /** Closes the sockets of an ended session when the transaction commits. */
@@ -33,5 +40,5 @@ export async function publishSessionEnd(
   userId: string,
   endedSessionId: string,
 ): Promise<void> {
-  await publishEnvelope(db, { userId, endedSessionId });
+  await sql`SELECT ${buildNotifyCall({ userId, endedSessionId })}`.execute(db);
 }

@@ -9,7 +9,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import { isUniqueViolation, type Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, orderByTime, type SortDirection } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { recordModerationAction } from '../moderation/moderationActions';
 import { createNotification } from '../notifications/createNotification';
@@ -34,25 +34,13 @@ function selectApplications(db: Database): ApplicationQuery {
     .where('users.deletedRequestedAt', 'is', null);
 }
 
-async function fetchApplicationPage(
+function fetchApplicationPage(
   applications: ApplicationQuery,
-  direction: 'asc' | 'desc',
-  { cursor, limit }: PageQuery,
+  direction: SortDirection,
+  pageQuery: PageQuery,
 ): Promise<Page<ResortApplication>> {
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
-  const remaining = key
-    ? applications.where(
-        sql`(resort_applications.created_at, resort_applications.id)`,
-        direction === 'asc' ? '>' : '<',
-        sql`(${key[0]}, ${key[1]})`,
-      )
-    : applications;
-  const rows = await remaining
-    .orderBy('resortApplications.createdAt', direction)
-    .orderBy('resortApplications.id', direction)
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+  const order = orderByTime('resortApplications.createdAt', 'resortApplications.id', direction);
+  return fetchPage(applications, order, pageQuery, (row) => [row.createdAt, row.id]);
 }
 
 export function listOwnApplications(

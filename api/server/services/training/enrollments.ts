@@ -4,7 +4,7 @@ import type { Enrollment, EnrollmentState } from '@sumbi/core/training/enrollmen
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { Database } from '../../lib/database';
-import { buildPage, decodeCursor, timeAndIdKeySchema } from '../../lib/paging';
+import { fetchPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { createNotification } from '../notifications/createNotification';
 import { assertOperator, isOperator } from '../resorts/operators';
@@ -62,25 +62,16 @@ export async function withdrawEnrollment(db: Database, bookingId: string): Promi
 export async function listEnrollments(
   db: Database,
   viewerId: string,
-  { resortId, cursor, limit }: PageQuery & { resortId?: string },
+  { resortId, ...pageQuery }: PageQuery & { resortId?: string },
 ): Promise<Page<Enrollment>> {
   if (resortId) await assertOperator(db, resortId, viewerId);
-  const key = decodeCursor(cursor, timeAndIdKeySchema);
-  let query = selectEnrollments(db).where(
+  const query = selectEnrollments(db).where(
     resortId ? 'enrollments.resortId' : 'enrollments.userId',
     '=',
     resortId ?? viewerId,
   );
-  if (key)
-    query = query.where(
-      sql<boolean>`(enrollments.created_at, enrollments.id) < (${key[0]}, ${key[1]})`,
-    );
-  const rows = await query
-    .orderBy('enrollments.createdAt', 'desc')
-    .orderBy('enrollments.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+  const order = orderByTime('enrollments.createdAt', 'enrollments.id');
+  return fetchPage(query, order, pageQuery, (row) => [row.createdAt, row.id]);
 }
 
 export async function getEnrollment(

@@ -1,3 +1,0 @@
-import type { ErrorCatalog } from '../contract/errorCatalog';
-
-export const diveOfferErrors = {} satisfies ErrorCatalog;

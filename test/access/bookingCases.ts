@@ -30,6 +30,12 @@ function buildStay(actors: Actors) {
   };
 }
 
+/** Requests a booking through the API, so that its notifications and events are sent. */
+export async function requestBooking(actors: Actors, licenseIds: string[] = []): Promise<string> {
+  const body = { ...buildStay(actors), resortId: actors.resortId, licenseIds };
+  return (await actors.owner.call(allEndpoints.createBooking, { body })).id;
+}
+
 async function createPendingChange(actors: Actors): Promise<string> {
   const id = await createUpcoming(actors);
   await actors.owner.call(allEndpoints.requestBookingChange, {

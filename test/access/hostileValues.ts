@@ -24,16 +24,16 @@ const KEY_PARTS = [
 
 export const BROKEN_CURSORS = KEY_PARTS.flatMap((part) => [
   part,
+  [part],
   [part, UNKNOWN_ID],
   [part, part],
 ]).map(encodeCursor);
 
+const ARBITRARY_JSON = fc.jsonValue({ stringUnit: 'grapheme' });
+
 /** Returns the boundary values, and seeded arbitrary JSON. */
 export function generateHostileValues(seed: number): unknown[] {
-  return [
-    ...BOUNDARY_VALUES,
-    ...fc.sample(fc.jsonValue({ stringUnit: 'grapheme' }), { seed, numRuns: 4 }),
-  ];
+  return [...BOUNDARY_VALUES, ...fc.sample(ARBITRARY_JSON, { seed, numRuns: 4 })];
 }
 
 export const MALFORMED_BODIES = [

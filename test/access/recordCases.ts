@@ -1,5 +1,6 @@
 import { offerDive } from '@sumbi/api/server/services/diveOffers/offerDive';
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
+import { getDateAtOffset } from '@sumbi/core/time/calendar';
 import { randomUUID } from 'node:crypto';
 import type { MemberCaller } from '../../dev/server/apiCaller';
 import { createTestImage, uploadTestImage } from '../support/mediaFixtures';
@@ -7,13 +8,19 @@ import type { Actors } from './actors';
 import { allowOnResource, allowRoles, EVERYONE, MEMBERS, type EndpointCases } from './endpointCase';
 import { PRIVATE_POSITION, PRIVATE_TEXT } from './privateValues';
 
-const DIVE = { date: '2026-03-01', bottomMin: 45, maxDepthM: 18 };
-const LICENSE = { agency: 'SSI', level: 'Open Water', number: 'A1', issuedOn: '2020-01-01' };
+export const DIVE = { date: '2026-03-01', bottomMin: 45, maxDepthM: 18 };
+export const LICENSE = { agency: 'SSI', level: 'Open Water', number: 'A1', issuedOn: '2020-01-01' };
 const image = await createTestImage();
 
-async function createDive({ owner }: Actors): Promise<{ id: string; updatedAt: string }> {
-  const body = { ...DIVE, ...PRIVATE_POSITION, notes: PRIVATE_TEXT };
-  return owner.call(allEndpoints.putDiveLog, { params: { id: randomUUID() }, body });
+/** The latest dive of a log, as a newly logged one usually is. */
+function buildLatestDive({ server }: Actors) {
+  const now = server.clock.now();
+  return { ...DIVE, date: getDateAtOffset(now, 0), sequenceNo: now.getTime() };
+}
+
+async function createDive(actors: Actors): Promise<{ id: string; updatedAt: string }> {
+  const body = { ...buildLatestDive(actors), ...PRIVATE_POSITION, notes: PRIVATE_TEXT };
+  return actors.owner.call(allEndpoints.putDiveLog, { params: { id: randomUUID() }, body });
 }
 
 async function createDiveId(actors: Actors): Promise<string> {
@@ -77,7 +84,7 @@ export const recordCases = {
     allowed: ['owner'],
     async prepare(actors) {
       const { id, updatedAt } = await createDive(actors);
-      return { params: { id }, body: { ...DIVE, updatedAt } };
+      return { params: { id }, body: { ...buildLatestDive(actors), updatedAt } };
     },
   },
   deleteDiveLog: allowOnResource(['owner'], createDiveId),
@@ -87,7 +94,12 @@ export const recordCases = {
       const ids = [await createDiveId(actors), randomUUID()];
       return {
         body: {
-          writes: ids.map((id) => ({ id, updatedAt: null, editId: randomUUID(), fields: DIVE })),
+          writes: ids.map((id) => ({
+            id,
+            updatedAt: null,
+            editId: randomUUID(),
+            fields: buildLatestDive(actors),
+          })),
         },
       };
     },

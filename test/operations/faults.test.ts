@@ -11,13 +11,14 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createApiCaller } from '../../dev/server/apiCaller';
 import { startSuiteServer } from '../support/apiSuite';
 import { createTestImage } from '../support/mediaFixtures';
-import { spawnServerProcess } from '../support/serverProcess';
+import { buildSuiteBundle } from './serverProcess';
 
 const WRITE_COUNT = 60;
 const WAIT_OPTIONS = { timeout: 30_000 };
 
 // The suite's server shares the database, and takes over as a restarted process would.
 const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
+const spawnServerProcess = await buildSuiteBundle();
 
 async function spawnForTest(environment = {}) {
   const serverProcess = await spawnServerProcess({ ...server.environment, ...environment });

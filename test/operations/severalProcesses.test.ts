@@ -1,10 +1,7 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
-import { REALTIME_PATH } from '@sumbi/core/contract/realtime';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { WebSocket } from 'ws';
+import { afterAll, expect, test } from 'vitest';
 import { createApiCaller } from '../../dev/server/apiCaller';
 import {
   createDatabaseIfMissing,
@@ -13,12 +10,14 @@ import {
 } from '../../dev/server/databases';
 import { startSuiteServer } from '../support/apiSuite';
 import { createTestPost } from '../support/postFixtures';
-import { spawnServerProcess } from '../support/serverProcess';
+import { openAuthenticatedSocket } from '../support/socketClient';
+import { buildSuiteBundle } from './serverProcess';
 
 const PASSWORD = 'correct horse battery';
 
 // Two API processes and a worker start together on an empty database.
 const { environment, inbox } = await startSuiteServer();
+const spawnServerProcess = await buildSuiteBundle();
 const DATABASE_URL = replaceDatabaseName(
   environment.DATABASE_URL,
   `sumbi_test_${randomBytes(6).toString('hex')}`,
@@ -55,17 +54,9 @@ test('the worker sends the mail of both API processes once', async () => {
 test("a write on one process reaches the other's socket", async () => {
   const [author, reader] = [await signUp(firstApi), await signUp(secondApi)];
   const { id } = await createTestPost(author);
-  const socket = new WebSocket(firstApi.origin + REALTIME_PATH);
-  onTestFinished(() => socket.close());
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ type: 'authenticate', accessToken: author.accessToken }));
-  await once(socket, 'message');
-
-  const [[frame]] = await Promise.all([
-    once(socket, 'message'),
-    reader.call(postEndpoints.likePost, { params: { id } }),
-  ]);
-  expect(JSON.parse(frame).type).toBe('notification.new');
+  const client = await openAuthenticatedSocket(firstApi.origin, author);
+  await reader.call(postEndpoints.likePost, { params: { id } });
+  expect(await client.readFrame()).toMatchObject({ type: 'notification.new' });
 });
 
 test('wrong passwords on one process count against the limit on the other', async () => {

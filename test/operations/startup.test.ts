@@ -6,10 +6,11 @@ import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { claimSampleDatabase } from '../../dev/server/sampleDatabase';
 import { startSuiteServer } from '../support/apiSuite';
-import { spawnServerProcess } from '../support/serverProcess';
 import { startTestServer } from '../support/testServer';
+import { buildSuiteBundle } from './serverProcess';
 
 const server = await startSuiteServer();
+const spawnServerProcess = await buildSuiteBundle();
 
 test('invalid settings are all named', () => {
   const environment = { ...server.environment, AUTH_SECRET: 'short', SMTP_URL: undefined };

@@ -1,10 +1,12 @@
+import { bundleEntries, OUTPUT_DIRECTORY } from '@sumbi/api/scripts/bundleEntries';
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
-
-const PRODUCTION_ENTRY = fileURLToPath(new URL('../../api/server/main.ts', import.meta.url));
+import { afterAll } from 'vitest';
 
 export interface ServerProcess {
   origin: string;
@@ -12,11 +14,12 @@ export interface ServerProcess {
   sendSignal(signal: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs the production entry in its own process. It rejects with stderr if the server does not start. */
-export async function spawnServerProcess(
+/** Rejects with the process's stderr if the server does not start. */
+async function spawnBundle(
+  bundlePath: string,
   environment: Record<string, string>,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', PRODUCTION_ENTRY], {
+  const child = spawn(process.execPath, [bundlePath], {
     env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
   });
   const exit = once(child, 'exit');
@@ -35,4 +38,15 @@ export async function spawnServerProcess(
       return exitCode;
     },
   };
+}
+
+/** Builds the production bundle for a Vitest file, and returns a function that runs it in a process. */
+export async function buildSuiteBundle(): Promise<
+  (environment: Record<string, string>) => Promise<ServerProcess>
+> {
+  const bundleName = `test-${randomUUID()}`;
+  const bundlePath = join(OUTPUT_DIRECTORY, `${bundleName}.js`);
+  await bundleEntries({ [bundleName]: 'server/main.ts' });
+  afterAll(() => Promise.all([rm(bundlePath), rm(`${bundlePath}.map`)]));
+  return (environment) => spawnBundle(bundlePath, environment);
 }

@@ -16,6 +16,7 @@ function describeProblem({ code, row, field, value }: LogProblem): string {
     unreadable_value: `${field} "${value}" cannot be read`,
     missing_value: `${field} is missing`,
     inherited_date: `date is missing and was taken from the row above (${value})`,
+    ambiguous_time: `${field} "${value}" has no AM or PM and was read as a 24-hour time`,
     assumed_unit: `${field} states no unit and was read as ${value}`,
     skipped_row: `"${value}" is not a dive and was skipped`,
     misaligned_row: `"${value}" is truncated or has more cells than the header, and was skipped`,

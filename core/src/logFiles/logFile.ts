@@ -19,6 +19,7 @@ export type ProblemCode =
   | 'unreadable_value'
   | 'missing_value'
   | 'inherited_date'
+  | 'ambiguous_time'
   | 'assumed_unit'
   | 'skipped_row'
   | 'misaligned_row'

@@ -61,6 +61,7 @@ export const logFiles = {
     not_a_dive: 'This file records another activity, not a dive.',
     no_dives: 'This file has no dives.',
     inherited_date: 'It has no date of its own, so the date of the row above is used.',
+    ambiguous_time: '“{{value}}” doesn’t say a.m. or p.m., so it is read as a.m.',
   },
   columns: {
     title: 'Columns and units',

@@ -62,6 +62,7 @@ export const logFiles: Translation<typeof english> = {
     not_a_dive: '此文件记录的不是潜水活动。',
     no_dives: '此文件中没有潜水记录。',
     inherited_date: '没有日期，已沿用上一行的日期。',
+    ambiguous_time: '“{{value}}”未注明上午或下午，已按凌晨读取。',
   },
   columns: {
     title: '列和单位',
@@ -93,7 +94,7 @@ export const logFiles: Translation<typeof english> = {
     o2: '氧气',
     he: '氦气',
     startPressure: '起始压力',
-    endPressure: '结束压力',
+    endPressure: '残压',
     tanks: '气瓶列表',
     weight: '配重',
     suit: '潜水服',
@@ -104,8 +105,8 @@ export const logFiles: Translation<typeof english> = {
     rating: '评分',
     trip: '行程',
     resort: '潜店',
-    computer: '潜水电脑表',
-    notes: '备注',
+    computer: '潜水电脑',
+    notes: '笔记',
     profile: '深度曲线',
   },
   preview: {

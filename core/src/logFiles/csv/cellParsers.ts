@@ -1,8 +1,13 @@
 import type { Tank } from '../../dives/dive';
-import { parseClockTime, type ClockTime } from '../values/clockTime';
+import { getMinuteOfDay, parseClockTime, type ClockTime } from '../values/clockTime';
 import { parseDate } from '../values/dates';
 import { parseGas } from '../values/keywords';
-import { normalizeNumberText, parseNumber, parseQuantity } from '../values/measurement';
+import {
+  normalizeNumberText,
+  parseDuration,
+  parseNumber,
+  parseQuantity,
+} from '../values/measurement';
 import type { Dimension, Unit } from '../values/units';
 
 /** Splits "09:30~10:15" into the entry and exit times. */
@@ -14,6 +19,15 @@ export function splitTimeRange(text: string): [string, string?] {
 /** Parses a time, with or without a date before it. */
 export function parseTimeCell(text: string): ClockTime | undefined {
   return parseClockTime(text) ?? parseDate(text)?.time ?? undefined;
+}
+
+/** Parses a duration into seconds. A spreadsheet can save a typed 0:45 as 0.03125 or "12:45 AM". */
+export function parseDurationCell(text: string, unit?: Unit): number | undefined {
+  const isDayFraction = unit !== 'h' && /^0[.,]0\d{3,}$/.test(text);
+  const isTimeOfDay = /am|오전|午前|上午/i.test(text);
+  if (!isDayFraction && !isTimeOfDay) return parseDuration(text, unit);
+  const time = parseClockTime(text);
+  return time && getMinuteOfDay(time.entryTime) * 60;
 }
 
 /** Parses a measurement that can be an estimate. "10-15 m" and "10m+" give their lower bound. */

@@ -40,8 +40,9 @@ export const COLUMN_DIMENSIONS = {
 export type ColumnField = keyof typeof COLUMN_DIMENSIONS;
 export const COLUMN_FIELDS = Object.keys(COLUMN_DIMENSIONS) as ColumnField[];
 
-/** These can repeat. The nth column with one of them belongs to the nth tank. */
+/** The nth column with one of these belongs to the nth tank. */
 export const TANK_FIELDS: ColumnField[] = ['tankSize', 'o2', 'he', 'startPressure', 'endPressure'];
+export const REPEATABLE_FIELDS: ColumnField[] = [...TANK_FIELDS, 'buddies', 'equipment', 'tags'];
 
 export interface ColumnAssignment {
   /** Null if the column is not imported. */
@@ -68,7 +69,7 @@ export function reassignColumn<Column extends ColumnAssignment>(
   columnIndex: number,
   field: ColumnField | null,
 ): Column[] {
-  const isExclusive = field !== null && !TANK_FIELDS.includes(field);
+  const isExclusive = field !== null && !REPEATABLE_FIELDS.includes(field);
   return columns.map((column, index) => {
     if (index === columnIndex) {
       return column.field === field ? column : { ...column, field, unit: null };

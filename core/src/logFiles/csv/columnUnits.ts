@@ -68,7 +68,7 @@ export function resolveUnits(
   );
   const knownUnits = evidence.map(({ statedUnit, impliedUnit }) => statedUnit ?? impliedUnit);
   const hasUnit = (...units: Unit[]): boolean => units.some((unit) => knownUnits.includes(unit));
-  // psi and lb say nothing about depth: metric divers meet them on rental gear.
+  // psi and lb do not decide the depth unit: metric divers meet them on rental gear.
   const isImperial = hasUnit('ft', '°F') || (defaultUnits === 'imperial' && !hasUnit('m', '°C'));
   const fileUnits: Partial<Record<Dimension, Unit>> = {
     ...(isImperial && { length: 'ft', weight: 'lb' }),
@@ -81,7 +81,9 @@ export function resolveUnits(
     const usualUnit = DIMENSION_UNITS[dimension][0];
     const unit = statedUnit ?? impliedUnit ?? fileUnits[dimension] ?? usualUnit;
     const isUsed = impliedUnit !== null || median !== undefined;
-    const mayBeFeet = field === 'maxDepth' && (median ?? 0) > MAX_USUAL_DEPTH_M;
+    const mayBeFeet =
+      field === 'maxDepth' &&
+      ((median ?? 0) > MAX_USUAL_DEPTH_M || (hasUnit('psi', 'lb') && !hasUnit('m', '°C')));
     const mayBeClockTimes = impliedUnit === 'min' && valuesByColumn[index]!.every(parseClockTime);
     if (!statedUnit && isUsed && (unit !== usualUnit || mayBeFeet || mayBeClockTimes)) {
       problems.push({ code: 'assumed_unit', field, value: unit });

@@ -30,13 +30,6 @@ export function parseJsonProfile(text: string, maxDepthM: number | null): DivePr
   return isMetric ? profile : undefined;
 }
 
-/** Returns the units that Shearwater Cloud states in its "Imperial Units" column. */
-export function findStatedUnitSystem({ headers, rows }: CsvTable): UnitSystem | undefined {
-  const index = headers.findIndex((header) => splitHeader(header).name === 'imperialunits');
-  if (index === -1) return undefined;
-  return /^(true|1)$/i.test(rows[0]?.cells[index] ?? '') ? 'imperial' : 'metric';
-}
-
 /** Shearwater Cloud exports one dive as one row, followed by a table of its samples. */
 export function hasSampleTable({ rows }: CsvTable): boolean {
   const [first, second] = (rows[1]?.cells.slice(0, 2) ?? []).map((cell) => splitHeader(cell).name);

@@ -11,6 +11,8 @@ export interface CsvRow {
 }
 
 export interface CsvTable {
+  /** The text of the rows above the header. */
+  title: string;
   headers: string[];
   /** The rows below the header, without the empty ones. */
   rows: CsvRow[];
@@ -20,6 +22,7 @@ export interface CsvTable {
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 30;
 const MAX_COLUMNS = 500;
+const DITTO_MARK = /^(["〃↑]|同上|상동|ditto)$/i;
 
 /** Papa Parse takes a quote literally if a space precedes it. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
@@ -114,6 +117,21 @@ function joinDateColumns(table: CsvTable): CsvTable {
   };
 }
 
+/** Replaces each ditto mark with the value of the cell above it. */
+function expandDittoMarks(rows: CsvRow[]): CsvRow[] {
+  const expandedRows: CsvRow[] = [];
+  for (const { rowNo, cells } of rows) {
+    const previousCells = expandedRows.at(-1)?.cells ?? cells;
+    expandedRows.push({
+      rowNo,
+      cells: cells.map((cell, index) =>
+        DITTO_MARK.test(cell) ? (previousCells[index] ?? '') : cell,
+      ),
+    });
+  }
+  return expandedRows;
+}
+
 export function parseCsvTable(rawText: string): CsvTable {
   const text = rawText.replace(/\r\n?/g, '\n');
   if (text.trim() === '') throw new LogFileError('empty_file');
@@ -136,5 +154,14 @@ export function parseCsvTable(rawText: string): CsvTable {
     headers = joinSubheaders(headers, nextCells);
     rows.shift();
   }
-  return joinDateColumns({ headers, rows, endsWithNewline: text.endsWith('\n') });
+  const title = allRows
+    .filter((row) => row.rowNo < rowNo)
+    .flatMap(({ cells }) => cells)
+    .join(' ');
+  return joinDateColumns({
+    title,
+    headers,
+    rows: expandDittoMarks(rows),
+    endsWithNewline: text.endsWith('\n'),
+  });
 }

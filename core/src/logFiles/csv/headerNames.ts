@@ -1,7 +1,8 @@
 import type { ColumnField } from './columnFields';
 
 /** These head either the entry time or the duration. The column's values decide. */
-export const AMBIGUOUS_TIME_NAMES = 'time 시간 時間 时间 zeit tid temps divetime';
+export const AMBIGUOUS_TIME_NAMES =
+  'time 시간 時間 时间 zeit tid temps divetime 잠수시간 다이빙시간 潜水時間 潜水时间 潛水時間';
 
 /** With one of these in brackets, "Temp" is not the water's and "Depth" not the maximum. */
 export const OTHER_MEASUREMENT_QUALIFIERS =

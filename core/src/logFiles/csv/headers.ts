@@ -1,7 +1,12 @@
 import { findUnit } from '../values/measurement';
 import type { Unit } from '../values/units';
 import { normalizeTerm } from '../values/vocabulary';
-import { COLUMN_DIMENSIONS, COLUMN_FIELDS, TANK_FIELDS, type ColumnField } from './columnFields';
+import {
+  COLUMN_DIMENSIONS,
+  COLUMN_FIELDS,
+  REPEATABLE_FIELDS,
+  type ColumnField,
+} from './columnFields';
 import { HEADER_NAMES, OTHER_MEASUREMENT_QUALIFIERS } from './headerNames';
 
 export interface HeaderMatch {
@@ -9,8 +14,8 @@ export interface HeaderMatch {
   /** The position in HEADER_NAMES. Lower is better. */
   rank: number;
   unit: Unit | null;
-  /** The number in a header such as "o2 (2)". */
-  tankNo: number;
+  /** The number in a header such as "o2 (2)" or "Buddy 2". */
+  occurrenceNo: number;
 }
 
 const BRACKETED_TEXT = /[([【][^)\]】]*[)\]】]*/g;
@@ -39,18 +44,18 @@ export function findFieldUnit(field: ColumnField, texts: string[]): Unit | null 
   return (dimension && texts.map((text) => findUnit(text, dimension)).find(Boolean)) ?? null;
 }
 
-/** A unit or a tank's number is among `annotations` or ends `name`. */
+/** A unit or an occurrence number is among `annotations` or ends `name`. */
 function matchName(name: string, annotations: string[]): HeaderMatch[] {
-  const bracketedTankNo = annotations.find((text) => /^\d+$/.test(text));
+  const bracketedNo = annotations.find((text) => /^\d+$/.test(text));
   for (let suffixLength = 0; suffixLength <= MAX_UNIT_SUFFIX_LENGTH; suffixLength += 1) {
     const stemLength = Math.max(name.length - suffixLength, 0);
     const suffix = name.slice(stemLength);
     const matches = (matchesByName.get(name.slice(0, stemLength)) ?? []).flatMap((match) => {
       const suffixUnit = findFieldUnit(match.field, [suffix]);
-      const isTankNo = TANK_FIELDS.includes(match.field) && /^\d$/.test(suffix);
-      if (suffix !== '' && !suffixUnit && !isTankNo) return [];
+      const isOccurrenceNo = REPEATABLE_FIELDS.includes(match.field) && /^\d$/.test(suffix);
+      if (suffix !== '' && !suffixUnit && !isOccurrenceNo) return [];
       const unit = suffixUnit ?? findFieldUnit(match.field, annotations);
-      return { ...match, unit, tankNo: Number(isTankNo ? suffix : (bracketedTankNo ?? 1)) };
+      return { ...match, unit, occurrenceNo: Number(isOccurrenceNo ? suffix : (bracketedNo ?? 1)) };
     });
     if (matches.length > 0) return matches;
   }

@@ -81,6 +81,27 @@ test.each([
   [{ Duration: '45:10' }, { durationSec: 2710 }],
   [{ Duration: '45:10:00' }, { durationSec: 2710 }],
   [{ Duration: '1:05:00' }, { bottomMin: 65 }],
+  [{ Duration: '0.03125' }, { bottomMin: 45 }],
+  [{ Duration: '12:45:00 AM' }, { bottomMin: 45 }],
+  [{ Duration: undefined, 'Time in': '12:40', 'Time out': '1:25' }, { bottomMin: 45 }],
+  [
+    { 'Buddy 1': 'Ann', 'Buddy 2': 'Bo' },
+    { buddyName: 'Ann', otherBuddies: [{ name: 'Bo' }] },
+  ],
+  [
+    { Duration: undefined, 潜水時間: '9:45～10:32' },
+    { entryTime: '09:45', bottomMin: 47 },
+  ],
+  [
+    { Duration: undefined, 潜水时间: '9:45', 出水时间: '10:32' },
+    { entryTime: '09:45', bottomMin: 47 },
+  ],
+  [
+    { Date: undefined, 潜水时间: '2024/7/6 9:45' },
+    { date: '2024-07-06', entryTime: '09:45' },
+  ],
+  [{ 잠수시간: '0:50' }, { entryTime: null }],
+  [{ Depth: '100', 'Depth unit': 'ft' }, { maxDepthM: 30.48 }],
   [{ Duration: '2,710' }, { durationSec: 2710 }],
   [
     { Duration: undefined, Time: '45' },
@@ -168,6 +189,26 @@ describe('units', () => {
     expect(problems).toEqual([{ code: 'assumed_unit', field: 'maxDepth', value: 'm' }]);
   });
 
+  test('points out unitless depths beside pressures in psi', async () => {
+    const { problems } = await readRows([{ ...PLAIN_ROW, Depth: '35', 'Air in (psi)': '3000' }]);
+    expect(problems).toEqual([{ code: 'assumed_unit', field: 'maxDepth', value: 'm' }]);
+  });
+
+  test('reads each row in the system of its "Units" cell', async () => {
+    const { dives } = await readRows([
+      { ...PLAIN_ROW, Depth: '30', Units: 'Imperial' },
+      { ...PLAIN_ROW, Depth: '30', Units: 'Metric' },
+    ]);
+    expect(dives.map(({ fields }) => fields.maxDepthM)).toEqual([9.144, 30]);
+  });
+
+  test('reads depths as feet if the title says so', async () => {
+    const { dives } = await readLogContent(
+      'Depths in feet\nDate,Depth,Duration\n2024-03-15,30,45\n',
+    );
+    expect(dives[0].fields.maxDepthM).toBe(9.144);
+  });
+
   test('takes units and names from a second header row', async () => {
     const { dives } = await readLogContent(
       'Date,Depth,,Duration\n,max,avg,sec\n2024-03-15,18,9,240\n',
@@ -186,6 +227,19 @@ describe('rows', () => {
       fields: { date: '2024-03-15' },
       problems: [{ code: 'inherited_date', row: 3 }],
     });
+  });
+
+  test.each(['〃', '同上', '상동'])('reads the ditto mark %s as the cell above', async (mark) => {
+    const { dives } = await readRows([
+      { ...PLAIN_ROW, Site: '大瀬崎' },
+      { ...PLAIN_ROW, Date: mark, Site: mark },
+    ]);
+    expect(dives[1].fields).toMatchObject({ date: '2024-03-15', placeName: '大瀬崎' });
+  });
+
+  test('points out an entry time that could be in the afternoon', async () => {
+    const { dives } = await readRows([{ ...PLAIN_ROW, 'Time in': '1:10' }]);
+    expect(dives[0].problems).toMatchObject([{ code: 'ambiguous_time', value: '1:10' }]);
   });
 
   test('keeps a dive with an unreadable value, and names the value', async () => {

@@ -8,16 +8,15 @@ import { isBlankValue } from '../values/valueReader';
 import { splitTimeRange } from './cellParsers';
 import { listMissingFields, type CsvColumn } from './columnFields';
 import { resolveUnits } from './columnUnits';
-import { findStatedUnitSystem, hasSampleTable, readSampleTable } from './csvProfiles';
+import { hasSampleTable, readSampleTable } from './csvProfiles';
 import { parseCsvTable, type CsvRow, type CsvTable } from './csvTable';
 import { resolveDateOrder, type AmbiguousDate } from './dateOrder';
-
 import { groupColumnsByField, readCsvRow } from './readCsvRow';
 import { recognizeColumns } from './recognizeColumns';
+import { applyUnitColumns, findStatedUnitSystem } from './statedUnits';
 
 /** Fields and units are judged from this many rows, spread over the file. */
 const SAMPLE_ROW_COUNT = 300;
-const SAME_AS_ABOVE = /^(|["〃↑]|同上|상동)$/;
 const SUMMARY_LABEL =
   /^((grand |sub)?totals?|sum|summe|average|합계|총계|평균|合計|総計|合计|总计|平均)( ?[:(].*)?$/i;
 
@@ -74,7 +73,7 @@ function isDiveRow({ fields }: ImportedDive, { cells }: CsvRow): boolean {
   return hasMeasurement && !cells.some((cell) => SUMMARY_LABEL.test(cell));
 }
 
-/** A merged cell or a ditto mark leaves the later dives of a day without a date of their own. */
+/** A merged cell leaves the later dives of a day without a date of their own. */
 function inheritDate(
   dive: ImportedDive,
   dateCell: string,
@@ -82,7 +81,7 @@ function inheritDate(
 ): ImportedDive {
   const { fields, problems } = dive;
   const isDescribed = fields.placeName !== null || fields.entryTime !== null;
-  if (!previousDate || !isDescribed || !SAME_AS_ABOVE.test(dateCell)) return dive;
+  if (!previousDate || !isDescribed || dateCell !== '') return dive;
   return {
     ...dive,
     fields: { ...fields, date: previousDate },
@@ -99,7 +98,7 @@ export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promi
   const problems: LogProblem[] = [];
   const text = decodeText(bytes, options.encoding);
   await onProgress?.(0.2);
-  const table = parseCsvTable(text);
+  const table = applyUnitColumns(parseCsvTable(text));
   await onProgress?.(0.3);
   const defaultUnits = findStatedUnitSystem(table) ?? options.defaultUnits ?? 'metric';
   const sampleRows = hasSampleTable(table) ? table.rows.splice(1) : [];

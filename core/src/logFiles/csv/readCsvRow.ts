@@ -6,13 +6,14 @@ import { getLowestTemperature } from '../profileBuilder';
 import { getMinuteOfDay } from '../values/clockTime';
 import { parseDate } from '../values/dates';
 import { convertToPercent, findCurrent, findDiveType, parseGas } from '../values/keywords';
-import { parseDuration, parseNumber, parseQuantity } from '../values/measurement';
+import { parseNumber, parseQuantity } from '../values/measurement';
 import { parseCoordinate, parsePosition } from '../values/position';
 import { splitList } from '../values/text';
 import type { Dimension, Unit } from '../values/units';
 import { createValueReader, isBlankValue } from '../values/valueReader';
 import {
   parseDiveNo,
+  parseDurationCell,
   parseEstimate,
   parseRating,
   parseTankList,
@@ -25,7 +26,9 @@ import { TANK_FIELDS, type ColumnAssignment, type ColumnField } from './columnFi
 import { parseJsonProfile } from './csvProfiles';
 import type { CsvRow } from './csvTable';
 
-const MINUTES_PER_DAY = 24 * 60;
+const MINUTES_PER_HALF_DAY = 12 * 60;
+/** Few dives start between 1:00 and 4:59, so such a time may be from a 12-hour clock. */
+const POSSIBLE_AFTERNOON_TIME = /^[1-4]:\d{2}(:\d{2})?$/;
 
 /** The columns of each field, from left to right. */
 export type ColumnsByField = Partial<Record<ColumnField, { index: number; unit?: Unit }[]>>;
@@ -52,6 +55,12 @@ class RowReader {
     return !text || isBlankValue(text) ? undefined : unescapeFormula(text);
   }
 
+  /** Returns the list items of every column that is assigned to `field`. */
+  getItems(field: ColumnField): string[] {
+    const columns = this.columns[field] ?? [];
+    return columns.flatMap((_column, occurrence) => splitList(this.getText(field, occurrence)));
+  }
+
   readCell<Value>(
     field: ColumnField,
     parse: (text: string, unit?: Unit) => Value | undefined,
@@ -76,15 +85,20 @@ function readTimes(reader: RowReader, dateOrder: DateOrder): StatedValues {
   });
   const entry =
     reader.readCell('entryTime', (text) => parseTimeCell(splitTimeRange(text)[0])) ?? start?.time;
+  const [entryText, exitText = ''] = splitTimeRange(reader.getText('entryTime') ?? '');
+  if (POSSIBLE_AFTERNOON_TIME.test(entryText)) {
+    reader.problems.push({ code: 'ambiguous_time', field: 'entryTime', value: entryText });
+  }
   const values = { date: start?.date, ...entry };
   if (reader.getText('duration') !== undefined || !entry) {
-    return { ...values, durationSec: reader.readCell('duration', parseDuration) };
+    return { ...values, durationSec: reader.readCell('duration', parseDurationCell) };
   }
-  const [, rangeEnd = ''] = splitTimeRange(reader.getText('entryTime') ?? '');
-  const exit = reader.readCell('exitTime', parseTimeCell) ?? parseTimeCell(rangeEnd);
+  const exit = reader.readCell('exitTime', parseTimeCell) ?? parseTimeCell(exitText);
   if (!exit) return values;
   const elapsedMin = getMinuteOfDay(exit.entryTime) - getMinuteOfDay(entry.entryTime);
-  return { ...values, durationSec: ((elapsedMin + MINUTES_PER_DAY) % MINUTES_PER_DAY) * 60 };
+  // The exit can be past midnight, or past noon on a 12-hour clock.
+  const durationMin = (elapsedMin + 2 * MINUTES_PER_HALF_DAY) % MINUTES_PER_HALF_DAY;
+  return { ...values, durationSec: durationMin * 60 };
 }
 
 function readTanks(reader: RowReader): Tank[] {
@@ -114,7 +128,7 @@ export function readCsvRow(
   const maxDepthM = reader.readQuantity('maxDepth', 'length');
   const profile =
     tableProfile ?? reader.readCell('profile', (text) => parseJsonProfile(text, maxDepthM));
-  const typeNames = splitList(reader.getText('diveType'));
+  const typeNames = reader.getItems('diveType');
   const knownTypeName = typeNames.find(findDiveType);
   const values: StatedValues = {
     ...times,
@@ -128,18 +142,15 @@ export function readCsvRow(
     lat: reader.readCell('lat', parseCoordinate),
     lng: reader.readCell('lng', parseCoordinate),
     ...reader.readCell('position', parsePosition),
-    buddyNames: [...splitList(reader.getText('buddies')), ...splitList(reader.getText('guide'))],
-    equipment: splitList(reader.getText('equipment')),
+    buddyNames: [...reader.getItems('buddies'), ...reader.getItems('guide')],
+    equipment: reader.getItems('equipment'),
     tanks: readTanks(reader),
     weightKg: reader.readQuantity('weight', 'weight'),
     suit: reader.getText('suit'),
     diveType: knownTypeName ? findDiveType(knownTypeName) : null,
     current: reader.readCell('current', findCurrent),
     // A dive has one type. Any other name in that column is kept as a tag.
-    tags: [
-      ...splitList(reader.getText('tags')),
-      ...typeNames.filter((name) => name !== knownTypeName),
-    ],
+    tags: [...reader.getItems('tags'), ...typeNames.filter((name) => name !== knownTypeName)],
     rating: reader.readCell('rating', parseRating),
     tripName: reader.getText('trip'),
     resortName: reader.getText('resort'),

@@ -1,7 +1,7 @@
 import { parseClockTime } from '../values/clockTime';
 import { parseDate } from '../values/dates';
 import { splitTimeRange } from './cellParsers';
-import { TANK_FIELDS, type ColumnAssignment, type ColumnField } from './columnFields';
+import { REPEATABLE_FIELDS, type ColumnAssignment, type ColumnField } from './columnFields';
 import { AMBIGUOUS_TIME_NAMES } from './headerNames';
 import { findFieldUnit, matchHeader, splitHeader, type HeaderMatch } from './headers';
 
@@ -23,12 +23,17 @@ function fitsValues(field: ColumnField, header: string, values: string[]): boole
   if (field === 'startPressure' || field === 'endPressure') {
     return !isMostly(values, (value) => value.includes(':'));
   }
+  if (field === 'duration') {
+    return !isMostly(values, (value) => splitTimeRange(value)[1] ?? parseDate(value)?.time);
+  }
   if (field !== 'entryTime' && field !== 'exitTime') return true;
   const { name, annotations } = splitHeader(header);
   const durationUnit = findFieldUnit('duration', annotations);
   if (durationUnit === 'min' || durationUnit === 's') return false;
   // Under these headers, 200 is a pressure and not 2:00.
   if (isNumberColumn && ['start', 'end', 'in', 'out'].includes(name)) return false;
+  const canBeDuration = matchHeader(header).some((match) => match.field === 'duration');
+  if (canBeDuration && isMostly(values, (value) => /^0?[0-3]:/.test(value))) return false;
   // Nobody enters at 1:05, but a dive can last 105 minutes.
   if (isMostly(values, (value) => /^[1-3]\d\d$/.test(value))) return false;
   return isClockColumn || isMostly(values, (value) => parseDate(value)?.time);
@@ -55,6 +60,13 @@ function assignTimeColumns(
       assignments[index] = { field: null, unit: null };
     }
     const field = assignments[index]?.field;
+    // An exit time implies an entry time, so clock values under "Dive time" are not durations.
+    const lacksEntryTime = hasField('exitTime') && !hasField('entryTime') && !hasTimedDates;
+    const canBeEntryTime =
+      timeNames.includes(name) && fitsValues('entryTime', header, valuesByColumn[index]!);
+    if (field === 'duration' && lacksEntryTime && canBeEntryTime) {
+      assignments[index] = { field: 'entryTime', unit: null };
+    }
     if (field === 'entryTime' && !hasField('date') && isMostly(valuesByColumn[index]!, parseDate)) {
       assignments[index] = { field: 'date', unit: null };
     }
@@ -90,8 +102,8 @@ export function recognizeColumns(
   );
   const takenSlots = new Set(hasGradedVisibility ? ['visibility 1'] : []);
   const assignments = headers.map((): ColumnAssignment => ({ field: null, unit: null }));
-  for (const { field, unit, tankNo, index } of candidates) {
-    const slot = `${field} ${TANK_FIELDS.includes(field) ? tankNo : 1}`;
+  for (const { field, unit, occurrenceNo, index } of candidates) {
+    const slot = `${field} ${REPEATABLE_FIELDS.includes(field) ? occurrenceNo : 1}`;
     if (assignments[index]?.field || takenSlots.has(slot)) continue;
     assignments[index] = { field, unit };
     takenSlots.add(slot);

@@ -1,6 +1,9 @@
+import { offerDive } from '@sumbi/api/server/services/diveOffers/offerDive';
+import { randomUUID } from 'node:crypto';
 import { goOffline, goOnline, VIEWPORTS } from '../support/browser';
 import { listServerDives, putTestDive } from '../support/diveFixtures';
 import { expect, test } from '../support/journey';
+import { getButton, getDiveCards, getField } from '../support/logPage';
 import { createTestImage } from '../support/mediaFixtures';
 
 const PROFILE = {
@@ -9,18 +12,6 @@ const PROFILE = {
   tempC: [21, 17, 19, 21],
   pressureBar: null,
 };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-function getDiveCards(page) {
-  return page.getByTestId('dive-card').filter({ visible: true });
-}
 
 async function saveBasicDive(page) {
   await getField(page, 'Max depth').fill('18');
@@ -192,4 +183,26 @@ test('a tagged buddy adds the dive with one tap', async ({ server, openDevice })
   await expect
     .poll(() => listServerDives(buddy))
     .toMatchObject([{ maxDepthM: 18, buddyUserId: sender.id, notes: '' }]);
+});
+
+test("a resort's offer without depth or time opens the editor, and saving accepts it", async ({
+  server,
+  openDevice,
+}) => {
+  const member = await server.createMember();
+  const facts = { date: '2026-03-01', placeName: 'House reef', resortName: 'Blue Dive' };
+  await offerDive(server.db, {
+    recipientId: member.id,
+    senderId: null,
+    sourceId: randomUUID(),
+    facts,
+  });
+  const page = await openDevice('/dives/offers', { member });
+  await getButton(page, 'Add to my log').click();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await saveBasicDive(page);
+  await expect(page.getByRole('heading', { name: 'No shared dives' })).toBeVisible();
+  await expect
+    .poll(() => listServerDives(member))
+    .toMatchObject([{ ...facts, maxDepthM: 18, bottomMin: 45 }]);
 });

@@ -61,12 +61,21 @@ function getSearchTexts(fields: DiveFields): SearchTexts {
   return texts;
 }
 
+/** Normalizes the texts of `dives` ahead of a search, which otherwise does so on first use. */
+export function cacheSearchTexts(dives: readonly { fields: DiveFields }[]): void {
+  for (const { fields } of dives) getSearchTexts(fields);
+}
+
 function isInRange<Value>(value: Value, min: Value | null, max: Value | null): boolean {
   return value >= (min ?? value) && value <= (max ?? value);
 }
 
 export function countActiveCriteria(filter: DiveFilter): number {
   return Object.values(filter).filter((value) => value !== null && value !== '').length;
+}
+
+export function hasTextCriteria({ text, place, buddy, tag }: DiveFilter): boolean {
+  return Boolean(text || place || buddy || tag);
 }
 
 /** `siteTexts` maps a site id to its normalized names in every language. */
@@ -79,9 +88,11 @@ export function filterDives<Dive extends { fields: DiveFields }>(
   const place = normalizeSearchText(filter.place);
   const buddy = normalizeSearchText(filter.buddy);
   const tag = normalizeSearchText(filter.tag);
+  const searchesText = hasTextCriteria(filter);
   return dives.filter(({ fields }) => {
     if (!isInRange(fields.date, filter.fromDate, filter.toDate)) return false;
     if (!isInRange(fields.maxDepthM, filter.minDepthM, filter.maxDepthM)) return false;
+    if (!searchesText) return true;
     const texts = getSearchTexts(fields);
     const siteText = siteTexts.get(fields.siteId) ?? '';
     return (

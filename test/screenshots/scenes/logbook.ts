@@ -118,6 +118,21 @@ export default [
   },
   { name: 'editor-new', viewer: 'diver', path: '/dives/new' },
   {
+    name: 'editor-draft-choice',
+    viewer: 'diver',
+    path: '/dives/new',
+    async prepare(page, t) {
+      await page.getByRole('textbox', { name: t('logbook:fields.maxDepthM') }).fill('21.5');
+      await page
+        .getByRole('textbox', { name: t('logbook:fields.notes') })
+        .fill('An octopus at the safety stop.');
+      await page.goto('/log');
+      await page.getByTestId('dive-card').first().click();
+      await pressButton(page, t('logbook:actions.nextDive'));
+      await page.getByText(t('logbook:editor.draftChoice.title')).waitFor();
+    },
+  },
+  {
     name: 'editor-error',
     viewer: 'newcomer',
     path: '/dives/new',

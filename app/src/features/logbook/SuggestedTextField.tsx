@@ -1,8 +1,10 @@
 import type { SuggestionSource } from '@sumbi/core/dives/suggestions';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TextField } from '../../components/fields/TextField';
 import { Suggestions } from './Suggestions';
+
+const MemoizedSuggestions = memo(Suggestions);
 
 interface SuggestedTextFieldProps {
   label: string;
@@ -16,10 +18,12 @@ interface SuggestedTextFieldProps {
 
 export function SuggestedTextField(props: SuggestedTextFieldProps): ReactElement {
   const { label, source, value, onChange, onSelect = onChange, error } = props;
+  // Deferred, so that a typed character is drawn before the suggestions change.
+  const typedText = useDeferredValue(value);
   return (
     <View className="gap-1">
       <TextField label={label} value={value} onChangeText={onChange} error={error} />
-      <Suggestions source={source} typedText={value} onSelect={onSelect} />
+      <MemoizedSuggestions source={source} typedText={typedText} onSelect={onSelect} />
     </View>
   );
 }

@@ -184,6 +184,12 @@ export const logbook = {
       notes: 'What did you see? Only you can read this.',
     },
     pickOnMap: 'Pick on the map',
+    draftChoice: {
+      title: 'You have an unsaved dive',
+      hint: 'Finish it first, or discard it to start the new one.',
+      resume: 'Continue the draft',
+      discard: 'Discard and start the new dive',
+    },
   },
   photos: {
     add: 'Add photos',

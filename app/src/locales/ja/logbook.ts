@@ -179,6 +179,12 @@ export const logbook: Translation<typeof english> = {
       notes: '何が見られましたか？自分だけが読めます。',
     },
     pickOnMap: '地図で選ぶ',
+    draftChoice: {
+      title: '未保存のログがあります',
+      hint: '先に仕上げるか、破棄して新しいログを始めてください。',
+      resume: '下書きを続ける',
+      discard: '破棄して新しく始める',
+    },
   },
   photos: {
     add: '写真を追加',

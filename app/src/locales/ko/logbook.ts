@@ -179,6 +179,12 @@ export const logbook: Translation<typeof english> = {
       notes: '무엇을 봤나요? 나만 볼 수 있어요.',
     },
     pickOnMap: '지도에서 선택',
+    draftChoice: {
+      title: '저장하지 않은 로그가 있어요',
+      hint: '먼저 마저 쓰거나, 버리고 새 로그를 시작하세요.',
+      resume: '이어서 쓰기',
+      discard: '버리고 새 로그 시작',
+    },
   },
   photos: {
     add: '사진 추가',

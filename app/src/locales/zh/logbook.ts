@@ -178,6 +178,12 @@ export const logbook: Translation<typeof english> = {
       notes: '看到了什么？仅自己可见。',
     },
     pickOnMap: '在地图上选择',
+    draftChoice: {
+      title: '有一条未保存的日志',
+      hint: '请先完成它，或将其放弃后开始新的日志。',
+      resume: '继续编辑草稿',
+      discard: '放弃并新建日志',
+    },
   },
   photos: {
     add: '添加照片',

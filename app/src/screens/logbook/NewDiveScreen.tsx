@@ -28,7 +28,12 @@ export default function NewDiveScreen(): ReactElement {
   return (
     <LogbookScreen title={t('editor.newTitle')}>
       {(active) => (
-        <DiveEditor active={active} target={{ isNew: true, base }} onSaved={closeEditor} />
+        <DiveEditor
+          active={active}
+          target={{ isNew: true, base }}
+          isPrefilled={Boolean(params.siteId || params.previousId)}
+          onSaved={closeEditor}
+        />
       )}
     </LogbookScreen>
   );

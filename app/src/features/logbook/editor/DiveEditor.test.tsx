@@ -21,6 +21,21 @@ async function renderEditor({ target = NEW_DIVE, ...options } = {}) {
   return logbook;
 }
 
+async function renderPrefillOverDraft() {
+  const user = buildUser();
+  await renderEditor({ user });
+  await typeText('Max depth', '21');
+  await screen.unmountAsync();
+  const target = { isNew: true, base: { date: '2026-03-02', placeName: 'House reef' } };
+  await renderLogbook(
+    <LogbookGate>
+      {(active) => <DiveEditor isPrefilled active={active} target={target} onSaved={onSaved} />}
+    </LogbookGate>,
+    { user },
+  );
+  await screen.findByText('You have an unsaved dive');
+}
+
 async function typeText(label, text) {
   await fireEventAsync.changeText(screen.getByLabelText(label), text);
 }
@@ -77,6 +92,17 @@ test('a tank and earlier equipment are saved from the folded section', async () 
   });
 });
 
+test('a save that the storage refuses keeps the input and can be repeated', async () => {
+  const logbook = await renderEditor();
+  jest.spyOn(logbook.storage, 'updateDives').mockRejectedValueOnce(new Error('Disk full'));
+  await saveBasicDive();
+  await screen.findByText(/couldn’t store it/);
+  expect(onSaved).not.toHaveBeenCalled();
+
+  await pressButton('Save');
+  expect(await getSavedFields(logbook)).toMatchObject({ maxDepthM: 18.5, bottomMin: 45 });
+});
+
 test('a failed save says so and keeps the draft', async () => {
   const user = buildUser();
   const logbook = await renderEditor({ user });
@@ -87,6 +113,19 @@ test('a failed save says so and keeps the draft', async () => {
   await screen.unmountAsync();
   await renderEditor({ user });
   expect(screen.getByLabelText('Max depth')).toHaveDisplayValue('18,5');
+});
+
+test('a draft can be continued instead of a prefilled dive', async () => {
+  await renderPrefillOverDraft();
+  await pressButton('Continue the draft');
+  expect(screen.getByLabelText('Max depth')).toHaveDisplayValue('21');
+});
+
+test('discarding a draft opens the prefilled dive', async () => {
+  await renderPrefillOverDraft();
+  await pressButton('Discard and start the new dive');
+  expect(await screen.findByLabelText('Place')).toHaveDisplayValue('House reef');
+  expect(screen.getByLabelText('Max depth')).toHaveDisplayValue('');
 });
 
 test('an edit keeps a change that arrived while the form was open', async () => {

@@ -9,18 +9,27 @@ import { showErrorToast } from '../../../services/toast';
 import type { ActiveLogbook } from '../sync/activeLogbook';
 import { discardDraft, getDraftStorage, readDraft, type EditorTarget } from './diveDraft';
 import { DiveForm } from './DiveForm';
+import { DraftChoice } from './DraftChoice';
 import type { DiveFormOptions } from './useDiveForm';
 
 interface DiveEditorProps extends Pick<DiveFormOptions, 'onSaved'> {
   active: ActiveLogbook;
   target: EditorTarget;
+  /** True if the diver asked for the values in `target.base`, as with "Next dive". */
+  isPrefilled?: boolean;
 }
 
 /** Opens the form on the stored draft of `target` if there is one, and on `target` otherwise. */
-export function DiveEditor({ active, target, onSaved }: DiveEditorProps): ReactElement {
+export function DiveEditor({
+  active,
+  target,
+  isPrefilled,
+  onSaved,
+}: DiveEditorProps): ReactElement {
   const { t } = useTranslation(['logbook', 'common']);
   const storage = useMemo(() => getDraftStorage(active.userId, target.id), [active, target.id]);
   const [isDiscarded, setIsDiscarded] = useState(false);
+  const [isResumed, setIsResumed] = useState(false);
   const draftQuery = useQuery({
     queryKey: ['diveDraft', active.userId, useId()],
     queryFn: () => readDraft(active, storage),
@@ -28,6 +37,11 @@ export function DiveEditor({ active, target, onSaved }: DiveEditorProps): ReactE
     staleTime: 'static',
     gcTime: 0,
   });
+
+  async function discardStoredDraft(): Promise<void> {
+    await discardDraft(storage).catch(showErrorToast);
+    setIsDiscarded(true);
+  }
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -37,14 +51,22 @@ export function DiveEditor({ active, target, onSaved }: DiveEditorProps): ReactE
       cancelLabel: t('common:discard.keepEditing'),
       destructive: true,
     });
-    if (!isConfirmed) return;
-    await discardDraft(storage).catch(showErrorToast);
-    setIsDiscarded(true);
+    if (isConfirmed) await discardStoredDraft();
   }
 
   if (draftQuery.error) return <ErrorState error={draftQuery.error} onRetry={draftQuery.refetch} />;
   if (draftQuery.isPending) return <LoadingState />;
   const storedDraft = isDiscarded ? null : draftQuery.data;
+  const hasSameBase = JSON.stringify(storedDraft?.base) === JSON.stringify(target.base);
+  if (storedDraft && isPrefilled && !hasSameBase && !isResumed) {
+    return (
+      <DraftChoice
+        draft={storedDraft}
+        onResume={() => setIsResumed(true)}
+        onDiscard={discardStoredDraft}
+      />
+    );
+  }
   return (
     <DiveForm
       key={String(isDiscarded)}

@@ -90,7 +90,8 @@ export function useDiveForm(options: DiveFormOptions): DiveFormState {
     const placeName = draft.isNew ? formatPlace(fields) : fields.placeName;
     await saveDraftToLog(active, { ...draft, values: form.getValues() }, { ...fields, placeName });
     isSaved.current = true;
-    await storage.remove();
+    // The dive is stored, so the editor closes even if its draft cannot be removed.
+    await storage.remove().catch(showErrorToast);
     playSuccessHaptic();
     onSaved(draft.id, fields);
   }

@@ -9,6 +9,7 @@ runExpo([
   '--platform',
   'android',
   '--no-bytecode',
+  '--no-minify',
   '--source-maps',
   '--output-dir',
   'dist-phone',

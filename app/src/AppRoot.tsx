@@ -7,12 +7,10 @@ import { AppProviders } from './providers/AppProviders';
 import type { AppServices } from './services/appServices';
 
 // The import mode must match the `asyncRoutes` option in app.config.js.
-const routeContext = require.context(
-  '../app',
-  true,
-  /\.tsx$/,
-  process.env.EXPO_OS === 'web' && process.env.NODE_ENV === 'production' ? 'lazy' : 'sync',
-);
+const routeContext =
+  process.env.EXPO_OS === 'web' && process.env.NODE_ENV === 'production'
+    ? require.context('../app', true, /\.tsx$/, 'lazy')
+    : require.context('../app', true, /\.tsx$/, 'sync');
 
 export function AppRoot({ services }: { services: AppServices }): ReactElement {
   return (

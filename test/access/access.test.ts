@@ -11,7 +11,11 @@ const JWT_PREFIX = 'eyJhbGci';
 
 const logLines = [];
 const logger = createLogger('debug', { write: (line) => logLines.push(line) });
-const server = await startSuiteServer({ services: { logger } });
+// With one connection, an endpoint that uses the pool inside a transaction fails.
+const server = await startSuiteServer({
+  services: { logger },
+  environment: { DATABASE_POOL_SIZE: '1' },
+});
 const sharedActors = await createActors(server);
 
 function listForeignSecrets(actors, account, { path }) {

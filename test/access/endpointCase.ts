@@ -24,6 +24,8 @@ export interface EndpointCase<Request = CaseRequest> {
   refusalStatus?: number;
   /** A success ends a session, changes an address or uses up a quota, so the actors are used once. */
   changesAccount?: boolean;
+  /** A repeat of the request stores its body again, so one preparation serves many. */
+  isRepeatable?: boolean;
   /** Creates what a valid request needs. `account` is the member who will send it. */
   prepare(actors: Actors, account: MemberCaller): Promise<Request> | Request;
 }

@@ -37,6 +37,7 @@ export const placeCases = {
   putPrivateSite: {
     ...allowOnResource(['owner'], createPrivateSite, { name: 'Cove', lat: 1, lng: 2 }),
     refusalStatus: 409,
+    isRepeatable: true,
   },
   deletePrivateSite: allowOnResource(['owner'], createPrivateSite),
   addWishListSite: allowOnResource(MEMBERS, createCatalogueSite),

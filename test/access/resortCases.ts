@@ -65,6 +65,7 @@ export const resortCases = {
   getResortSettings: allowOnResource(['operator'], getResortId),
   updateResort: allowOnResource(['operator'], getResortId, { description: 'Two boats a day' }),
   putCourse: {
+    isRepeatable: true,
     allowed: ['operator'],
     prepare: async (actors) => ({ params: await createCourse(actors), body: COURSE }),
   },

@@ -1,3 +1,4 @@
+import { setContentHidden } from '@sumbi/api/server/services/moderation/reportedContent';
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
 import { CLOSE_CODE_UNAUTHORIZED } from '@sumbi/core/contract/realtime';
 import { isDeepStrictEqual } from 'node:util';
@@ -19,14 +20,19 @@ const server = await startSuiteServer();
 const actors = await createActors(server);
 const { owner, otherMember, operator } = actors;
 const bookingId = await requestBooking(actors);
+const directMessage = await sendDirectMessage();
 
 async function sendDirectMessage() {
-  await sendTestMessage(owner, await openTestThread(owner, otherMember), 'Hello');
+  return sendTestMessage(owner, await openTestThread(owner, otherMember), 'Hello');
 }
 
 async function sendBookingMessage() {
   const thread = await owner.call(allEndpoints.openBookingThread, { params: { id: bookingId } });
   await sendTestMessage(owner, thread.id, 'Hello');
+}
+
+function hideDirectMessage() {
+  return setContentHidden(server.db, { type: 'message', id: directMessage.id }, true);
 }
 
 function mentionEveryMember() {
@@ -81,6 +87,7 @@ test.each([
     mentionEveryMember,
     { 'notification.new': excludeRoles(MEMBERS, 'owner', 'blockedMember') },
   ],
+  ['a hidden message', hideDirectMessage, { 'message.updated': ['owner', 'otherMember'] }],
 ])('the events of %s reach its roles only', async (_name, causeEvents, expectedRecipients) => {
   expect(await collectRecipients(causeEvents)).toEqual(expectedRecipients);
 });

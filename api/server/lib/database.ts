@@ -14,6 +14,11 @@ const CONNECTION_LIFETIME_SEC = 3600;
 const MIN_IDLE_CONNECTIONS = 2;
 const UNIQUE_VIOLATION = '23505';
 
+// JIT and parallel workers take longer to start than a request's queries run. With the default page
+// cost, which suits spinning disks, a prepared page query sorts a whole list instead of reading an index.
+const PLANNER_SETTINGS =
+  'SET jit = off; SET max_parallel_workers_per_gather = 0; SET random_page_cost = 1.1';
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const { builtins } = pg.types;
   const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
@@ -32,8 +37,7 @@ export function createPool(databaseUrl: string, logger: Logger, size?: number): 
     maxLifetimeSeconds: CONNECTION_LIFETIME_SEC,
     min: MIN_IDLE_CONNECTIONS,
     max: size,
-    // JIT compilation and parallel workers take longer to start than a request's queries run.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
     types: createTypeParsers(),
   });
   // Without these listeners a dropped connection would terminate the process.

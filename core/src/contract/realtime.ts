@@ -16,6 +16,7 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>;
 /** Events carry no content. The client reads the item over REST, where access is checked. */
 export const realtimeEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.new'), threadId: idSchema, messageId: idSchema }),
+  z.object({ type: z.literal('message.updated'), threadId: idSchema, messageId: idSchema }),
   z.object({ type: z.literal('notification.new'), notificationId: idSchema, kind: z.string() }),
   z.object({ type: z.literal('booking.updated'), bookingId: idSchema, resortId: idSchema }),
 ]);

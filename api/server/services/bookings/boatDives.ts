@@ -44,6 +44,7 @@ export function createBoatDive(
     const rows = await selectBookings(transaction, operatorId)
       .where('resortId', '=', resortId)
       .where(buildStayOverlap({ startDate: date, endDate: date }))
+      .where('checkedInOn', 'is not', null)
       .execute();
     const bookings = rows
       .map((row) => toBooking(row, write))

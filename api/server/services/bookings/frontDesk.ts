@@ -8,16 +8,8 @@ import type { ServerContext } from '../../lib/context';
 import { assertOperator } from '../resorts/operators';
 import type { OperatorScope } from '../resorts/resortLock';
 import { applyAction } from './bookingActions';
-import {
-  AWAITS_ANSWER,
-  buildStayOverlap,
-  getBooking,
-  IS_LIVE,
-  selectBookings,
-  toBooking,
-} from './bookingRows';
+import { AWAITS_ANSWER, buildStayOverlap, IS_LIVE, selectBookings, toBooking } from './bookingRows';
 import { runDeskWrite } from './bookingWrite';
-import { findLiveBookingId } from './passCodes';
 
 const MAX_AWAITING_BOOKINGS = 100;
 const MAX_SEARCH_RESULTS = 50;
@@ -93,9 +85,13 @@ export function checkInByCode(
 ): Promise<Booking> {
   return runDeskWrite(context, scope, async (write) => {
     const code = parsePassCode(codeText);
-    const id = code && (await findLiveBookingId(write.transaction, scope.resortId, code));
-    if (!id) throw new ApiError('pass_not_found');
-    const booking = await getBooking(write.transaction, id, write);
+    if (!code) throw new ApiError('pass_not_found');
+    const row = await selectBookings(write.transaction, scope.operatorId)
+      .where('resortId', '=', scope.resortId)
+      .where('code', '=', code)
+      .where(IS_LIVE)
+      .executeTakeFirstOrThrow(() => new ApiError('pass_not_found'));
+    const booking = toBooking(row, write);
     if (booking.state === 'requested') throw new ApiError('pass_not_confirmed');
     if (booking.state === 'checked_in') throw new ApiError('pass_already_used');
     return applyAction(write, booking, 'check_in');

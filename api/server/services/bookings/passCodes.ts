@@ -9,7 +9,7 @@ export function generatePassCode(): string {
   ).join('');
 }
 
-export async function findLiveBookingId(
+async function findLiveBookingId(
   db: Database,
   resortId: string,
   code: string,

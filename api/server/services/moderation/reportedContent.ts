@@ -4,6 +4,7 @@ import type { Database } from '../../lib/database';
 import { attachAvailableMedia, detachMedia } from '../media/attachments';
 import { indexMember } from '../members/indexMember';
 import { buildMemberVisibility } from '../members/memberVisibility';
+import { setMessageStatus } from '../messages/setMessageStatus';
 import { canViewMessage } from '../messages/threadAccess';
 import { buildPostVisibility, canViewPost, setContentStatus } from '../posts/visibility';
 
@@ -139,7 +140,7 @@ export async function setContentHidden(
     await (isHidden ? hideProfile(transaction, id) : restoreProfile(transaction, id));
     await indexMember(transaction, id);
   } else if (type === 'message') {
-    await transaction.updateTable('messages').set({ status }).where('id', '=', id).execute();
+    await setMessageStatus(transaction, id, status);
   } else {
     await setContentStatus(transaction, { type, id }, status);
   }

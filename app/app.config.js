@@ -33,6 +33,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Expo's template requests it, and the app draws over no other app.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: '../app/assets/adaptive-icon.png',
       backgroundColor: ACCENT_COLOR,
@@ -77,6 +79,8 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // expo-location links Core Motion, so the App Store rejects a build without this text.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

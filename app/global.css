@@ -33,3 +33,25 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+:focus-visible {
+  outline-color: var(--accent);
+}
+
+/* A card clips an outline and a photo covers an inset one, so the ring is drawn above the content.
+   Its two colours keep it visible on any background. */
+:is([role='button'], [role='tab'], [role='radio'], [role='checkbox']):focus-visible {
+  outline: 2px solid transparent;
+}
+
+:is([role='button'], [role='tab'], [role='radio'], [role='checkbox']):focus-visible::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  border-radius: inherit;
+  box-shadow:
+    inset 0 0 0 2px var(--accent),
+    inset 0 0 0 4px var(--card);
+  pointer-events: none;
+}

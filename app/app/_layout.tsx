@@ -1,1 +1,1 @@
-export { default } from '../src/screens/shell/RootLayout';
+export { default, ErrorBoundary } from '../src/screens/shell/RootLayout';

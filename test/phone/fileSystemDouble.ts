@@ -7,8 +7,6 @@ export const fileSizes = new Map();
 /** Answers every upload task. It receives the file, the URL and the options. */
 export const answerUpload = jest.fn();
 
-export const Paths = { document: 'file:///documents', cache: 'file:///cache' };
-
 export class File {
   static async downloadFileAsync(_url, destination) {
     fileSizes.set(destination.uri, 1000);
@@ -26,6 +24,14 @@ export class File {
 
   get size() {
     return fileSizes.get(this.uri) ?? 0;
+  }
+
+  create() {
+    fileSizes.set(this.uri, 0);
+  }
+
+  write(text) {
+    fileSizes.set(this.uri, this.size + Buffer.byteLength(text));
   }
 
   delete() {
@@ -48,12 +54,25 @@ export class Directory {
 
   create() {}
 
+  delete() {
+    this.list().forEach((file) => file.delete());
+  }
+
+  toString() {
+    return this.uri;
+  }
+
   list() {
     return [...fileSizes.keys()]
       .filter((uri) => uri.startsWith(this.uri))
       .map((uri) => new File(uri));
   }
 }
+
+export const Paths = {
+  document: new Directory('file:///documents'),
+  cache: new Directory('file:///cache'),
+};
 
 export class UploadTask {
   constructor(file, url, options) {

@@ -25,9 +25,14 @@ function answerConfirmation(confirmed: boolean): void {
   useConfirmationStore.setState({ pending: null });
 }
 
+/** Answers the open question, if there is one, with no. */
+export function cancelConfirmation(): void {
+  answerConfirmation(false);
+}
+
 /** Asks the user a yes-or-no question. Closing the dialog answers no. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
-  answerConfirmation(false);
+  cancelConfirmation();
   return new Promise((resolve) =>
     useConfirmationStore.setState({ pending: { ...confirmation, resolve } }),
   );
@@ -38,13 +43,13 @@ export function ConfirmHost(): ReactElement | null {
   const pending = useConfirmationStore((state) => state.pending);
   if (!pending) return null;
   return (
-    <Sheet visible title={pending.title} onClose={() => answerConfirmation(false)}>
+    <Sheet visible title={pending.title} onClose={cancelConfirmation}>
       <Text>{pending.message}</Text>
       <View className="flex-row gap-3 pt-2">
         <Button
           variant="secondary"
           label={pending.cancelLabel ?? t('actions.cancel')}
-          onPress={() => answerConfirmation(false)}
+          onPress={cancelConfirmation}
           className="flex-1"
         />
         <Button

@@ -1,8 +1,9 @@
 import {
   createContext,
+  useCallback,
   useContext,
-  useEffect,
-  useState,
+  useLayoutEffect,
+  useRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -19,10 +20,13 @@ interface FormSheetProps {
 
 /** A sheet that is open while it is mounted, and asks before it discards its form's input. */
 export function FormSheet({ title, onClose, children }: FormSheetProps): ReactElement {
-  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+  const hasUnsavedInput = useRef(false);
+  const setHasUnsavedInput = useCallback((value: boolean) => {
+    hasUnsavedInput.current = value;
+  }, []);
 
   async function requestClose(): Promise<void> {
-    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+    if (!hasUnsavedInput.current || (await confirmDiscard())) onClose();
   }
 
   return (
@@ -35,5 +39,9 @@ export function FormSheet({ title, onClose, children }: FormSheetProps): ReactEl
 /** Reports the form's state to the surrounding FormSheet. */
 export function useSheetDiscardGuard(hasUnsavedInput: boolean): void {
   const reportUnsavedInput = useContext(UnsavedInputContext);
-  useEffect(() => reportUnsavedInput?.(hasUnsavedInput), [reportUnsavedInput, hasUnsavedInput]);
+  // A layout effect, so that a form that has crashed no longer counts as unsaved input.
+  useLayoutEffect(() => {
+    reportUnsavedInput?.(hasUnsavedInput);
+    return () => reportUnsavedInput?.(false);
+  }, [reportUnsavedInput, hasUnsavedInput]);
 }

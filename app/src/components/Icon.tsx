@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../config/tokens';
 import { useTheme } from '../hooks/useTheme';
 
@@ -17,7 +17,11 @@ export function renderGlyph(glyph: { name: string; size: number; color?: string 
   return <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />;
 }
 
-export function Icon({ name, size = 22, color = 'body' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'body',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return renderGlyph({ name, size, color: colors[color] });
-}
+});

@@ -1,5 +1,5 @@
 import type { User } from '@sumbi/core/accounts/user';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../stores/sessionStore';
 import { runAsMember } from '../stores/signInIntentStore';
@@ -21,7 +21,8 @@ export function MemberOnly({
 }: MemberOnlyProps): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  if (user) return children(user);
+  // The key keeps one account's component state from reaching the next.
+  if (user) return <Fragment key={user.id}>{children(user)}</Fragment>;
   return (
     <EmptyState
       icon={icon}

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { playSelectionHaptic } from '../services/haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,6 +19,7 @@ interface PillProps {
 /** The touch target is taller than the drawn pill, so rows of pills need no vertical gap. */
 export function Pill(props: PillProps): ReactElement {
   const { label, onPress, selected = false, icon, role = 'button', disabled } = props;
+  const { fontScale } = useWindowDimensions();
   const foreground = selected ? 'onAccent' : 'body';
   return (
     <Touchable
@@ -30,16 +31,21 @@ export function Pill(props: PillProps): ReactElement {
         playSelectionHaptic();
         onPress();
       }}
-      className="min-h-12 min-w-12 max-w-full justify-center"
+      className="min-h-12 min-w-12 max-w-full justify-center rounded-full"
     >
       <View
         className={clsx(
-          'min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
           selected ? 'border-accent bg-accent' : 'border-border bg-inset',
         )}
       >
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        <Text variant="label" color={foreground} numberOfLines={1} className="shrink">
+        <Text
+          variant="label"
+          color={foreground}
+          numberOfLines={fontScale > 1 ? 2 : 1}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

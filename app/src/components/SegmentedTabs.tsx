@@ -29,7 +29,7 @@ export function SegmentedTabs<Value extends string>(
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-12 flex-1 p-1"
+            className="min-h-12 flex-1 rounded-2xl p-1"
           >
             <View
               className={clsx(

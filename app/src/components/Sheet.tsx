@@ -1,16 +1,17 @@
 import { clsx } from 'clsx';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../config/tokens';
 import { useModalBehavior } from '../hooks/useModalBehavior';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { SectionTitle } from './SectionTitle';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
   visible: boolean;
@@ -78,11 +79,11 @@ function SheetPanel({
             {contentLayout === 'fill' ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <View className={contentLayout === 'padded' ? 'gap-3 px-5 pb-5 pt-1' : 'px-1 pb-3'}>
-                  {children}
-                </View>
-              </ScrollView>
+              <SheetScrollView
+                className={contentLayout === 'padded' ? 'gap-3 px-5 pb-5 pt-1' : 'px-1 pb-3'}
+              >
+                {children}
+              </SheetScrollView>
             )}
             {footer && <View className="gap-2 border-t border-border px-5 py-3">{footer}</View>}
           </View>
@@ -96,8 +97,8 @@ function SheetPanel({
 export function Sheet(props: SheetProps): ReactElement | null {
   if (!props.visible) return null;
   return (
-    <Portal>
+    <Overlay onClose={props.onClose}>
       <SheetPanel {...props} />
-    </Portal>
+    </Overlay>
   );
 }

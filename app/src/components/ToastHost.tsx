@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-notifications';
 import { layout } from '../config/tokens';
@@ -11,6 +12,8 @@ import { Touchable } from './Touchable';
 const MAX_TOAST_WIDTH = 480;
 // Clears the bottom menu and a floating button above it.
 const BOTTOM_OFFSET = 148;
+// Clears a form's footer above the keyboard.
+const KEYBOARD_OFFSET = 80;
 
 interface ToastMessageProps extends ToastData {
   message: string;
@@ -53,12 +56,16 @@ function ToastMessage({ message, tone, action, onHide }: ToastMessageProps): Rea
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isVisible && Platform.OS === 'android' ? height : 0,
+  );
   // The library fixes its width at start-up, so the parent centres it after a rotation.
   return (
     <View pointerEvents="box-none" className="absolute inset-0 items-center">
       <Toast
         ref={toastRef}
-        offsetBottom={insets.bottom + BOTTOM_OFFSET}
+        offsetBottom={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
         renderToast={({ message, data, onHide }) => (
           <ToastMessage {...data} message={message} onHide={onHide} />
         )}

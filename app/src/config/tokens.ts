@@ -90,4 +90,6 @@ export const layout = {
   splitMinWindowWidth: 840,
   /** Bottom padding that keeps a list's last row clear of a floating button. */
   floatingButtonClearance: 96,
+  /** Space between a focused field and the keyboard, for the field's error line. */
+  focusedFieldMargin: 48,
 };

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import '../lib/installPluralRules';
 import type { Locale } from '@sumbi/core/contract/fields';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -6,6 +6,7 @@ import { startQueryPersistence } from '../services/queryClient';
 import { showErrorToast } from '../services/toast';
 import { restorePreferences, usePreferenceStore } from '../stores/preferenceStore';
 import { restoreSession } from '../stores/sessionStore';
+import { startAccountCleanup } from './accountCleanup';
 
 let initialization: Promise<void> | undefined;
 
@@ -18,7 +19,7 @@ async function runInitialization(): Promise<void> {
   registerFonts();
   startConnectivityMonitor();
   await restoreSession().catch(logRestoreFailure);
-  await restorePreferences().catch(logRestoreFailure);
+  await restorePreferences();
   await Promise.all([
     activateLocale(usePreferenceStore.getState().preferences.locale),
     startQueryPersistence(),
@@ -26,6 +27,7 @@ async function runInitialization(): Promise<void> {
   usePreferenceStore.subscribe(({ preferences }) =>
     activateLocale(preferences.locale).catch(showErrorToast),
   );
+  startAccountCleanup();
   cacheAppForOffline();
 }
 

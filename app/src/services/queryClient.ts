@@ -7,7 +7,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
-import { useSessionStore } from '../stores/sessionStore';
+import { subscribeToAccountChange, useSessionStore } from '../stores/sessionStore';
 import { serializeQueryCache } from './storage/queryCacheFormat';
 import { showErrorToast } from './toast';
 
@@ -80,8 +80,7 @@ export async function startQueryPersistence(): Promise<void> {
   }).catch((error: unknown) => console.warn('The query cache was unreadable', error));
   void queryClient.invalidateQueries();
   let unsubscribePersister = subscribePersister();
-  useSessionStore.subscribe((state, previous) => {
-    if (state.user?.id === previous.user?.id) return;
+  subscribeToAccountChange(() => {
     unsubscribePersister();
     void queryClient.resetQueries();
     void persister.removeClient();

@@ -12,9 +12,13 @@ export interface ToastData {
 
 export const toastRef = createRef<Toast>();
 
+export function hideToasts(): void {
+  toastRef.current?.hideAll();
+}
+
 function presentToast(message: string, data: ToastData): void {
   const needsAttention = data.tone === 'error' || data.action;
-  toastRef.current?.hideAll();
+  hideToasts();
   toastRef.current?.show(message, {
     data,
     duration: needsAttention ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,

@@ -65,7 +65,8 @@ function adoptAccountPreferences(user: User | null): void {
 
 /** Call after the session is restored. */
 export async function restorePreferences(): Promise<void> {
-  const state = await storedState.read();
+  // An unreadable value must not stop later changes from being stored.
+  const state = await storedState.read().catch(() => null);
   if (state) usePreferenceStore.setState(state);
   adoptAccountPreferences(useSessionStore.getState().user);
   useSessionStore.subscribe(({ user }) => adoptAccountPreferences(user));

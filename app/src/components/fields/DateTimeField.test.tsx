@@ -26,3 +26,21 @@ test.each([
   await Platform.select({ ios: pickOnIos, android: pickOnAndroid })(new Date(2026, 2, 9, 23, 30));
   expect(onChange).toHaveBeenCalledWith(expected);
 });
+
+if (Platform.OS === 'ios') {
+  test('Done without a change reports the first allowed date, not today', async () => {
+    const onChange = jest.fn();
+    await renderApp(
+      <DateTimeField
+        label="Entry"
+        mode="date"
+        value={null}
+        minDate="2099-05-01"
+        onChange={onChange}
+      />,
+    );
+    fireEvent.press(screen.getByLabelText('Entry'));
+    fireEvent.press(await screen.findByLabelText('Done'));
+    expect(onChange).toHaveBeenCalledWith('2099-05-01');
+  });
+}

@@ -22,6 +22,14 @@ export interface SystemPickerProps {
 
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
+/** The iOS picker shows the nearest date in its range without reporting a change. */
+function getInitialDate({ mode, value, minDate, maxDate }: SystemPickerProps): Date {
+  const date = value ? moment(value, VALUE_FORMATS[mode]) : moment();
+  if (minDate && date.isBefore(minDate, 'day')) return moment(minDate).toDate();
+  if (maxDate && date.isAfter(maxDate, 'day')) return moment(maxDate).toDate();
+  return date.toDate();
+}
+
 /** Opens Android's picker dialog, or the iOS picker in a sheet, when `children` is pressed. */
 export function SystemPicker(props: SystemPickerProps): ReactElement {
   const { label, mode, value, onChange, minDate, maxDate, children } = props;
@@ -40,7 +48,7 @@ export function SystemPicker(props: SystemPickerProps): ReactElement {
   }
 
   function openPicker(): void {
-    const initialDate = value ? moment(value, VALUE_FORMATS[mode]).toDate() : new Date();
+    const initialDate = getInitialDate(props);
     Keyboard.dismiss();
     if (Platform.OS === 'ios') return setPendingDate(initialDate);
     DateTimePickerAndroid.open({

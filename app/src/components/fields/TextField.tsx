@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { View, type TextInput as NativeTextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { layout, radii } from '../../config/tokens';
 import { useTheme } from '../../hooks/useTheme';
@@ -8,6 +8,8 @@ import { Field, type FieldProps } from './Field';
 
 const MULTILINE_MIN_HEIGHT = 112;
 const SUFFIX_WIDTH = 44;
+const LINE_HEIGHT = 24;
+const VERTICAL_PADDING = 12;
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, keyof FieldProps | 'mode' | 'theme' | 'ref'> & {
@@ -19,23 +21,26 @@ export type TextFieldProps = FieldProps &
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hint, error, className, suffix, ref, ...inputProps } = props;
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const sizeStyle = inputProps.multiline
     ? { minHeight: MULTILINE_MIN_HEIGHT }
-    : { height: layout.touchTarget };
+    : { height: Math.max(layout.touchTarget, LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING) };
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <View className="justify-center">
         <TextInput
           ref={ref as Ref<never>}
           mode="outlined"
+          // Paper's default stops the text from growing at 1.5 times its size.
+          maxFontSizeMultiplier={0}
           aria-label={label}
           error={Boolean(error)}
           placeholderTextColor={colors.muted}
           outlineStyle={{ borderRadius: radii.control }}
           contentStyle={
             inputProps.multiline
-              ? { paddingTop: 12, paddingBottom: 12 }
-              : { minWidth: 0, ...(suffix ? { paddingRight: SUFFIX_WIDTH } : {}) }
+              ? { paddingTop: VERTICAL_PADDING, paddingBottom: VERTICAL_PADDING }
+              : { minWidth: 0, ...(suffix ? { paddingRight: SUFFIX_WIDTH * fontScale } : {}) }
           }
           style={[{ backgroundColor: colors.card }, sizeStyle]}
           {...inputProps}

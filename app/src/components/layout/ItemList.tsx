@@ -4,6 +4,10 @@ import { View } from 'react-native';
 import { layout } from '../../config/tokens';
 import { ListCell } from './ListCell';
 
+const ROWS_CONTAINER_STYLE = { paddingBottom: layout.floatingButtonClearance };
+// Centres an empty, loading or error state, as on a screen without a list.
+const EMPTY_CONTAINER_STYLE = { flexGrow: 1 };
+
 export interface ItemListProps<Item> extends Omit<
   FlashListProps<Item>,
   'renderItem' | 'keyExtractor'
@@ -51,7 +55,7 @@ export function ItemList<Item>({
       keyboardShouldPersistTaps="handled"
       // Otherwise a row that is added at the top stays above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: layout.floatingButtonClearance }}
+      contentContainerStyle={listProps.data?.length ? ROWS_CONTAINER_STYLE : EMPTY_CONTAINER_STYLE}
       {...listProps}
     />
   );

@@ -4,9 +4,6 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../config/tokens';
 
-// Keeps the error line below the focused field visible.
-const FOCUSED_FIELD_MARGIN = 48;
-
 interface ScrollContentProps {
   children: ReactNode;
   /** The main action. It stays visible, above the keyboard too. */
@@ -26,7 +23,7 @@ export function ScrollContent({
     <View className="flex-1">
       <KeyboardAwareScrollView
         tabIndex={0}
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        bottomOffset={footerHeight + layout.focusedFieldMargin}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, alignItems: 'center' }}
       >

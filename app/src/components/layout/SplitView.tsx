@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { SplitSelection } from '../../hooks/useSplitSelection';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Button } from '../Button';
@@ -28,6 +29,7 @@ export function SplitView({
   const { isSplit } = useWindowLayout();
   const { selectedId, closeItem } = selection;
   const showsOnlyDetail = !isSplit && selectedId !== undefined;
+  useHardwareBack(closeItem, showsOnlyDetail);
   return (
     <View className="flex-1 flex-row">
       <View

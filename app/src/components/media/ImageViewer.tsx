@@ -5,12 +5,12 @@ import { lazy, Suspense, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
 import { useModalBehavior } from '../../hooks/useModalBehavior';
 import { FadeInView } from '../FadeInView';
 import { IconButton } from '../IconButton';
+import { Overlay } from '../Overlay';
 import { MediaBadge } from './MediaBadge';
 import { MediaImage, type ImageRef } from './MediaImage';
 import type { ImageAccess } from './useImageSource';
@@ -149,8 +149,8 @@ function ViewerPanel(props: ImageViewerProps): ReactElement {
 /** Shows images full screen, with pinch and double-tap zoom. Render it only while it is open. */
 export function ImageViewer(props: ImageViewerProps): ReactElement {
   return (
-    <Portal>
+    <Overlay onClose={props.onClose}>
       <ViewerPanel {...props} />
-    </Portal>
+    </Overlay>
   );
 }

@@ -34,7 +34,10 @@ export function useImageSource(
   // The image of a post under review is no longer public, but its author and moderators see it.
   const isRestricted = isPrivate || keepOffline || (isMember && failedUris.includes(publicUri));
   const restrictedUri = useQuery({
-    queryKey: ['restrictedImage', key, keepOffline ? 'offline' : width],
+    // Public images share one idle entry, because each new entry rewrites the persisted cache.
+    queryKey: isRestricted
+      ? ['restrictedImage', key, keepOffline ? 'offline' : width]
+      : ['restrictedImage'],
     queryFn: () => (keepOffline ? cachePrivateImage(key) : fetchSignedImageUrl(key, width)),
     enabled: isRestricted,
     networkMode: keepOffline ? 'offlineFirst' : 'online',

@@ -71,6 +71,15 @@ describe('picking', () => {
     expect(fileSizes.get(`file:///documents/uploads/${photo.fileName}`)).toBe(photo.bytes);
   });
 
+  test.each([
+    { uri: 'file:///cache/ImagePicker/reef.heic', isKept: false },
+    { uri: 'content://media/external/images/7', isKept: true },
+  ])('after an import the source $uri is kept: $isKept', async ({ uri, isKept }) => {
+    fileSizes.set(uri, 8_000_000);
+    await importAsset({ uri, type: 'image' });
+    expect(fileSizes.has(uri)).toBe(isKept);
+  });
+
   test('a video gets a poster from a player that is then released', async () => {
     const [[video]] = (await pickFromLibrary([createVideoAsset()])).mock.lastCall;
     expect(video).toMatchObject({ durationSec: 30, poster: { timeSec: 0 } });

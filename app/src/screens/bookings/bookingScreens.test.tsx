@@ -21,6 +21,7 @@ jest.mock('expo-router', () => ({
 }));
 jest.mock('../../hooks/useDiscardGuard', () => ({ useDiscardGuard: () => jest.fn() }));
 jest.mock('../../services/files/fileOutput', () => ({
+  ...jest.requireActual('../../services/files/fileOutput'),
   printHtml: jest.fn(),
   shareFile: jest.fn(),
 }));

@@ -24,9 +24,14 @@ jest.mock('../../hooks/useDiscardGuard', () => ({ useDiscardGuard: jest.fn() }))
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   FileMode: { ReadOnly: 'r' },
-  File: class {
+  Directory: class {
     constructor(...segments) {
       this.uri = segments.join('/');
+    }
+  },
+  File: class {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
     get exists() {
       return mockFiles.has(this.uri);

@@ -1,7 +1,6 @@
 import axios from 'axios';
-import { clearSession, saveSession } from '../../stores/sessionStore';
+import { clearSession, readSessionCredentials, saveSession } from '../../stores/sessionStore';
 import { probeServer } from '../connectivity/connectivity';
-import { readCredentials } from '../storage/credentialStorage';
 import { createApiClient } from './apiClient';
 import { getApiUrl } from './serverOrigin';
 
@@ -10,7 +9,7 @@ http.interceptors.request.use((config) => ({ ...config, baseURL: getApiUrl('') }
 
 export const { callApi, sendAuthorized } = createApiClient({
   http,
-  readCredentials,
+  readCredentials: readSessionCredentials,
   onSessionRefreshed: saveSession,
   onSessionEnded: () => clearSession('expired'),
   onConnectionError: probeServer,

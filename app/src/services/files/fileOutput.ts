@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
@@ -9,10 +9,14 @@ export interface OutputFile {
   content: string | string[];
 }
 
+function getOutputDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
 /** Hands a UTF-8 text file to the user: the share sheet on a phone, a download on the web. */
 export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(getOutputDirectory(), name);
+  file.create({ overwrite: true, intermediates: true });
   for (const part of [content].flat()) file.write(part, { append: true });
   await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
@@ -25,4 +29,10 @@ export async function printHtml(html: string): Promise<void> {
     // iOS rejects when the dialog is closed without printing.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
   }
+}
+
+/** Deletes the app's copies of shared files. The receiving app can read one after the sheet closes. */
+export async function discardOutputFiles(): Promise<void> {
+  const directory = getOutputDirectory();
+  if (directory.exists) directory.delete();
 }

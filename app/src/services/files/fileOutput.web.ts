@@ -1,6 +1,7 @@
 import type { OutputFile } from './fileOutput';
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
+const PRINT_FRAME_ID = 'print-frame';
 
 export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
   const link = document.createElement('a');
@@ -12,12 +13,17 @@ export async function shareFile({ name, mimeType, content }: OutputFile): Promis
 
 // expo-print prints the current page on the web and ignores its `html` option.
 export async function printHtml(html: string): Promise<void> {
-  document.getElementById('print-frame')?.remove();
+  await discardOutputFiles();
   const frame = document.createElement('iframe');
-  frame.id = 'print-frame';
+  frame.id = PRINT_FRAME_ID;
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.srcdoc = html;
   frame.onload = () => frame.contentWindow?.print();
   document.body.append(frame);
+}
+
+/** Removes the last printed document from the page. */
+export async function discardOutputFiles(): Promise<void> {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
 }

@@ -18,6 +18,13 @@ export async function storeFile(
   return locateFile(collection, name).size;
 }
 
+/** Deletes a picker's copy of a file. A URI outside the app's cache is the user's own file. */
+export async function deleteTemporaryFile(uri: string): Promise<void> {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 export async function downloadFile(
   collection: FileCollection,
   name: string,

@@ -31,6 +31,10 @@ export async function storeFile(
   return blob.size;
 }
 
+export async function deleteTemporaryFile(uri: string): Promise<void> {
+  URL.revokeObjectURL(uri);
+}
+
 export async function downloadFile(
   collection: FileCollection,
   name: string,

@@ -7,7 +7,7 @@ import { ImageManipulator, type ImageResult } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { throwStorageError } from '../storage/storageError';
-import { findFileUri, storeFile } from './deviceFiles';
+import { deleteTemporaryFile, findFileUri, storeFile } from './deviceFiles';
 import { deleteLocalFile, type LocalMedia } from './localMedia';
 import { captureVideoFrame } from './videoFrames';
 
@@ -100,6 +100,13 @@ async function importVideo(asset: ImagePickerAsset): Promise<LocalMedia> {
 }
 
 /** Checks a picked file and moves it, resized if it is an image, into durable storage. */
-export function importAsset(asset: ImagePickerAsset): Promise<LocalMedia> {
-  return asset.type === 'video' ? importVideo(asset) : importImage(asset);
+export async function importAsset(asset: ImagePickerAsset): Promise<LocalMedia> {
+  try {
+    return await (asset.type === 'video' ? importVideo(asset) : importImage(asset));
+  } finally {
+    // The picker's copy is full size and still holds its location.
+    await deleteTemporaryFile(asset.uri).catch((error: unknown) =>
+      console.warn("The picker's copy could not be deleted", error),
+    );
+  }
 }

@@ -13,7 +13,7 @@ export function createStoredValue<Value>(name: string): StoredValue<Value> {
   return {
     read: async () => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null'),
     write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)).catch(throwStorageError),
-    remove: () => AsyncStorage.removeItem(key),
+    remove: () => AsyncStorage.removeItem(key).catch(throwStorageError),
   };
 }
 

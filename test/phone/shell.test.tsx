@@ -1,0 +1,112 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { BackHandler, Platform, Text, TextInput } from 'react-native';
+import { FormSheet, useSheetDiscardGuard } from '../../app/src/components/FormSheet';
+import { SplitView } from '../../app/src/components/layout/SplitView';
+import { useSplitSelection } from '../../app/src/hooks/useSplitSelection';
+import { preloadRoutes, renderRoutes, startStandIn } from './renderRoutes';
+
+const mockLogScreen = jest.fn();
+const mockGuidesScreen = () => <Text>Guide list</Text>;
+jest.mock('../../app/app/(tabs)/log', () => ({ default: () => mockLogScreen() }));
+jest.mock('../../app/app/(tabs)/guides', () => ({ default: () => mockGuidesScreen() }));
+preloadRoutes([]);
+
+const CRASHING_TEXT = 'crash';
+
+function NoteForm() {
+  const [text, setText] = useState('');
+  useSheetDiscardGuard(text !== '');
+  if (text === CRASHING_TEXT) throw new Error('NoteForm failed to render');
+  return <TextInput aria-label="Note" value={text} onChangeText={setText} />;
+}
+
+function ScreenWithSheet() {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <>
+      <Text>Dive list</Text>
+      {isOpen && (
+        <FormSheet title="New note" onClose={() => setIsOpen(false)}>
+          <NoteForm />
+        </FormSheet>
+      )}
+    </>
+  );
+}
+
+function SplitScreen() {
+  return (
+    <SplitView
+      selection={useSplitSelection(String)}
+      list={<Text>Dive list</Text>}
+      renderDetail={(id) => <Text>Dive {id}</Text>}
+      placeholder={null}
+    />
+  );
+}
+
+async function renderCrashedScreen() {
+  jest.spyOn(console, 'error').mockImplementation();
+  mockLogScreen.mockImplementation(() => {
+    throw new Error('The screen failed to render');
+  });
+  await renderRoutes('/log');
+  await screen.findByText('This screen stopped working');
+}
+
+async function renderSheetWithText(text) {
+  mockLogScreen.mockImplementation(() => <ScreenWithSheet />);
+  await renderRoutes('/log');
+  fireEvent.changeText(await screen.findByLabelText('Note'), text);
+}
+
+beforeEach(() => void startStandIn());
+
+test('the menu still opens another tab after a screen has crashed', async () => {
+  await renderCrashedScreen();
+  fireEvent.press(screen.getByRole('tab', { name: 'Guides' }));
+  expect(await screen.findByText('Guide list')).toBeOnTheScreen();
+});
+
+test('a retry renders a crashed screen again', async () => {
+  await renderCrashedScreen();
+  mockLogScreen.mockImplementation(() => <Text>Dive list</Text>);
+  fireEvent.press(screen.getByLabelText(/Retry|Try again/));
+  expect(await screen.findByText('Dive list')).toBeOnTheScreen();
+});
+
+test('a crash in a sheet closes only that sheet', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  await renderSheetWithText('Octopus');
+  fireEvent.changeText(screen.getByLabelText('Note'), CRASHING_TEXT);
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByText('Dive list')).toBeVisible();
+});
+
+test('an open sheet hides its screen from screen readers', async () => {
+  await renderSheetWithText('');
+  expect(screen.getByText('Dive list', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('a sheet keeps its text while another screen is open', async () => {
+  await renderSheetWithText('Octopus');
+  act(() => router.navigate('/guides'));
+  await screen.findByText('Guide list');
+  act(() => router.back());
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Octopus');
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes a detail pane that fills a narrow window', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    mockLogScreen.mockImplementation(() => <SplitScreen />);
+    await renderRoutes('/log');
+    act(() => router.setParams({ selected: '7' }));
+    await screen.findByText('Dive 7');
+    const [, pressBack] = addBackListener.mock.lastCall;
+    act(() => void pressBack());
+    expect(screen.queryByText('Dive 7')).toBeNull();
+  });
+}

@@ -16,7 +16,7 @@ function createMarkdownStyles(colors: Colors): Record<string, TextStyle> {
     link: { color: colors.accent },
     list_item: { marginBottom: 8 },
     bullet_list_icon: listMarker,
-    ordered_list_icon: listMarker,
+    ordered_list_icon: { ...listMarker, minWidth: 16 },
   };
 }
 

@@ -157,6 +157,7 @@ export function ObservationForm({
       <SpeciesPickerSheet
         visible={openPicker === 'species'}
         region={site?.region ?? null}
+        photo={draft.photo}
         onClose={closePicker}
         onSelect={applyChoice}
       />

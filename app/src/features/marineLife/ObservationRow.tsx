@@ -31,7 +31,14 @@ export function ObservationRow({ observation }: { observation: Observation }): R
         style={{ width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.control }}
       />
       <View className="flex-1 gap-0.5">
-        <Text variant="strong">{getObservationName(observation, locale)}</Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="strong" className="flex-1">
+            {getObservationName(observation, locale)}
+          </Text>
+          {observation.count > 1 && (
+            <Badge tone="accent" label={`×${formatNumber(observation.count)}`} />
+          )}
+        </View>
         {observation.species && (
           <Text variant="caption" className="italic">
             {observation.species.scientificName}
@@ -39,9 +46,6 @@ export function ObservationRow({ observation }: { observation: Observation }): R
         )}
         <Text variant="caption">{joinFacts(facts)}</Text>
       </View>
-      {observation.count > 1 && (
-        <Badge tone="accent" label={`×${formatNumber(observation.count)}`} />
-      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { marineLifeEndpoints, MAX_SPECIES_PAGE_SIZE } from '@sumbi/core/marineLi
 import type { Observation } from '@sumbi/core/marineLife/observation';
 import { buildSpeciesIndex, rankSpecies } from '@sumbi/core/marineLife/ranking';
 import { getSpeciesName } from '@sumbi/core/marineLife/species';
+import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import type { MarineRegion } from '@sumbi/core/places/regions';
 import { HOUR_MS } from '@sumbi/core/time/calendar';
 import { useQuery } from '@tanstack/react-query';
@@ -12,22 +13,28 @@ import { Badge } from '../../components/Badge';
 import { SearchField } from '../../components/fields/SearchField';
 import { ItemList } from '../../components/layout/ItemList';
 import { ListRow } from '../../components/ListRow';
+import { MediaImage } from '../../components/media/MediaImage';
 import { Sheet } from '../../components/Sheet';
 import { QueryFallback } from '../../components/states/QueryContent';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { radii } from '../../config/tokens';
 import { useLocale } from '../../hooks/useLocale';
 import { fetchAllPages } from '../../lib/fetchAllPages';
 import { callApi } from '../../services/api/api';
+
+const PHOTO_STYLE = { width: 64, height: 48, borderRadius: radii.control };
 
 export type Identification = Pick<Observation, 'species' | 'candidateLabel'>;
 
 interface CandidateListProps {
   region: MarineRegion | null;
+  /** The observation's photo, which the sheet would otherwise cover. */
+  photo: MediaRef | null;
   onSelect(identification: Identification): void;
 }
 
-function CandidateList({ region, onSelect }: CandidateListProps): ReactElement {
+function CandidateList({ region, photo, onSelect }: CandidateListProps): ReactElement {
   const { t } = useTranslation('marineLife');
   const locale = useLocale();
   const [searchText, setSearchText] = useState('');
@@ -57,9 +64,14 @@ function CandidateList({ region, onSelect }: CandidateListProps): ReactElement {
         onChange={setSearchText}
         className="mx-4"
       />
-      <Text variant="caption" className="px-5 py-2">
-        {t(region ? 'picker.rankedByRegion' : 'picker.chooseSiteHint')}
-      </Text>
+      <View className="flex-row items-center gap-3 px-5 py-2">
+        {photo && (
+          <MediaImage isPrivate media={photo} width={PHOTO_STYLE.width} style={PHOTO_STYLE} />
+        )}
+        <Text variant="caption" className="flex-1">
+          {t(region ? 'picker.rankedByRegion' : 'picker.chooseSiteHint')}
+        </Text>
+      </View>
       <ItemList
         flush
         data={candidates}

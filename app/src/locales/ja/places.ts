@@ -112,7 +112,7 @@ export const places: Translation<typeof english> = {
     noDescription: '説明はまだありません。',
     unverifiedHint:
       'この情報はまだモデレーターが確認していません。計画は現地ガイドと立ててください。',
-    verify: 'このポイントを確認済みにする',
+    verify: '確認済みにする',
     verifyMessage: '全員に確認済みと表示されます。先に名前、位置、水深、難易度を確かめてください。',
     verifyConfirm: '確認する',
     delete: 'ポイントを削除',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters';
@@ -11,7 +11,13 @@ function getStarIcon(rating: number, starValue: number): IconName {
   return rating >= starValue - 0.75 ? 'star-half-full' : 'star-outline';
 }
 
-export function Stars({ rating, size = 16 }: { rating: number; size?: number }): ReactElement {
+export const Stars = memo(function Stars({
+  rating,
+  size = 16,
+}: {
+  rating: number;
+  size?: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
@@ -26,4 +32,4 @@ export function Stars({ rating, size = 16 }: { rating: number; size?: number }):
       ))}
     </View>
   );
-}
+});

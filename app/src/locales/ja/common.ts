@@ -16,7 +16,7 @@ export const common: Translation<typeof english> = {
     marineLife: '生き物',
     bookings: '予約',
     messages: 'メッセージ',
-    profile: 'プロフィール',
+    profile: 'マイページ',
     saved: '保存済み',
     stamps: 'スタンプ',
     training: '講習・Cカード',

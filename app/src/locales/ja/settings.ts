@@ -24,7 +24,7 @@ export const settings: Translation<typeof english> = {
   },
   menu: {
     title: '下部メニュー',
-    hint: '機能を{{min}}〜{{max}}個選び、ドラッグで並べ替えます。先頭がホームになり、プロフィールは常に最後です。',
+    hint: '機能を{{min}}〜{{max}}個選び、ドラッグで並べ替えます。先頭がホームになり、マイページは常に最後です。',
     full: 'メニューがいっぱいです。追加するには、どれかをオフにしてください。',
     addMore_other: 'あと{{count}}個オンにすると、このメニューが適用されます。',
     moveUp: '{{label}}を上へ移動',

@@ -30,6 +30,9 @@ function createTypeParsers(): pg.CustomTypesConfig {
 }
 
 export function createPool(databaseUrl: string, logger: Logger, size?: number): pg.Pool {
+  // Without an error listener a dropped connection would terminate the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'database connection lost');
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -37,12 +40,14 @@ export function createPool(databaseUrl: string, logger: Logger, size?: number): 
     maxLifetimeSeconds: CONNECTION_LIFETIME_SEC,
     min: MIN_IDLE_CONNECTIONS,
     max: size,
-    onConnect: (client) => client.query(PLANNER_SETTINGS),
+    async onConnect(client) {
+      // The pool emits `connect` only after this hook.
+      client.on('error', logConnectionError);
+      await client.query(PLANNER_SETTINGS);
+      client.off('error', logConnectionError);
+    },
     types: createTypeParsers(),
   });
-  // Without these listeners a dropped connection would terminate the process.
-  const logConnectionError = (error: Error): void =>
-    logger.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;

@@ -87,7 +87,7 @@ describe('delivery', () => {
     const sender = await server.createMember();
     await sendTestMessage(sender, await openTestThread(sender, await server.createMember()), 'Hi');
 
-    const marker = await publishMarker(outsider);
+    const marker = await publishMarker(server.db, outsider);
     expect(await client.readFrame()).toEqual(marker);
   });
 

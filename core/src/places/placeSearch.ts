@@ -13,7 +13,7 @@ function foldName(name: string): string {
   return normalizeSearchText(name).replace(/[ '’.·・-]/g, '');
 }
 
-export function buildSearchText(place: NamedPlace): string {
+function buildSearchText(place: NamedPlace): string {
   return listPlaceNames(place).map(foldName).join(' ');
 }
 
@@ -21,10 +21,14 @@ export function addSearchText<Place extends PlaceSummary>(place: Place): Place &
   return { ...place, searchText: buildSearchText(place) };
 }
 
+let searchableAreas: { id: string; searchText: string }[] | undefined;
+
 function findMatchingAreaIds(word: string): Set<string | null> {
-  const areas = DIVE_AREAS.filter(({ names }) =>
-    buildSearchText({ name: names.en, names }).includes(word),
-  );
+  searchableAreas ??= DIVE_AREAS.map(({ id, names }) => ({
+    id,
+    searchText: buildSearchText({ name: names.en, names }),
+  }));
+  const areas = searchableAreas.filter((area) => area.searchText.includes(word));
   return new Set(areas.map((area) => area.id));
 }
 

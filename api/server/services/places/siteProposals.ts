@@ -6,7 +6,6 @@ import {
   type SiteProposalInput,
 } from '@sumbi/core/places/proposal';
 import { getSiteFields } from '@sumbi/core/places/site';
-import { sql } from 'kysely';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { fetchPage, mapPage, orderByTime } from '../../lib/paging';

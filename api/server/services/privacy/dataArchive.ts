@@ -1,5 +1,5 @@
 import { makeZip } from 'client-zip';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { extname } from 'node:path';
 import { Readable } from 'node:stream';
 import type { Schema } from '../../../db/schema';

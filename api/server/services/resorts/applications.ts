@@ -5,7 +5,7 @@ import type {
   ResortApplication,
   ResortApplicationInput,
 } from '@sumbi/core/resorts/application';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
 import { isUniqueViolation, type Database } from '../../lib/database';

@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { buildPlace } from '../../../test/support/placeSummaries';
 import {
   addDiveLayer,
+  createPlaceMatcher,
   EMPTY_PLACE_FILTER,
-  filterPlaces,
   groupDives,
   type PlaceFilter,
 } from './mapItems';
@@ -29,9 +29,8 @@ const PLACES = [
 
 function listMatchingIds(filter: Partial<PlaceFilter>) {
   const siteIdsByList = { visited: new Set(['munseom']), wishList: new Set(['corner']) };
-  return filterPlaces(PLACES, { ...EMPTY_PLACE_FILTER, ...filter }, siteIdsByList).map(
-    (place) => place.id,
-  );
+  const matchesPlace = createPlaceMatcher({ ...EMPTY_PLACE_FILTER, ...filter }, siteIdsByList);
+  return PLACES.filter(matchesPlace).map((place) => place.id);
 }
 
 test.each([

@@ -17,6 +17,8 @@ export type MapItem = PlaceSummary | DiveGroup;
 
 export const PERSONAL_LISTS = ['visited', 'wishList'] as const;
 export type PersonalList = (typeof PERSONAL_LISTS)[number];
+/** Only the lists that a filter selects are read. */
+export type SiteIdsByList = Partial<Record<PersonalList, Iterable<string>>>;
 
 /** A place must pass every field. Within a field any value passes, and an empty field passes all. */
 export interface PlaceFilter {
@@ -40,21 +42,18 @@ export function isFilterActive({ query, kinds, difficulties, lists }: PlaceFilte
   return [query.trim(), kinds, difficulties, lists].some((field) => field.length > 0);
 }
 
-export function filterPlaces(
-  places: readonly SearchablePlace[],
+export function createPlaceMatcher(
   { query, kinds, difficulties, lists }: PlaceFilter,
-  siteIdsByList: Record<PersonalList, ReadonlySet<string>>,
-): PlaceSummary[] {
+  siteIdsByList: SiteIdsByList,
+): (place: SearchablePlace) => boolean {
   const matchesName = createNameMatcher(query);
-  const listedIds = new Set(lists.flatMap((list) => [...siteIdsByList[list]]));
-  return places.filter(
-    (place) =>
-      (kinds.length === 0 || kinds.includes(place.kind)) &&
-      (difficulties.length === 0 ||
-        (place.difficulty !== null && difficulties.includes(place.difficulty))) &&
-      (lists.length === 0 || listedIds.has(place.id)) &&
-      matchesName(place),
-  );
+  const listedIds = new Set(lists.flatMap((list) => [...(siteIdsByList[list] ?? [])]));
+  return (place) =>
+    (kinds.length === 0 || kinds.includes(place.kind)) &&
+    (difficulties.length === 0 ||
+      (place.difficulty !== null && difficulties.includes(place.difficulty))) &&
+    (lists.length === 0 || listedIds.has(place.id)) &&
+    matchesName(place);
 }
 
 /** Groups dives by site, or by position without one. A dive with neither is left out. */

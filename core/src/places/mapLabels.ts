@@ -1,7 +1,7 @@
 import type { Locale } from '../contract/fields';
 import { getWorldSize, projectLatitude, type MapCamera, type MapSize } from './camera';
 import type { MapMarker } from './clustering';
-import { wrapLongitude, type Position } from './distance';
+import { getDistanceKm, wrapLongitude, type Position } from './distance';
 import { DIVE_AREAS } from './diveAreas';
 import { getPlaceName } from './placeName';
 
@@ -43,12 +43,18 @@ function projectPin(position: Position, camera: MapCamera): ScreenBox {
   return { ...projectToScreen(position, camera), width: PIN_SIZE_DP, height: PIN_SIZE_DP };
 }
 
-function listPlaceLabels(markers: readonly MapMarker[], locale: Locale): MapLabel[] {
-  return markers.flatMap(({ id, lat, lng, counts, firstItem }) => {
+/** The nearest to `center` come first, so that a place which the map was moved to keeps its name. */
+function listPlaceLabels(
+  markers: readonly MapMarker[],
+  center: Position,
+  locale: Locale,
+): MapLabel[] {
+  const labels = markers.flatMap(({ id, lat, lng, counts, firstItem }) => {
     const place = firstItem.kind === 'dives' ? firstItem.site : firstItem;
     if (counts.items > 1 || !place) return [];
     return { id, lat, lng, text: getPlaceName(place, locale), offsetY: OFFSET_BELOW_PIN_DP };
   });
+  return labels.sort((left, right) => getDistanceKm(center, left) - getDistanceKm(center, right));
 }
 
 /** An area that lies under a pin is named below that pin. */
@@ -92,7 +98,7 @@ export function layOutMapLabels(
   locale: Locale,
 ): MapLabel[] {
   const candidates = [
-    ...(camera.zoom >= MIN_PLACE_LABEL_ZOOM ? listPlaceLabels(markers, locale) : []),
+    ...(camera.zoom >= MIN_PLACE_LABEL_ZOOM ? listPlaceLabels(markers, camera, locale) : []),
     ...listAreaLabels(markers, camera, size, locale),
   ];
   const occupiedBoxes = markers.map((marker) => projectPin(marker, camera));

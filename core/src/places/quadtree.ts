@@ -54,7 +54,8 @@ function splitItems<Item extends Position>({
   return quadrants.filter((quadrant) => quadrant.length > 0);
 }
 
-function getChildren<Item extends Position>(node: QuadtreeNode<Item>): QuadtreeNode<Item>[] {
+/** Splits the node on first use. */
+export function getChildren<Item extends Position>(node: QuadtreeNode<Item>): QuadtreeNode<Item>[] {
   node.children ??= splitItems(node).map(createQuadtree);
   return node.children;
 }

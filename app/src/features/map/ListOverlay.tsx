@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SearchField } from '../../components/fields/SearchField';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { FilterPills } from './FilterPills';
 import { MapItemList, useListingTitle, type MapItemListProps } from './MapItemList';
 import type { MapListing } from './useMapExplorer';
@@ -27,16 +27,7 @@ export function ListOverlay({
   // The filter is deferred too, so the first keystroke never shows the unfiltered list.
   const isFilterApplied = useDeferredValue(isOpen);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onOpenChange(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isOpen, onOpenChange]),
-  );
+  useHardwareBack(() => onOpenChange(false), isOpen);
 
   function changeQuery(query: string): void {
     setFilter({ ...filter, query });

@@ -1,4 +1,6 @@
+import { ApiError } from '@sumbi/core/contract/errors';
 import { placeEndpoints } from '@sumbi/core/places/endpoints';
+import { STEP_ITEM_COUNT } from '@sumbi/core/places/mapIndex';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
@@ -148,6 +150,55 @@ test('the stored catalogue follows additions and removals across several read ba
   expect(places.map(({ id }) => id)).toEqual(
     [EAST_LODGE, HOME_REEF, ...addedPlaces].map(({ id }) => id).sort(),
   );
+});
+
+test('a catalogue that is indexed in slices reaches the map', async () => {
+  await renderMap();
+  const items = Array.from({ length: STEP_ITEM_COUNT }, () => buildPlace({ lng: 10 }));
+  stubEndpoint(placeEndpoints.pullPlaceChanges, () => ({
+    ...EMPTY_CHANGES,
+    items,
+    nextCursor: 'second',
+  }));
+  await act(refreshCatalogue);
+  expect(
+    await screen.findByLabelText(`${STEP_ITEM_COUNT + 1} places around Home Reef`),
+  ).toBeOnTheScreen();
+});
+
+describe('a download of one place a page', () => {
+  function stubPages(pageCount: number, { hasMoreAtEnd = false } = {}) {
+    const pages = Array.from({ length: pageCount }, (_, index) => ({
+      ...EMPTY_CHANGES,
+      items: [buildPlace()],
+      isReset: index === 0,
+      hasMore: hasMoreAtEnd || index < pageCount - 1,
+      nextCursor: `page-${index}`,
+    }));
+    stubEndpoint(placeEndpoints.pullPlaceChanges, () => {
+      if (pages.length === 0) throw new ApiError('rate_limited');
+      return pages.shift();
+    });
+  }
+
+  test('updates the catalogue only when its size doubles, and at the end', async () => {
+    await renderMap();
+    stubPages(20);
+    const sizes: number[] = [];
+    const unsubscribe = useCatalogueStore.subscribe(({ placesById }) =>
+      sizes.push(placesById.size),
+    );
+    await act(refreshCatalogue);
+    unsubscribe();
+    expect(sizes).toEqual([3, 6, 12, 20]);
+  });
+
+  test('shows the pages that arrived before a failure', async () => {
+    await renderMap();
+    stubPages(5, { hasMoreAtEnd: true });
+    await act(refreshCatalogue);
+    expect(useCatalogueStore.getState().placesById.size).toBe(5);
+  });
 });
 
 describe('a private site saved offline before the session expired', () => {

@@ -14,6 +14,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ItemList } from '../../components/layout/ItemList';
+import { LoadingState } from '../../components/states/LoadingState';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CatalogueEmptyState } from '../places/CatalogueEmptyState';
@@ -35,11 +36,11 @@ function getItemId(item: MapItem): string {
   return item.id;
 }
 
-export function useListingTitle({ isWorldwide, itemCount }: MapListing): string {
+export function useListingTitle({ isPending, isWorldwide, itemCount }: MapListing): string {
   const { t } = useTranslation('map');
   const total = useFormatters().formatNumber(itemCount);
   const isLoaded = useIsCatalogueLoaded();
-  if (!isLoaded) return t('list.notLoaded');
+  if (!isLoaded || isPending) return t('list.notLoaded');
   return t(isWorldwide ? 'list.matches' : 'list.inView', { count: itemCount, total });
 }
 
@@ -100,20 +101,24 @@ export function MapItemList({
           </>
         }
         ListEmptyComponent={
-          <CatalogueEmptyState
-            icon="map-search-outline"
-            title={t('list.emptyTitle')}
-            hint={t(isFiltered ? 'list.filteredHint' : 'list.emptyHint')}
-            action={
-              isFiltered
-                ? {
-                    label: t('list.clearFilters'),
-                    variant: 'secondary',
-                    onPress: () => setFilter(EMPTY_PLACE_FILTER),
-                  }
-                : undefined
-            }
-          />
+          listing.isPending ? (
+            <LoadingState />
+          ) : (
+            <CatalogueEmptyState
+              icon="map-search-outline"
+              title={t('list.emptyTitle')}
+              hint={t(isFiltered ? 'list.filteredHint' : 'list.emptyHint')}
+              action={
+                isFiltered
+                  ? {
+                      label: t('list.clearFilters'),
+                      variant: 'secondary',
+                      onPress: () => setFilter(EMPTY_PLACE_FILTER),
+                    }
+                  : undefined
+              }
+            />
+          )
         }
       />
     </View>

@@ -37,7 +37,7 @@ function PositionPicker({
   const { t } = useTranslation('map');
   const [camera, setCamera] = useState(initialCamera);
   const [size, measureSize] = useMapSize();
-  const index = useMapIndex(EMPTY_PLACE_FILTER, null);
+  const { index } = useMapIndex(EMPTY_PLACE_FILTER, null);
   return (
     <>
       <View

@@ -7,17 +7,16 @@ import {
 } from '@sumbi/core/places/camera';
 import { frameBounds } from '@sumbi/core/places/clustering';
 import { findNearest, type Position } from '@sumbi/core/places/distance';
-import { EMPTY_PLACE_FILTER, type MapItem, type PlaceFilter } from '@sumbi/core/places/mapItems';
+import { EMPTY_PLACE_FILTER, type PlaceFilter } from '@sumbi/core/places/mapItems';
 import { countItems, createQuadtree, type QuadtreeNode } from '@sumbi/core/places/quadtree';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../services/toast';
 import { PLACE_ZOOM, setMapCamera } from './cameraStore';
-import { useDiveGroups, useMapIndex } from './useMapIndex';
+import { useDiveGroups, useMapIndex, type MapIndexState } from './useMapIndex';
 
 /** What the list beside or above the map shows. */
-export interface MapListing {
-  index: QuadtreeNode<MapItem>;
+export interface MapListing extends MapIndexState {
   bounds: Bounds;
   /** True if the list ignores the view: for a name or a personal list, and without a map. */
   isWorldwide: boolean;
@@ -42,13 +41,13 @@ export function useMapExplorer(camera: MapCamera, size: MapSize | null): MapExpl
   // Typing and pills respond first, and the pins follow.
   const appliedFilter = useDeferredValue(filter);
   const diveGroups = useDiveGroups();
-  const index = useMapIndex(appliedFilter, showsDives ? diveGroups : null);
+  const { index, isPending } = useMapIndex(appliedFilter, showsDives ? diveGroups : null);
 
   const isWorldwide = !size || appliedFilter.query.trim() !== '' || appliedFilter.lists.length > 0;
   const listing = useMemo(() => {
     const bounds = isWorldwide ? WORLD_BOUNDS : getCameraBounds(camera, size);
-    return { index, bounds, isWorldwide, itemCount: countItems(index, bounds) };
-  }, [index, isWorldwide, camera, size]);
+    return { index, isPending, bounds, isWorldwide, itemCount: countItems(index, bounds) };
+  }, [index, isPending, isWorldwide, camera, size]);
 
   function revealItems(items: QuadtreeNode<Position>): void {
     const nearestItem = findNearest(items.items, camera, Infinity);
@@ -66,12 +65,11 @@ export function useMapExplorer(camera: MapCamera, size: MapSize | null): MapExpl
   }
 
   function toggleDives(): void {
-    if (!showsDives && diveGroups.length === 0) {
-      showToast(t('noDives'));
-      return;
-    }
     setShowsDives(!showsDives);
-    if (!showsDives) revealItems(createQuadtree(diveGroups));
+    if (showsDives) return;
+    // The layer turns on without dives too, because a new device may still be downloading them.
+    if (diveGroups.length === 0) showToast(t('noDives'));
+    else revealItems(createQuadtree(diveGroups));
   }
 
   function revealListing(): void {

@@ -55,13 +55,40 @@ async function fetchChanges(cursor: string | null): Promise<PlaceChanges> {
   }
 }
 
-function applyChanges({ items, removedIds, isReset, nextCursor }: CatalogueChanges): void {
-  useCatalogueStore.setState((state) => {
-    const placesById = new Map(isReset ? [] : state.placesById);
+function applyChanges(pages: CatalogueChanges[]): void {
+  const lastPage = pages.at(-1);
+  if (!lastPage) return;
+  const placesById = new Map(useCatalogueStore.getState().placesById);
+  for (const { items, removedIds, isReset } of pages) {
+    if (isReset) placesById.clear();
     for (const id of removedIds) placesById.delete(id);
     for (const place of items) placesById.set(place.id, place);
-    return { placesById, cursor: nextCursor };
-  });
+  }
+  useCatalogueStore.setState({ placesById, cursor: lastPage.nextCursor });
+}
+
+async function pullChanges(storage: PlaceStorage | null): Promise<void> {
+  const pendingPages: CatalogueChanges[] = [];
+  let { cursor } = useCatalogueStore.getState();
+  let hasMore = true;
+  try {
+    while (hasMore) {
+      const page = await fetchChanges(cursor);
+      if (page.nextCursor === cursor) return;
+      const changes = { ...page, previousCursor: cursor, items: page.items.map(addSearchText) };
+      pendingPages.push(changes);
+      const { placesById, hasStorageFailed } = useCatalogueStore.getState();
+      // Each update copies and indexes every place, so a long download updates when its size doubles.
+      const pendingCount = pendingPages.reduce((count, { items }) => count + items.length, 0);
+      if (pendingCount >= placesById.size) applyChanges(pendingPages.splice(0));
+      // Storing a later page after a failed one would move the stored cursor past a gap.
+      if (!hasStorageFailed) await storage?.writeChanges(changes).catch(reportStorageFailure);
+      cursor = page.nextCursor;
+      hasMore = page.hasMore;
+    }
+  } finally {
+    applyChanges(pendingPages);
+  }
 }
 
 /** Returns a job that loads the stored catalogue on its first run, and pulls changes if online. */
@@ -71,16 +98,6 @@ export function createCatalogueSync(): () => Promise<void> {
   return async () => {
     storagePromise ??= restoreCatalogue().catch(reportStorageFailure);
     const storage = await storagePromise;
-    let hasMore = onlineManager.isOnline();
-    while (hasMore) {
-      const { cursor, hasStorageFailed } = useCatalogueStore.getState();
-      const page = await fetchChanges(cursor);
-      if (page.nextCursor === cursor) return;
-      const changes = { ...page, previousCursor: cursor, items: page.items.map(addSearchText) };
-      applyChanges(changes);
-      // Storing a later page after a failed one would move the stored cursor past a gap.
-      if (!hasStorageFailed) await storage?.writeChanges(changes).catch(reportStorageFailure);
-      hasMore = page.hasMore;
-    }
+    if (onlineManager.isOnline()) await pullChanges(storage);
   };
 }

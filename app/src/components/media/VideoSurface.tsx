@@ -1,6 +1,19 @@
 import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView, type VideoPlayer, type VideoSource } from 'expo-video';
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useVideoPlayer,
+  VideoView,
+  type VideoPlayer,
+  type VideoPlayerStatus,
+  type VideoSource,
+} from 'expo-video';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   isVideoTrackDecodable,
   releasePlayer,
@@ -60,13 +73,19 @@ export function VideoSurface({ ref, ...props }: VideoSurfaceProps): ReactElement
   }, [player, isPlaying]);
   useEffect(() => () => releasePlayer(player), [player]);
 
-  useEventListener(player, 'timeUpdate', ({ currentTime }) => onTimeUpdate?.(currentTime));
-  useEventListener(player, 'statusChange', ({ status }) => {
+  const reportStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === 'loading' || status === 'error') onStatusChange(status);
     if (status === 'readyToPlay') {
       onStatusChange(isVideoTrackDecodable(player, viewRef.current) ? 'ready' : 'undecodable');
     }
   });
+  useEffect(() => {
+    // A player loads from the render that creates it, so a cached clip can be ready by now.
+    reportStatus(player.status);
+    const subscription = player.addListener('statusChange', ({ status }) => reportStatus(status));
+    return () => subscription.remove();
+  }, [player]);
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => onTimeUpdate?.(currentTime));
   useImperativeHandle(ref, () => ({
     seekTo: (currentTime) => configurePlayer(player, { currentTime }),
   }));

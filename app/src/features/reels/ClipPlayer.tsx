@@ -1,6 +1,6 @@
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import { Image } from 'expo-image';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../components/media/MediaImage';
@@ -72,13 +72,16 @@ function PlaybackAttempt(props: PlaybackAttemptProps): ReactElement {
   );
 }
 
-/** A posted clip over its poster, with its loading and failure states. It fills its parent. */
-export function ClipPlayer(props: ClipPlayerProps): ReactElement {
-  const { media, width, hasPlayer, children, ...playback } = props;
-  const [attemptNo, setAttemptNo] = useState(1);
+type ClipPosterProps = Pick<ClipPlayerProps, 'media' | 'width' | 'contentFit'>;
+
+const ClipPoster = memo(function ClipPoster({
+  media,
+  width,
+  contentFit,
+}: ClipPosterProps): ReactElement {
   return (
-    <View className="absolute inset-0 overflow-hidden">
-      {playback.contentFit === 'contain' && media.thumbhash && (
+    <>
+      {contentFit === 'contain' && media.thumbhash && (
         <Image
           source={{ thumbhash: media.thumbhash }}
           accessibilityLabel=""
@@ -89,9 +92,20 @@ export function ClipPlayer(props: ClipPlayerProps): ReactElement {
       <MediaImage
         media={media}
         width={width}
-        contentFit={playback.contentFit}
+        contentFit={contentFit}
         style={StyleSheet.absoluteFill}
       />
+    </>
+  );
+});
+
+/** A posted clip over its poster, with its loading and failure states. It fills its parent. */
+export function ClipPlayer(props: ClipPlayerProps): ReactElement {
+  const { media, width, hasPlayer, children, ...playback } = props;
+  const [attemptNo, setAttemptNo] = useState(1);
+  return (
+    <View className="absolute inset-0 overflow-hidden">
+      <ClipPoster media={media} width={width} contentFit={playback.contentFit} />
       {children}
       {hasPlayer && (
         <PlaybackAttempt

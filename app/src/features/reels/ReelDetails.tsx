@@ -1,7 +1,7 @@
 import type { DiveFacts } from '@sumbi/core/posts/diveFacts';
 import type { Post } from '@sumbi/core/posts/post';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -29,7 +29,7 @@ function MainDiveFacts({ facts }: { facts: DiveFacts }): ReactElement {
 }
 
 /** A summary of the post. Its whole text and all of its dive facts are above its comments. */
-export function ReelDetails({
+export const ReelDetails = memo(function ReelDetails({
   post,
   hasCaption,
 }: {
@@ -64,4 +64,4 @@ export function ReelDetails({
       {hasCaption && post.diveFacts && <MainDiveFacts facts={post.diveFacts} />}
     </View>
   );
-}
+});

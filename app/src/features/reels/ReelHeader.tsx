@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +22,9 @@ export function openReelComposer(): void {
   runAsMember(() => router.push(routes.compose({ type: 'video' })));
 }
 
-export function ReelHeader(props: ReelHeaderSlots & { isLoading: boolean }): ReactElement {
+export const ReelHeader = memo(function ReelHeader(
+  props: ReelHeaderSlots & { isLoading: boolean },
+): ReactElement {
   const { t } = useTranslation(['reels', 'common']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -74,4 +76,4 @@ export function ReelHeader(props: ReelHeaderSlots & { isLoading: boolean }): Rea
       <OfflineBanner />
     </View>
   );
-}
+});

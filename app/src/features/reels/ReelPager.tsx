@@ -10,6 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Reel } from './reel';
 import { useMousePaging } from './useMousePaging';
 
@@ -38,16 +39,22 @@ function PagerPage({ index, height, position, ...viewProps }: PagerPageProps): R
   );
 }
 
+export interface ReelPageState {
+  isActive: boolean;
+  /** Follows `isActive` when the page turn has ended. */
+  isSettled: boolean;
+}
+
 interface ReelPagerProps {
   reels: Reel[];
   activeIndex: number;
   height: number;
   /** Receives 1 for the next reel and -1 for the previous one, also past either end. */
   onStep(direction: number): void;
-  renderReel(reel: Reel, isActive: boolean): ReactNode;
+  renderReel(reel: Reel, pageState: ReelPageState): ReactNode;
 }
 
-/** Pages vertically, and mounts only the active reel and its two neighbours. */
+/** Pages vertically, and mounts only one reel and its two neighbours. */
 export function ReelPager(props: ReelPagerProps): ReactElement {
   const { reels, activeIndex, height, onStep, renderReel } = props;
   const lastIndex = reels.length - 1;
@@ -56,6 +63,11 @@ export function ReelPager(props: ReelPagerProps): ReactElement {
   const previousKey = useRef(activeKey);
   // Measured in pages, so that resizing the window keeps the reel on screen.
   const position = useSharedValue(activeIndex);
+  // Nothing mounts during a page turn, because that would delay the first frame of the next clip.
+  const settledKey = useDebouncedValue(activeKey, SETTLE_TIMING.duration);
+  const settledIndex =
+    [activeIndex - 1, activeIndex + 1].find((index) => reels[index]?.media.key === settledKey) ??
+    activeIndex;
 
   useLayoutEffect(() => {
     // When only the list changed, the same reel must stay where it is.
@@ -86,7 +98,7 @@ export function ReelPager(props: ReelPagerProps): ReactElement {
     <View ref={pagerRef} className="absolute inset-0 overflow-hidden">
       <GestureDetector gesture={pan}>
         <View collapsable={false} style={{ flex: 1 }}>
-          {[activeIndex - 1, activeIndex, activeIndex + 1].map((index) => {
+          {[settledIndex - 1, settledIndex, settledIndex + 1].map((index) => {
             const reel = reels[index];
             if (!reel) return null;
             const isActive = index === activeIndex;
@@ -98,7 +110,7 @@ export function ReelPager(props: ReelPagerProps): ReactElement {
                 height={height}
                 position={position}
               >
-                {renderReel(reel, isActive)}
+                {renderReel(reel, { isActive, isSettled: index === settledIndex })}
               </PagerPage>
             );
           })}

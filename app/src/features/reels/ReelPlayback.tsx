@@ -2,9 +2,10 @@ import { fitInside, type Size } from '@sumbi/core/media/sizes';
 import type { PostMedia } from '@sumbi/core/posts/post';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewStyle } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { SeekBar } from '../../components/media/SeekBar';
 import type { VideoHandle } from '../../components/media/VideoSurface';
@@ -25,19 +26,30 @@ const SCRIM_STYLE: ViewStyle = {
   maxHeight: '55%',
 };
 
+interface ReelSeekBarProps extends Omit<ComponentProps<typeof SeekBar>, 'timeSec' | 'color'> {
+  timeStore: StoreApi<number>;
+}
+
+/** The only part of a reel that renders when the playback time changes. */
+function ReelSeekBar({ timeStore, ...seekBarProps }: ReelSeekBarProps): ReactElement {
+  const timeSec = useStore(timeStore);
+  return <SeekBar {...seekBarProps} color="onMedia" timeSec={timeSec} />;
+}
+
 interface ReelPlaybackProps {
   media: PostMedia;
   frame: Size;
   bottomInset: number;
   isActive: boolean;
+  /** Shows the seek bar, and `children` above it. */
+  hasControls: boolean;
   onDoubleTap(): void;
-  /** Drawn above the seek bar while the reel is active. */
   children: ReactNode;
 }
 
 /** A reel's video with its playback controls. An inactive reel only preloads. */
 export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
-  const { media, frame, isActive, onDoubleTap } = props;
+  const { media, frame, isActive, hasControls, onDoubleTap } = props;
   const { t } = useTranslation('media');
   const { colors } = useTheme();
   const isFocused = useIsFocused();
@@ -47,7 +59,7 @@ export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
   const videoRef = useRef<VideoHandle>(null);
   const [isPaused, setIsPaused] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
-  const [timeSec, setTimeSec] = useState(0);
+  const [timeStore] = useState(() => createStore(() => 0));
   const isOnScreen = isActive && isScreenVisible;
   const contentFit = getClipFit(media, frame);
 
@@ -62,7 +74,7 @@ export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
   useKeyboardShortcuts(containerRef, isOnScreen ? { ' ': togglePause } : {});
 
   function seekTo(targetSec: number): void {
-    setTimeSec(targetSec);
+    timeStore.setState(targetSec);
     videoRef.current?.seekTo(targetSec);
   }
 
@@ -78,7 +90,7 @@ export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
         isActive={isActive}
         isPlaying={isOnScreen && !isPaused && !isDragging}
         isMuted={isMuted}
-        onTimeUpdate={setTimeSec}
+        onTimeUpdate={timeStore.setState}
       >
         <Pressable
           role="button"
@@ -95,13 +107,12 @@ export function ReelPlayback(props: ReelPlaybackProps): ReactElement {
         locations={[0, 0.62]}
         style={SCRIM_STYLE}
       />
-      {isActive && (
+      {hasControls && (
         <>
           {props.children}
           <View className="px-4" style={{ marginBottom: props.bottomInset }}>
-            <SeekBar
-              color="onMedia"
-              timeSec={timeSec}
+            <ReelSeekBar
+              timeStore={timeStore}
               durationSec={media.durationSec ?? 0}
               hasThumb={isPaused || isDragging}
               onSeek={seekTo}

@@ -9,22 +9,22 @@ import { usePostActions } from '../feed/usePostActions';
 import type { Reel } from './reel';
 import { ReelActions } from './ReelActions';
 import { ReelDetails } from './ReelDetails';
+import type { ReelPageState } from './ReelPager';
 import { ReelPlayback } from './ReelPlayback';
 
 /** In a lower frame the action column would reach the header. */
 const MIN_COLUMN_LAYOUT_HEIGHT = 540;
 
-interface ReelSlideProps {
+interface ReelSlideProps extends ReelPageState {
   reel: Reel;
   frame: Size;
   bottomInset: number;
-  isActive: boolean;
   onOpenComments(): void;
   onOpenMenu(): void;
 }
 
 export function ReelSlide(props: ReelSlideProps): ReactElement {
-  const { reel, frame, bottomInset, isActive, ...sheetHandlers } = props;
+  const { reel, frame, bottomInset, isActive, isSettled, ...sheetHandlers } = props;
   const { post, media } = reel;
   const { isSplit } = useWindowLayout();
   const actions = usePostActions(post);
@@ -43,6 +43,7 @@ export function ReelSlide(props: ReelSlideProps): ReactElement {
         frame={frame}
         bottomInset={bottomInset}
         isActive={isActive}
+        hasControls={isSettled}
         onDoubleTap={likePost}
       >
         <FadeInView pointerEvents="box-none">

@@ -59,8 +59,8 @@ export function ReelStage({
             activeIndex={activeIndex}
             height={frame.height}
             onStep={stepBy}
-            renderReel={(reel, isActive) => (
-              <ReelSlide {...slideProps} reel={reel} frame={frame} isActive={isActive} />
+            renderReel={(reel, pageState) => (
+              <ReelSlide {...slideProps} {...pageState} reel={reel} frame={frame} />
             )}
           />
         )}

@@ -3,6 +3,7 @@ import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 import { randomUUID } from 'node:crypto';
+import { useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -10,6 +11,7 @@ import { stubEndpoint } from '../../../../test/phone/apiStubs';
 import { enableFakeTimers } from '../../../../test/phone/fakeTimers';
 import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import { listLivePlayers } from '../../../../test/phone/videoDouble';
+import { VideoSurface } from '../../components/media/VideoSurface';
 import { InlineVideo } from '../../features/reels/InlineVideo';
 import { useSoundStore } from '../../features/reels/soundStore';
 import { STALL_TIMEOUT_MS } from '../../features/reels/useClipSource';
@@ -88,9 +90,19 @@ test('after each swipe three players exist and one plays', async () => {
   await renderReels();
   for (const index of [1, 2, 3]) {
     await dragPager(-400);
-    expect(getPostIndexes(listLivePlayers())).toEqual([index - 1, index, index + 1]);
+    await waitFor(() =>
+      expect(getPostIndexes(listLivePlayers())).toEqual([index - 1, index, index + 1]),
+    );
     expect(getPostIndexes(listPlayingPlayers())).toEqual([index]);
   }
+});
+
+test('the next reel plays before another player is created', async () => {
+  await renderReels();
+  enableFakeTimers();
+  await dragPager(-400);
+  act(() => jest.advanceTimersByTime(50));
+  expect(listLivePlayers()).toMatchObject([{ playing: false }, { playing: true }]);
 });
 
 test('a short drag stays on the reel', async () => {
@@ -173,6 +185,27 @@ test('Retry replaces a stalled player', async () => {
   fireEvent.press(screen.getByText('Retry'));
   expect(listLivePlayers()).not.toContain(stalledPlayer);
   expect(getPostIndexes(listPlayingPlayers())).toEqual([0]);
+});
+
+test('a player that is ready before effects run is reported as ready', async () => {
+  function ReadyEmitter() {
+    useLayoutEffect(() => listLivePlayers()[0].emitStatus('readyToPlay'), []);
+    return null;
+  }
+  const onStatusChange = jest.fn();
+  await renderApp(
+    <>
+      <VideoSurface
+        source="clip.mp4"
+        contentFit="cover"
+        isPlaying
+        isMuted
+        onStatusChange={onStatusChange}
+      />
+      <ReadyEmitter />
+    </>,
+  );
+  expect(onStatusChange).toHaveBeenLastCalledWith('ready');
 });
 
 test('of two feed videos in view, only one has a player', async () => {

@@ -95,13 +95,54 @@ test('photos are paged with arrows, liked by a double tap and opened by a tap', 
     altTexts: ['A manta', 'A wreck'],
   });
   const page = await openDevice(`/posts/${id}`, { member });
+  await expect(page.getByText('1 / 2')).toBeVisible();
   await getButton(page, 'A manta').dblclick();
-  await expect(getButton(page, 'Unlike')).toContainText('1');
+  await expect(getButton(page, 'Unlike, 1 like')).toContainText('1');
 
   await getButton(page, 'Next picture').click();
   await expect(getButton(page, 'Previous picture')).toBeVisible();
   await getButton(page, 'A wreck').click();
   await expect(page.getByRole('dialog').getByText('2 / 2')).toBeVisible();
+});
+
+test('a recycled row starts at the first photo of its new post', async ({ server, openDevice }) => {
+  const member = await server.createMember();
+  const albumNames = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H'].map((letter) => `Album ${letter}`);
+  for (const text of [...albumNames].reverse()) {
+    const photos = await Promise.all([1, 2, 3].map(() => uploadTestImage(member)));
+    const mediaKeys = photos.map((photo) => photo.key);
+    await createTestPost(member, { type: 'photo', text, mediaKeys });
+  }
+  const page = await openDevice('/feed');
+
+  for (const albumName of albumNames) {
+    const post = getPost(page, albumName);
+    await post.evaluate((row) => row.scrollIntoView());
+    await expect(post).toContainText('1 / 3');
+    // The rows of A to D are recycled both with and without a changed slide.
+    if (['Album B', 'Album C', 'Album D'].includes(albumName)) continue;
+    await getButton(post, 'Next picture').click();
+    await expect(post).toContainText('2 / 3');
+  }
+});
+
+test('an open post shows a comment that its author is notified of', async ({
+  server,
+  openDevice,
+}) => {
+  const member = await server.createMember();
+  const { id } = await createTestPost(member);
+  const page = await openDevice('/api/health', { member });
+  const socketReady = page
+    .waitForEvent('websocket')
+    .then((socket) => socket.waitForEvent('framereceived'));
+  await page.goto(`/posts/${id}`);
+  await socketReady;
+  await expect(page.getByText('No comments yet')).toBeVisible();
+
+  await createTestComment(await server.createMember(), id, { text: 'Which lens?' });
+
+  await expect(page.getByTestId('comment')).toContainText('Which lens?');
 });
 
 test('a wide window shows the comments beside the feed and keeps an unsent reply', async ({
@@ -115,7 +156,7 @@ test('a wide window shows the comments beside the feed and keeps an unsent reply
   const { id, text } = await createTestPost(author, { text: 'Mantas all morning' });
   await createTestComment(author, id, { text: 'Ask me anything' });
   const page = await openDevice('/feed', { member, viewport: VIEWPORTS.tablet });
-  const commentButton = getButton(getPost(page.getByTestId('list-pane'), text), 'Comments');
+  const commentButton = getButton(getPost(page.getByTestId('list-pane'), text), /^Comments/);
   const commentField = page.getByRole('textbox', { name: 'Add a comment' });
   await commentButton.click();
   await getButton(page, 'Reply').click();
@@ -129,7 +170,7 @@ test('a wide window shows the comments beside the feed and keeps an unsent reply
     'How deep were they?',
   ]);
   await expect(commentField).toBeEmpty();
-  await expect(commentButton).toContainText('2');
+  await expect(commentButton).toHaveAccessibleName('Comments, 2');
 });
 
 test('a guest follows a tag and searches for a two-character Korean word', async ({

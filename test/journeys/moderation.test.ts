@@ -23,6 +23,7 @@ test('a reported message is hidden, its author is told, and it is restored', asy
   const caseCard = moderatorPage.getByTestId('report-case').filter({ hasText: text });
   await caseCard.getByRole('button', { name: 'Hide' }).click();
   await expect(caseCard).toBeHidden();
+  await expect(recipientPage.getByTestId('message')).toContainText('Hidden by a moderator');
 
   const authorPage = await openDevice('/notifications', { member: author });
   await authorPage.getByText('A moderator hid one of your messages.').click();
@@ -32,6 +33,5 @@ test('a reported message is hidden, its author is told, and it is restored', asy
   await expect(caseCard).toContainText(`Hidden by ${moderator.handle}`);
   await caseCard.getByRole('button', { name: 'Restore' }).click();
   await expect(caseCard).toContainText(`Restored by ${moderator.handle}`);
-  await authorPage.reload();
   await expect(authorPage.getByTestId('message')).toContainText(text);
 });

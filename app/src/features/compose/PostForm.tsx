@@ -11,6 +11,7 @@ import { TextField } from '../../components/fields/TextField';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Notice } from '../../components/Notice';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { describeError } from '../../lib/errorMessages';
@@ -95,6 +96,11 @@ export function PostForm({ editor, onSubmitted }: PostFormProps): ReactElement {
         <Notice tone="warning" message={t('common:errors.invalid_input')} />
       ) : (
         <SubmissionStatus submission={submission} onCancel={() => editor.cancelUpload()} />
+      )}
+      {!isOnline && (
+        <Text variant="caption" className="text-center">
+          {t('submit.offline')}
+        </Text>
       )}
       <Button
         label={submission.status === 'failed' ? t('common:actions.retry') : submitLabel}

@@ -19,12 +19,14 @@ export function SubmissionStatus({
 }: SubmissionStatusProps): ReactElement | null {
   const { t } = useTranslation(['compose', 'common']);
   if (submission.status === 'failed') {
-    return (
-      <Notice
-        tone="danger"
-        message={t('submit.failed', { reason: describeError(submission.error) })}
-      />
-    );
+    const { error, interruptedUpload } = submission;
+    const reason = describeError(error);
+    if (!interruptedUpload || interruptedUpload.fileNumber === 1) {
+      return <Notice tone="danger" message={t('submit.failed', { reason })} />;
+    }
+    const { fileNumber, fileCount } = interruptedUpload;
+    const progress = t('submit.partlyUploaded', { uploadedCount: fileNumber - 1, fileCount });
+    return <Notice tone="danger" message={`${reason}\n${progress}`} />;
   }
   if (submission.status !== 'uploading') return null;
   const { fileNumber, fileCount, fraction } = submission;

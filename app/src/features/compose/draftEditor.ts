@@ -10,11 +10,18 @@ import { showErrorToast } from '../../services/toast';
 import { cacheSubmittedPost } from '../feed/postCache';
 import { buildPostContent, type PostDraft } from './postDraft';
 
+interface UploadProgress {
+  status: 'uploading';
+  fileNumber: number;
+  fileCount: number;
+  fraction: number;
+}
+
 export type Submission =
   | { status: 'idle' }
-  | { status: 'uploading'; fileNumber: number; fileCount: number; fraction: number }
+  | UploadProgress
   | { status: 'sending' }
-  | { status: 'failed'; error: unknown }
+  | { status: 'failed'; error: unknown; interruptedUpload?: UploadProgress }
   | { status: 'done' };
 
 interface EditorState {
@@ -73,7 +80,11 @@ export class DraftEditor {
       await Promise.all(listLocalMedia(draft).map(deleteLocalMedia));
       this.setSubmission({ status: 'done' });
     } catch (error) {
-      this.setSubmission(isCancel(error) ? { status: 'idle' } : { status: 'failed', error });
+      const progress = this.store.getState().submission;
+      const interruptedUpload = progress.status === 'uploading' ? progress : undefined;
+      this.setSubmission(
+        isCancel(error) ? { status: 'idle' } : { status: 'failed', error, interruptedUpload },
+      );
     } finally {
       // Silences progress events that a native upload task delivers after it has ended.
       this.cancelUpload();

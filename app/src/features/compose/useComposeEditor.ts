@@ -12,6 +12,7 @@ import {
   hasDraftContent,
   type PostDraft,
 } from './postDraft';
+import { useSubmissionStore } from './submissionStore';
 
 const editorsByUserId = new Map<string, DraftEditor>();
 
@@ -31,6 +32,9 @@ async function restoreEditor(userId: string): Promise<DraftEditor> {
   const storage = createAccountValue<PostDraft>(userId, 'postDraft');
   const storedDraft = await storage.read().catch(showErrorToast);
   const editor = new DraftEditor(userId, storedDraft ?? createEmptyDraft(randomUUID()), storage);
+  editor.store.subscribe(({ submission }) =>
+    useSubmissionStore.setState({ [userId]: submission.status }),
+  );
   editorsByUserId.set(userId, editor);
   return editor;
 }

@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { showErrorToast } from '../../services/toast';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { runAsMember } from '../../stores/signInIntentStore';
+import { PendingPostNotice } from '../compose/PendingPostNotice';
 import { keepFirstPage } from './postCache';
 import { PostList } from './PostList';
 import { usePosts } from './postQueries';
@@ -77,6 +78,7 @@ export function FeedList({ onOpenPost }: { onOpenPost(postId: string): void }): 
   };
   return (
     <View className="flex-1">
+      {user && <PendingPostNotice userId={user.id} />}
       <PostList
         ref={list}
         filter={filter}

@@ -18,7 +18,7 @@ interface MediaCarouselProps {
   media: PostMedia[];
   size: { width: number; height: number };
   index: number;
-  renderSlide(item: PostMedia, index: number): ReactElement;
+  renderSlide(item: PostMedia, index: number): ReactElement | null;
   onScrollStart(): void;
   onIndexChange(index: number): void;
 }
@@ -51,7 +51,6 @@ export function MediaCarousel({
         overscrollEnabled={false}
         renderWindowSize={3}
         style={size}
-        keyExtractor={(item) => item.key}
         renderItem={(slide) => <View style={size}>{renderSlide(slide.item, slide.index)}</View>}
         onConfigurePanGesture={configurePanGesture}
         onScrollStart={onScrollStart}

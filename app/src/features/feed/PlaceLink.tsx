@@ -28,7 +28,7 @@ export function PlaceLink({ post, color: colorOverride }: PlaceLinkProps): React
   const href = getPlaceHref(post);
   const linkColor = post.resortId ? 'resort' : 'accent';
   const color = colorOverride ?? (href ? linkColor : 'muted');
-  const className = 'min-h-8 shrink flex-row items-center gap-1';
+  const className = 'min-h-12 shrink flex-row items-center gap-1';
   const content = (
     <>
       <Icon
@@ -43,7 +43,7 @@ export function PlaceLink({ post, color: colorOverride }: PlaceLinkProps): React
   );
   if (!href) return <View className={className}>{content}</View>;
   return (
-    <Touchable hitSlop={8} onPress={() => router.push(href)} className={className}>
+    <Touchable onPress={() => router.push(href)} className={className}>
       {content}
     </Touchable>
   );

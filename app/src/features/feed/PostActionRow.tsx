@@ -21,12 +21,7 @@ function ActionPill({ icon, label, count = 0, isActive, onPress }: ActionPillPro
   const countText = useFormatters().formatNumber(count);
   const color = isActive ? 'danger' : 'title';
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={count > 0 ? countText : undefined}
-      onPress={() => onPress()}
-      className="min-h-12 justify-center"
-    >
+    <Touchable aria-label={label} onPress={() => onPress()} className="min-h-12 justify-center">
       <View
         className={clsx(
           'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full px-3',
@@ -56,19 +51,26 @@ export function PostActionRow({
   onOpenComments,
 }: PostActionRowProps): ReactElement {
   const { t } = useTranslation(['feed', 'common']);
-  const { isLiked, isSaved } = actions;
+  const { isLiked, isSaved, likeCount } = actions;
+  const likeLabel = t(isLiked ? 'post.unlike' : 'post.like');
   return (
     <View className="flex-row items-center gap-2 pl-4 pr-1">
       <ActionPill
         icon={isLiked ? 'heart' : 'heart-outline'}
-        label={t(isLiked ? 'post.unlike' : 'post.like')}
-        count={actions.likeCount}
+        label={
+          likeCount > 0
+            ? t('post.withLikeCount', { label: likeLabel, count: likeCount })
+            : likeLabel
+        }
+        count={likeCount}
         isActive={isLiked}
         onPress={actions.toggleLike}
       />
       <ActionPill
         icon="chat-outline"
-        label={t('comments.title')}
+        label={
+          commentCount > 0 ? t('comments.withCount', { total: commentCount }) : t('comments.title')
+        }
         count={commentCount}
         onPress={onOpenComments}
       />

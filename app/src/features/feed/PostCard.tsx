@@ -55,9 +55,8 @@ function PostExcerpt({ post, onPress }: { post: Post; onPress(): void }): ReactE
       />
       {isTruncated && (
         <Touchable
-          hitSlop={8}
           onPress={() => setExpandedPostId(post.id)}
-          className="min-h-8 justify-center self-start"
+          className="-my-2 min-h-12 min-w-12 justify-center self-start"
         >
           <Text variant="label" color="muted">
             {t('post.readMore')}

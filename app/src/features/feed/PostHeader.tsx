@@ -52,7 +52,7 @@ export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?(): void
         />
       </View>
       {(post.place !== null || post.rating !== null) && (
-        <View className="-mb-1.5 flex-row items-center gap-2 px-4">
+        <View className="-mb-2 min-h-8 flex-row items-center gap-2 px-4">
           <PlaceLink post={post} />
           {post.rating !== null && <Stars rating={post.rating} />}
         </View>

@@ -1,6 +1,6 @@
 import type { Post, PostMedia } from '@sumbi/core/posts/post';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { lazy, Suspense, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { ImageViewer } from '../../components/media/ImageViewer';
@@ -10,11 +10,17 @@ import { useDoubleTap } from '../../hooks/useDoubleTap';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { InlineVideo } from '../reels/InlineVideo';
 import { LikeBurst } from './LikeBurst';
-import { MediaCarousel } from './MediaCarousel';
+import { useRecyclingKey } from './useRecyclingKey';
+
+// Keeps the carousel library out of the first-load bundle.
+const MediaCarousel = lazy(async () => ({
+  default: (await import('./MediaCarousel')).MediaCarousel,
+}));
 
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;
 const MAX_WINDOW_HEIGHT_SHARE = 0.7;
+const PRELOADED_SLIDE_COUNT = 2;
 
 interface PostMediaFrameProps {
   post: Post;
@@ -24,9 +30,12 @@ interface PostMediaFrameProps {
 
 interface SlidesProps extends PostMediaFrameProps {
   size: { width: number; height: number };
+  hasInteracted: boolean;
+  onInteract(): void;
 }
 
-function Slides({ post, size, isActive, onLike }: SlidesProps): ReactElement {
+function Slides(props: SlidesProps): ReactElement {
+  const { post, size, isActive, hasInteracted, onInteract, onLike } = props;
   const { t } = useTranslation('feed');
   const [index, setIndex] = useState(0);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -47,15 +56,18 @@ function Slides({ post, size, isActive, onLike }: SlidesProps): ReactElement {
   });
 
   function handlePress(): void {
+    onInteract();
     // A browser also reports a click at the end of a mouse drag.
     if (!isSwiping.current) handleTap();
   }
 
-  function renderSlide(item: PostMedia, slideIndex: number): ReactElement {
+  function renderSlide(item: PostMedia, slideIndex: number): ReactElement | null {
+    if (!hasInteracted && slideIndex >= PRELOADED_SLIDE_COUNT) return null;
     const isCurrent = slideIndex === index;
     if (item.kind === 'video') {
       return (
         <InlineVideo
+          key={item.key}
           {...size}
           media={item}
           isActive={isActive && isCurrent}
@@ -87,19 +99,23 @@ function Slides({ post, size, isActive, onLike }: SlidesProps): ReactElement {
       {post.media.length === 1 ? (
         renderSlide(currentItem, index)
       ) : (
-        <MediaCarousel
-          media={post.media}
-          size={size}
-          index={index}
-          renderSlide={renderSlide}
-          onScrollStart={() => {
-            isSwiping.current = true;
-          }}
-          onIndexChange={(settledIndex) => {
-            isSwiping.current = false;
-            setIndex(settledIndex);
-          }}
-        />
+        <Suspense fallback={renderSlide(currentItem, index)}>
+          <MediaCarousel
+            media={post.media}
+            size={size}
+            index={index}
+            renderSlide={renderSlide}
+            onScrollStart={() => {
+              isSwiping.current = true;
+              onInteract();
+            }}
+            onIndexChange={(settledIndex) => {
+              isSwiping.current = false;
+              if (settledIndex > 0) onInteract();
+              setIndex(settledIndex);
+            }}
+          />
+        </Suspense>
       )}
       {doubleTapCount > 0 && <LikeBurst key={doubleTapCount} />}
       {isViewerOpen && (
@@ -117,27 +133,27 @@ function Slides({ post, size, isActive, onLike }: SlidesProps): ReactElement {
 export function PostMediaFrame(props: PostMediaFrameProps): ReactElement | null {
   const { media } = props.post;
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;
-  const [width, measureWidth] = useMeasuredWidth();
+  const [rowWidth, measureRow] = useMeasuredWidth();
+  // Mounting a carousel is expensive, so a recycled row keeps one that the reader has not touched.
+  const { key, isDirty, markDirty } = useRecyclingKey(media.map((item) => item.key).join());
   const [cover] = media;
   if (!cover) return null;
   const aspectRatio = Math.min(
     Math.max(cover.width / cover.height, MIN_ASPECT_RATIO),
     MAX_ASPECT_RATIO,
   );
+  const maxWidth = maxHeight * aspectRatio;
+  const width = Math.min(rowWidth, maxWidth);
   return (
-    <View className="mt-1 items-center bg-media">
-      <View
-        testID="post-media"
-        className="w-full"
-        style={{ maxWidth: maxHeight * aspectRatio }}
-        onLayout={measureWidth}
-      >
+    <View testID="post-media" className="mt-1 items-center bg-media" onLayout={measureRow}>
+      <View className="w-full" style={{ maxWidth }}>
         <View className="w-full" style={{ aspectRatio }} />
         {width > 0 && (
-          // The key resets the current slide when a list recycles the row, and after an edit.
           <Slides
+            key={key}
             {...props}
-            key={media.map((item) => item.key).join()}
+            hasInteracted={isDirty}
+            onInteract={markDirty}
             size={{ width, height: width / aspectRatio }}
           />
         )}

@@ -10,7 +10,9 @@ export const postKeys = {
   lists: ['posts', 'list'],
   list: (filter: PostFilter): QueryKey => ['posts', 'list', filter],
   newest: (filter: PostFilter): QueryKey => ['posts', 'newest', filter],
+  details: ['posts', 'detail'],
   detail: (postId: string): QueryKey => ['posts', 'detail', postId],
+  commentLists: ['posts', 'comments'],
   comments: (postId: string): QueryKey => ['posts', 'comments', postId],
   tags: (query: string): QueryKey => ['posts', 'tags', query],
 };

@@ -12,6 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
 import { callApi } from '../../services/api/api';
 import { PERSISTED_QUERY, queryClient } from '../../services/queryClient';
@@ -50,11 +51,17 @@ function fetchMessagePage(threadId: string, cursor?: string): Promise<Page<Messa
   });
 }
 
+/** The first response replaces the cached history, which can hold messages that were hidden since. */
 export function useMessageHistory(threadId: string): UseQueryResult<MessageHistory> {
+  const fetchedThreadId = useRef<string>(undefined);
   return useQuery({
     queryKey: messageKeys.history(threadId),
     queryFn: async ({ queryKey }) => {
       const newestPage = await fetchMessagePage(threadId);
+      if (fetchedThreadId.current !== threadId) {
+        fetchedThreadId.current = threadId;
+        return newestPage;
+      }
       return mergeNewestPage(queryClient.getQueryData<MessageHistory>(queryKey), newestPage);
     },
     staleTime: 0,

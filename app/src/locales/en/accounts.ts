@@ -28,8 +28,8 @@ export const accounts = {
     code: '{{length}}-digit code',
   },
   signIn: {
-    title: 'Welcome back',
-    subtitle: 'Your log and your buddies are waiting.',
+    title: 'Welcome to Sumbi',
+    subtitle: 'Sign in or join to log, post and book.',
     action: 'Sign in',
     or: 'or',
     magicLink: 'E-mail me a link',

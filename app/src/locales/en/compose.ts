@@ -66,5 +66,13 @@ export const compose = {
     saved: 'Post updated',
     uploading: 'Uploading {{fileNumber}} of {{fileCount}} · {{percent}}%',
     failed: 'Couldn’t finish sending your post. {{reason}}',
+    partlyUploaded:
+      'Uploaded so far: {{uploadedCount}} of {{fileCount}}. Retry sends only the rest.',
+    offline: 'You can post once you’re back online.',
+  },
+  pending: {
+    sending: 'Sending your post…',
+    failed: 'Your post didn’t finish sending.',
+    open: 'Open draft',
   },
 };

@@ -32,6 +32,8 @@ export const feed = {
     linkCopied: 'Link copied',
     missingTitle: 'This post isn’t available',
     missingHint: 'It may have been deleted or hidden.',
+    withLikeCount_one: '{{label}}, {{count}} like',
+    withLikeCount_other: '{{label}}, {{count}} likes',
   },
   media: {
     image: 'Photo by {{name}}',
@@ -68,6 +70,7 @@ export const feed = {
     deleteTitle: 'Delete this comment?',
     deleteMessage: 'Any replies to it are deleted too.',
     deleteReplyMessage: 'This can’t be undone.',
+    withCount: 'Comments, {{total}}',
   },
   search: {
     placeholder: 'Divers, sites, #tags, posts',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const accounts: Translation<typeof english> = {
   errors: {
-    handle_taken: 'このユーザー名はすでに使われています。',
+    handle_taken: 'このユーザーIDはすでに使われています。',
     invalid_credentials: 'メールアドレスまたはパスワードが違います。',
     wrong_password: 'パスワードが違います。',
     email_taken:
@@ -31,8 +31,8 @@ export const accounts: Translation<typeof english> = {
     code: '{{length}}桁のコード',
   },
   signIn: {
-    title: 'おかえりなさい',
-    subtitle: 'ログとバディが待っています。',
+    title: 'Sumbiへようこそ',
+    subtitle: 'ログも投稿も予約もできます。',
     action: 'ログイン',
     or: 'または',
     magicLink: 'メールでリンクを受け取る',
@@ -55,7 +55,7 @@ export const accounts: Translation<typeof english> = {
       'アカウントにメールアドレスがないため、再ログインできなくなります。先に設定で追加してください。',
   },
   mail: {
-    title: 'メールをご確認ください',
+    title: 'メールを送りました',
     sent: '{{email}} にリンクとコードを送りました。リンクを開くか、ここにコードを入力してください。',
     continue: '続ける',
     resend: 'メールを再送する',

@@ -11,9 +11,9 @@ export const compose: Translation<typeof english> = {
     rating_required: 'レビューには評価が必要です。',
     review_place_required: 'レビューする公開ポイントまたはリゾートを選んでください。',
     one_place_only: 'ポイントかリゾートのどちらかを選んでください。',
-    post_photo_required: '写真を1枚以上追加するか、ストーリーとして投稿してください。',
+    post_photo_required: '写真を1枚以上追加するか、体験記として投稿してください。',
     post_video_required: '動画を追加してください。',
-    story_text_required: 'ストーリーの本文を入力してください。',
+    story_text_required: '体験記の本文を入力してください。',
   },
   title: '新規投稿',
   editTitle: '投稿を編集',
@@ -49,7 +49,7 @@ export const compose: Translation<typeof english> = {
   dive: {
     add: 'ログを添付',
     addHint: 'ログの水深や時間などを表示します',
-    title: 'シェアする項目を選ぶ',
+    title: 'シェアする項目',
     privacyHint: 'メモとGPS位置は公開されません。',
     remove: 'ログの添付を外す',
   },
@@ -69,5 +69,13 @@ export const compose: Translation<typeof english> = {
     saved: '投稿を更新しました',
     uploading: 'アップロード中 {{fileNumber}}/{{fileCount}} · {{percent}}%',
     failed: '投稿の送信を完了できませんでした。{{reason}}',
+    partlyUploaded:
+      '{{fileCount}}件中{{uploadedCount}}件はアップロード済みです。再試行では残りだけを送ります。',
+    offline: '接続が戻ったら投稿できます。',
+  },
+  pending: {
+    sending: '投稿を送信しています…',
+    failed: '投稿の送信が完了していません。',
+    open: '下書きを開く',
   },
 };

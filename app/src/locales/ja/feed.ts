@@ -22,7 +22,7 @@ export const feed: Translation<typeof english> = {
     photo: '写真',
     video: '動画',
     review: 'レビュー',
-    story: 'ストーリー',
+    story: '体験記',
   },
   post: {
     title: '投稿',
@@ -35,6 +35,7 @@ export const feed: Translation<typeof english> = {
     linkCopied: 'リンクをコピーしました',
     missingTitle: 'この投稿は表示できません',
     missingHint: '削除されたか、非表示になった可能性があります。',
+    withLikeCount_other: '{{label}}、いいね{{count}}件',
   },
   media: {
     image: '{{name}}さんの写真',
@@ -71,6 +72,7 @@ export const feed: Translation<typeof english> = {
     deleteTitle: 'このコメントを削除しますか？',
     deleteMessage: '返信も一緒に削除されます。',
     deleteReplyMessage: '元に戻すことはできません。',
+    withCount: 'コメント{{total}}件',
   },
   search: {
     placeholder: 'ダイバー、ポイント、#タグ',

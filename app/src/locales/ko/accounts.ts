@@ -30,8 +30,8 @@ export const accounts: Translation<typeof english> = {
     code: '{{length}}자리 코드',
   },
   signIn: {
-    title: '다시 만나 반가워요',
-    subtitle: '로그와 버디가 기다리고 있어요.',
+    title: '어서 오세요',
+    subtitle: '로그인하거나 가입하고 함께해요.',
     action: '로그인',
     or: '또는',
     magicLink: '이메일로 링크 받기',

@@ -69,5 +69,13 @@ export const compose: Translation<typeof english> = {
     saved: '게시물을 수정했어요',
     uploading: '업로드 중 {{fileNumber}}/{{fileCount}} · {{percent}}%',
     failed: '게시물 전송을 마치지 못했어요. {{reason}}',
+    partlyUploaded:
+      '{{fileCount}}개 중 {{uploadedCount}}개를 올렸어요. 다시 시도하면 나머지만 보내요.',
+    offline: '다시 연결되면 게시할 수 있어요.',
+  },
+  pending: {
+    sending: '게시물을 보내는 중이에요…',
+    failed: '게시물 전송이 끝나지 않았어요.',
+    open: '열기',
   },
 };

@@ -35,6 +35,7 @@ export const feed: Translation<typeof english> = {
     linkCopied: '링크를 복사했어요',
     missingTitle: '게시물을 볼 수 없어요',
     missingHint: '삭제되었거나 숨겨진 게시물일 수 있어요.',
+    withLikeCount_other: '{{label}}, 좋아요 {{count}}개',
   },
   media: {
     image: '{{name}} 님의 사진',
@@ -71,6 +72,7 @@ export const feed: Translation<typeof english> = {
     deleteTitle: '댓글을 삭제할까요?',
     deleteMessage: '달린 답글도 함께 삭제돼요.',
     deleteReplyMessage: '삭제하면 되돌릴 수 없어요.',
+    withCount: '댓글 {{total}}개',
   },
   search: {
     placeholder: '다이버, 포인트, #태그, 게시물',

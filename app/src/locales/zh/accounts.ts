@@ -30,8 +30,8 @@ export const accounts: Translation<typeof english> = {
     code: '{{length}} 位验证码',
   },
   signIn: {
-    title: '欢迎回来',
-    subtitle: '你的日志和潜伴都在等你。',
+    title: '欢迎来到 Sumbi',
+    subtitle: '登录或注册，即可记录、分享和预订。',
     action: '登录',
     or: '或',
     magicLink: '通过邮件链接登录',

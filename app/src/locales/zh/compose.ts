@@ -69,5 +69,12 @@ export const compose: Translation<typeof english> = {
     saved: '动态已更新',
     uploading: '正在上传 {{fileNumber}}/{{fileCount}} · {{percent}}%',
     failed: '动态未能发送完成。{{reason}}',
+    partlyUploaded: '已上传 {{uploadedCount}}/{{fileCount}}，重试时只发送剩余文件。',
+    offline: '恢复网络后即可发布。',
+  },
+  pending: {
+    sending: '正在发送动态…',
+    failed: '动态尚未发送完成。',
+    open: '打开草稿',
   },
 };

@@ -35,6 +35,7 @@ export const feed: Translation<typeof english> = {
     linkCopied: '链接已复制',
     missingTitle: '无法查看这条动态',
     missingHint: '它可能已被删除或隐藏。',
+    withLikeCount_other: '{{label}}，{{count}} 个赞',
   },
   media: {
     image: '{{name}}的照片',
@@ -71,6 +72,7 @@ export const feed: Translation<typeof english> = {
     deleteTitle: '删除这条评论？',
     deleteMessage: '它的回复也会一并删除。',
     deleteReplyMessage: '删除后无法恢复。',
+    withCount: '评论，{{total}} 条',
   },
   search: {
     placeholder: '潜水员、潜点、#话题、动态',

@@ -1,4 +1,5 @@
 import { ApiError } from '@sumbi/core/contract/errors';
+import { memberEndpoints } from '@sumbi/core/members/endpoints';
 import { diveFactsSchema } from '@sumbi/core/posts/diveFacts';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -94,12 +95,12 @@ describe('Feed', () => {
       () => new Promise((_resolve, reject) => (refuseLike = reject)),
     );
     await openApp('/feed');
-    await pressButton('Like');
-    expect(screen.getByRole('button', { name: 'Unlike' })).toHaveTextContent(/5/);
+    await pressButton('Like, 4 likes');
+    expect(screen.getByRole('button', { name: 'Unlike, 5 likes' })).toHaveTextContent(/5/);
 
     await waitFor(() => expect(likePost).toHaveBeenCalled());
     await act(async () => refuseLike(new ApiError('not_found')));
-    expect(await screen.findByRole('button', { name: 'Like' })).toHaveTextContent(/4/);
+    expect(await screen.findByRole('button', { name: 'Like, 4 likes' })).toHaveTextContent(/4/);
   });
 
   test('likes a post on a double tap in its carousel', async () => {
@@ -107,6 +108,7 @@ describe('Feed', () => {
     const likePost = stubEndpoint(postEndpoints.likePost, () => ({ isLiked: true, likeCount: 1 }));
     await openApp('/feed');
     await measureMediaFrames();
+    await screen.findByText('1 / 2');
     const photo = await screen.findByRole('button', { name: 'A manta' });
     fireEvent.press(photo);
     fireEvent.press(photo);
@@ -155,6 +157,20 @@ test('a failed comment is sent with the same id after a restart', async () => {
 });
 
 describe('Compose', () => {
+  test('completes an unfinished @mention with the chosen member', async () => {
+    const members = [buildUser({ handle: 'umi_sato', displayName: 'Umi' })];
+    stubEndpoint(memberEndpoints.searchMembers, ({ query }) => ({
+      items: query.q === 'um' ? members : [],
+      nextCursor: null,
+    }));
+    await openApp('/compose');
+
+    fireEvent.changeText(await screen.findByLabelText('Text'), 'Diving with @um');
+    await pressButton('Umi @umi_sato');
+
+    expect(screen.getByLabelText('Text')).toHaveProp('value', 'Diving with @umi_sato ');
+  });
+
   test('deletes the stored draft and its files once it is posted', async () => {
     const user = buildUser();
     const storage = await storePhotoDraft(user);

@@ -39,7 +39,7 @@ export function CommentRow({
   return (
     <View
       testID="comment"
-      className={clsx('flex-row items-start pr-1 pt-2', isIndented ? 'pl-12' : 'pl-2.5')}
+      className={clsx('flex-row items-start pr-1 pt-1', isIndented ? 'pl-12' : 'pl-2.5')}
     >
       <Touchable
         aria-label={author.displayName}
@@ -57,14 +57,13 @@ export function CommentRow({
         </View>
         <LinkedText text={comment.text} onNavigate={onNavigate} />
         {comment.status === 'hidden' ? (
-          <Text variant="caption" color="warning">
+          <Text variant="caption" color="warning" className="pb-2">
             {t('underReview')}
           </Text>
         ) : (
           <Touchable
-            hitSlop={8}
             onPress={() => onReply(comment)}
-            className="min-h-8 min-w-12 justify-center self-start"
+            className="-mt-2 min-h-12 min-w-12 justify-center self-start"
           >
             <Text variant="label" color="muted">
               {t('comments.reply')}

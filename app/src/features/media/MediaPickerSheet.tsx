@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import type { LocalMedia } from '../../services/media/localMedia';
 import { useMediaPicker, type PickerState } from './useMediaPicker';
+import { usePhotoCamera } from './usePhotoCamera';
 
 interface MediaPickerSheetProps {
   visible: boolean;
@@ -51,6 +52,8 @@ function PickerOptions(props: MediaPickerSheetProps): ReactElement {
     props.onClose();
     props.onPicked(items);
   });
+  const { viewfinder, takePhoto } = usePhotoCamera();
+  if (viewfinder) return viewfinder;
   const allowsVideo = kinds.includes('video');
   const allowsTrimming = Platform.OS === 'ios';
   const singleVideo = { kinds: ['video'], maxCount: 1, allowsTrimming } as const;
@@ -73,7 +76,7 @@ function PickerOptions(props: MediaPickerSheetProps): ReactElement {
           {...rowProps}
           icon="camera-outline"
           title={t('picker.takePhoto')}
-          onPress={() => pickMedia({ source: 'camera', kinds: ['image'], maxCount: 1 })}
+          onPress={() => pickMedia({ source: 'camera', kinds: ['image'], maxCount: 1 }, takePhoto)}
         />
       )}
       {allowsVideo && (

@@ -19,7 +19,8 @@ export type PickerState =
 
 interface MediaPicker {
   state: PickerState;
-  pickMedia(request: PickRequest): Promise<void>;
+  /** `readAssets` replaces the system's picker. */
+  pickMedia(request: PickRequest, readAssets?: typeof pickAssets): Promise<void>;
 }
 
 /** Calls `onPicked` with the accepted files. A refused file does not discard the others. */
@@ -27,8 +28,11 @@ export function useMediaPicker(onPicked: (items: LocalMedia[]) => void): MediaPi
   const { t } = useTranslation('media');
   const [state, setState] = useState<PickerState>({ status: 'idle' });
 
-  async function runPicker(request: PickRequest): Promise<PickerState> {
-    const assets = await pickAssets(request);
+  async function runPicker(
+    request: PickRequest,
+    readAssets: typeof pickAssets,
+  ): Promise<PickerState> {
+    const assets = await readAssets(request);
     if (assets === PERMISSION_DENIED) return { status: 'denied', source: request.source };
     const { importAsset } = await import('../../services/media/importAsset');
     // Browsers and older Android pickers ignore the selection limit.
@@ -49,10 +53,10 @@ export function useMediaPicker(onPicked: (items: LocalMedia[]) => void): MediaPi
     return { status: 'idle' };
   }
 
-  async function pickMedia(request: PickRequest): Promise<void> {
+  async function pickMedia(request: PickRequest, readAssets = pickAssets): Promise<void> {
     setState({ status: 'picking' });
     try {
-      setState(await runPicker(request));
+      setState(await runPicker(request, readAssets));
     } catch {
       setState({ status: 'failed', message: t(`picker.failed.${request.source}`) });
     }

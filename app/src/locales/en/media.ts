@@ -45,6 +45,7 @@ export const media = {
       camera: 'The camera isn’t available. Choose from your library instead.',
       library: 'That file couldn’t be opened. Try another photo or video.',
     },
+    switchCamera: 'Switch camera',
   },
   cover: {
     title: 'Choose a cover',

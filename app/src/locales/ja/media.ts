@@ -46,6 +46,7 @@ export const media: Translation<typeof english> = {
       camera: 'カメラを使用できません。ライブラリから選んでください。',
       library: 'ファイルを開けませんでした。別の写真や動画を選んでください。',
     },
+    switchCamera: 'カメラを切り替える',
   },
   cover: {
     title: 'カバーを選ぶ',

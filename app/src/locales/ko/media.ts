@@ -47,6 +47,7 @@ export const media: Translation<typeof english> = {
       camera: '카메라를 사용할 수 없어요. 앨범에서 선택해 주세요.',
       library: '파일을 열 수 없어요. 다른 사진이나 영상을 선택해 주세요.',
     },
+    switchCamera: '카메라 전환',
   },
   cover: {
     title: '커버 선택',

@@ -46,6 +46,7 @@ export const media: Translation<typeof english> = {
       camera: '相机不可用，请从相册选择。',
       library: '无法打开该文件，请换一张照片或一段视频。',
     },
+    switchCamera: '切换摄像头',
   },
   cover: {
     title: '选择封面',

@@ -5,7 +5,7 @@ import { createSerialQueue } from '../../lib/serialQueue';
 import { callApi } from '../../services/api/api';
 import { queryClient } from '../../services/queryClient';
 import { showErrorToast } from '../../services/toast';
-import { useSessionStore } from '../../stores/sessionStore';
+import { subscribeToAccountChange } from '../../stores/sessionStore';
 import { postKeys, updateCachedPost } from './postCache';
 
 const ENDPOINTS = {
@@ -27,9 +27,7 @@ interface ReactionState {
  */
 const useReactionStore = create<Record<string, ReactionState | undefined>>(() => ({}));
 
-useSessionStore.subscribe((session, previous) => {
-  if (session.user?.id !== previous.user?.id) useReactionStore.setState({}, true);
-});
+subscribeToAccountChange(() => useReactionStore.setState({}, true));
 
 // A like and an unlike in quick succession must reach the server in that order.
 const runInOrder = createSerialQueue();

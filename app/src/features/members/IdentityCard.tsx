@@ -30,9 +30,7 @@ export function IdentityCard({ member, children }: IdentityCardProps): ReactElem
             <Text variant="title" role="heading" aria-level={2}>
               {member.displayName}
             </Text>
-            <Text variant="caption">
-              {member.followsViewer ? `${handle} · ${t('profile.followsYou')}` : handle}
-            </Text>
+            <Text variant="caption">{handle}</Text>
           </View>
         </View>
         <View className="flex-row flex-wrap gap-2">
@@ -44,6 +42,7 @@ export function IdentityCard({ member, children }: IdentityCardProps): ReactElem
           {member.membership === 'active' && (
             <Badge tone="success" icon="star-four-points" label={t('profile.membershipBadge')} />
           )}
+          {member.followsViewer && <Badge label={t('profile.followsYou')} />}
         </View>
         {member.bio !== '' && <Text selectable>{member.bio}</Text>}
         {children}

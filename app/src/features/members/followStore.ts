@@ -4,7 +4,7 @@ import { createSerialQueue } from '../../lib/serialQueue';
 import { callApi } from '../../services/api/api';
 import { queryClient } from '../../services/queryClient';
 import { showErrorToast } from '../../services/toast';
-import { useSessionStore } from '../../stores/sessionStore';
+import { subscribeToAccountChange, useSessionStore } from '../../stores/sessionStore';
 import { postKeys } from '../feed/postCache';
 import { memberKeys } from './memberKeys';
 
@@ -14,8 +14,7 @@ const useFollowStore = create<Record<string, boolean | undefined>>(() => ({}));
 /** The states that the server has acknowledged. A refused change rolls back to them. */
 const acknowledgedStates = new Map<string, boolean>();
 
-useSessionStore.subscribe((session, previous) => {
-  if (session.user?.id === previous.user?.id) return;
+subscribeToAccountChange(() => {
   acknowledgedStates.clear();
   useFollowStore.setState({}, true);
 });

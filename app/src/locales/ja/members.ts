@@ -49,7 +49,7 @@ export const members: Translation<typeof english> = {
   shortcuts: {
     saved: '保存済み',
     stamps: 'スタンプ',
-    training: '講習・Cカード',
+    training: 'Cカード',
     membership: 'メンバー',
   },
   guest: {

@@ -1,9 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
 // *.test.ts runs in Node. *.test.tsx runs under the iOS and Android presets (app/jest.config.js).
 export default defineConfig({
   test: {
     include: ['{core,api,app,dev,test}/**/*.test.ts'],
+    exclude: [...configDefaults.exclude, 'test/journeys/**'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     maxWorkers: 3,

@@ -80,8 +80,7 @@ export function collectPageErrors(page: Page, errors: string[]): void {
 
 /** Runs in the page. It holds once a screen has rendered and shows no loading indicator. */
 export function isContentShown(): boolean {
+  const hasScreen = document.querySelector('[role=main], [role=heading], video') !== null;
   const spinners = [...document.querySelectorAll('[data-testid=loading]')];
-  return (
-    Boolean(document.body?.innerText) && !spinners.some((spinner) => spinner.checkVisibility())
-  );
+  return hasScreen && !spinners.some((spinner) => spinner.checkVisibility());
 }

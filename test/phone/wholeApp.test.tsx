@@ -3,12 +3,15 @@ import { diveEndpoints } from '@sumbi/core/dives/endpoints';
 import { marineLifeEndpoints } from '@sumbi/core/marineLife/endpoints';
 import { memberEndpoints } from '@sumbi/core/members/endpoints';
 import { ApiError } from '@sumbi/core/contract/errors';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
+import { darkColors, lightColors } from '../../app/src/config/tokens';
+import { updatePreferences } from '../../app/src/stores/preferenceStore';
 import { openTestThread, sendTestMessage } from '../support/messageFixtures';
 import { createTestPost } from '../support/postFixtures';
 import { stubEndpoint } from './apiStubs';
+import { enableNativeStyles } from './nativeStyles';
 import { preloadRoutes, renderRoutes, startStandIn } from './renderRoutes';
 
 jest.mock('react-native-maps', () => require('./mapsDouble'));
@@ -25,6 +28,7 @@ const TAB_NAMES = [
   'profile',
 ];
 preloadRoutes(TAB_NAMES.map((name) => `(tabs)/${name}`));
+enableNativeStyles();
 
 async function createActiveMember(standIn, menuOrder) {
   const member = standIn.createMember({ displayName: 'Mina', bio: 'Weekends in Jeju', menuOrder });
@@ -103,4 +107,28 @@ test('a refused follow rolls back and shows the reason', async () => {
   refuseFollow(new ApiError('rate_limited'));
   expect(await screen.findByLabelText('Follow Freya')).toBeOnTheScreen();
   expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+});
+
+async function openMenuSheet() {
+  startStandIn();
+  await renderRoutes('/guides');
+  fireEvent.press(await screen.findByRole('button', { name: 'Menu' }));
+}
+
+test('the class colours of an open sheet follow a change of theme', async () => {
+  await openMenuSheet();
+  expect(screen.getByLabelText('Menu')).toHaveStyle({ backgroundColor: lightColors.card });
+  act(() => updatePreferences({ theme: 'dark' }));
+  expect(screen.getByLabelText('Menu')).toHaveStyle({ backgroundColor: darkColors.card });
+});
+
+test('an icon button is 48 dp wide and high', async () => {
+  await openMenuSheet();
+  expect(screen.getByLabelText('Close')).toHaveStyle({ width: 48, height: 48 });
+});
+
+test('a control dims while it is pressed', async () => {
+  await openMenuSheet();
+  fireEvent(screen.getByLabelText('Close'), 'pressIn');
+  expect(screen.getByLabelText('Close')).toHaveStyle({ opacity: expect.closeTo(0.6) });
 });

@@ -12,19 +12,18 @@ function createDives(count) {
   );
 }
 
-test('dives, profiles and the cursor are read back after reopening', async () => {
-  const userId = randomUUID();
+test('dives, profiles and the cursor are read back', async () => {
   const changes = {
     dives: createDives(250),
     profiles: new Map([['dive-0', PROFILE]]),
     cursor: 'MTI',
   };
-  await (await openDiveStorage(userId)).updateDives([], () => changes);
+  const storage = await openDiveStorage(randomUUID());
+  await storage.updateDives([], () => changes);
 
-  const reopened = await openDiveStorage(userId);
-  expect(await reopened.readAllDives()).toEqual([...changes.dives.values()]);
-  expect(await reopened.readProfiles(['dive-0', 'dive-1'])).toEqual(changes.profiles);
-  expect(await reopened.readCursor()).toBe('MTI');
+  expect(await storage.readAllDives()).toEqual([...changes.dives.values()]);
+  expect(await storage.readProfiles(['dive-0', 'dive-1'])).toEqual(changes.profiles);
+  expect(await storage.readCursor()).toBe('MTI');
 });
 
 test('a null value removes the dive', async () => {
@@ -46,4 +45,9 @@ test('a transaction that fails midway writes nothing', async () => {
 test("another account's database is separate", async () => {
   await (await openDiveStorage(randomUUID())).updateDives([], () => ({ dives: createDives(1) }));
   expect(await (await openDiveStorage(randomUUID())).readAllDives()).toEqual([]);
+});
+
+test('opening an account again reuses its storage', async () => {
+  const userId = randomUUID();
+  expect(await openDiveStorage(userId)).toBe(await openDiveStorage(userId));
 });

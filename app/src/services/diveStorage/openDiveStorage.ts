@@ -62,7 +62,7 @@ async function writeRows(
   }
 }
 
-export async function openDiveStorage(userId: string): Promise<DiveStorage> {
+async function createDiveStorage(userId: string): Promise<DiveStorage> {
   const database = await openDatabaseAsync(`logbook-${userId}.db`);
   await migrateDatabase(database);
   // Any query made during withTransactionAsync joins that transaction, so all access is serial.
@@ -94,4 +94,21 @@ export async function openDiveStorage(userId: string): Promise<DiveStorage> {
       return changes;
     },
   };
+}
+
+const storagesByUserId = new Map<string, Promise<DiveStorage>>();
+
+/**
+ * Opens each account's database once per launch. expo-sqlite shares one native connection among
+ * the handles of a name, and Android closes it when any of them is garbage collected.
+ */
+export async function openDiveStorage(userId: string): Promise<DiveStorage> {
+  const storage = storagesByUserId.get(userId) ?? createDiveStorage(userId);
+  storagesByUserId.set(userId, storage);
+  try {
+    return await storage;
+  } catch (error) {
+    storagesByUserId.delete(userId);
+    throw error;
+  }
 }

@@ -54,6 +54,18 @@ test('a found dive keeps its number', async () => {
   expect(screen.getByTestId('dive-card')).toHaveTextContent(/#2.*Osezaki/);
 });
 
+test('a search finds its dive in a log that is indexed in slices', async () => {
+  const { fields } = buildLocalDive({ date: '2026-05-01' });
+  const laterDives = Array.from({ length: 1000 }, (_, index) => ({
+    ...DIVES[0],
+    id: `dive-${index}`,
+    fields,
+  }));
+  await renderLogbook(<LogScreen />, { dives: [...DIVES, ...laterDives] });
+  await fireEventAsync.changeText(await screen.findByLabelText('Search your dives'), 'frog');
+  expect(await screen.findByText('1 dive matches')).toBeOnTheScreen();
+});
+
 test('a refused dive says why', async () => {
   const refusal = { code: 'invalid_input', fields: { date: 'date_in_future' } };
   await renderWithDive(<DiveScreen />, buildLocalDive({}, { refusal }));

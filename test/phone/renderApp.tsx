@@ -1,12 +1,11 @@
-import { DEFAULT_MENU_ORDER } from '@sumbi/core/accounts/menu';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import timers from 'node:timers';
 import { AppProviders } from '../../app/src/providers/AppProviders';
 import { initializeApp } from '../../app/src/providers/initializeApp';
 import { queryClient } from '../../app/src/services/queryClient';
 import { clearSession, saveSession } from '../../app/src/stores/sessionStore';
+import { buildNewUser } from '../standIn/routes/accounts';
 
 // React Query's garbage collection timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
@@ -15,30 +14,15 @@ timeoutManager.setTimeoutProvider({
 });
 
 export function buildUser(overrides = {}) {
-  return {
-    id: randomUUID(),
+  return buildNewUser({
     email: 'mina@sumbi.test',
     emailConfirmed: true,
-    hasPassword: true,
     handle: 'mina',
     displayName: 'Mina',
     profileComplete: true,
-    avatarKey: null,
-    bio: '',
     certLevel: 'advanced',
-    roles: [],
-    operatedResortIds: [],
-    locale: 'en',
-    theme: 'system',
-    units: 'metric',
-    menuOrder: DEFAULT_MENU_ORDER,
-    mutedNotifications: [],
-    earlierDiveCount: 0,
-    membership: 'none',
-    membershipUntil: null,
-    deletedRequestedAt: null,
     ...overrides,
-  };
+  });
 }
 
 /** Renders `element` inside the app's providers, signed in as `user` or as a guest. */

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-notifications';
 import { layout } from '../config/tokens';
@@ -56,6 +57,7 @@ function ToastMessage({ message, tone, action, onHide }: ToastMessageProps): Rea
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
     isVisible && Platform.OS === 'android' ? height : 0,
@@ -65,6 +67,7 @@ export function ToastHost(): ReactElement {
     <View pointerEvents="box-none" className="absolute inset-0 items-center">
       <Toast
         ref={toastRef}
+        animationDuration={isMotionReduced ? 0 : undefined}
         offsetBottom={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
         renderToast={({ message, data, onHide }) => (
           <ToastMessage {...data} message={message} onHide={onHide} />

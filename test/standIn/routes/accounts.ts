@@ -6,9 +6,9 @@ import { randomUUID } from 'node:crypto';
 import { handleEndpoint } from '../route';
 import { findById, saveItem, type Account, type Store } from '../store';
 
-export function createAccount(store: Store, password: string, values: Partial<User>): Account {
+export function buildNewUser(values: Partial<User>): User {
   const id = randomUUID();
-  const user: User = {
+  return {
     id,
     email: null,
     emailConfirmed: false,
@@ -32,8 +32,12 @@ export function createAccount(store: Store, password: string, values: Partial<Us
     deletedRequestedAt: null,
     ...values,
   };
+}
+
+export function createAccount(store: Store, password: string, values: Partial<User>): Account {
+  const user = buildNewUser(values);
   return saveItem(store.accounts, {
-    id,
+    id: user.id,
     user,
     password,
     followeeIds: new Set<string>(),

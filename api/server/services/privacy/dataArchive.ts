@@ -81,11 +81,14 @@ async function* generateRecordEntries(db: Database, userId: string): AsyncGenera
   for (const [table, ownerColumn] of Object.entries(OWNER_COLUMNS)) {
     const ownRows = sql`FROM ${sql.table(table)} WHERE ${sql.ref(ownerColumn)} = ${userId}`;
     const keyColumn = sql.ref(KEY_COLUMNS[table] ?? 'id');
-    const { rows } = await sql<{ key: string }>`SELECT ${keyColumn} AS key ${ownRows}`.execute(db);
+    const { rows } = await sql<{
+      key: string;
+    }>`SELECT ${keyColumn} AS key ${ownRows} ORDER BY key`.execute(db);
     const keys = rows.map((row) => row.key);
     if (keys.length === 0) continue;
     const input = generateJsonArray(keys, (batchKeys) =>
-      sql<object>`SELECT * ${ownRows} AND ${keyColumn} = ANY(${batchKeys})`.execute(db),
+      sql<object>`SELECT * ${ownRows}
+        AND ${keyColumn} BETWEEN ${batchKeys[0]} AND ${batchKeys.at(-1)}`.execute(db),
     );
     yield { name: `${table}.json`, input };
   }

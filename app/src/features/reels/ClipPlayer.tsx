@@ -1,6 +1,13 @@
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import { Image } from 'expo-image';
-import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../components/media/MediaImage';
@@ -32,14 +39,20 @@ interface ClipPlayerProps extends ClipPlaybackProps {
 interface PlaybackAttemptProps extends ClipPlaybackProps {
   mediaKey: string;
   onRetry(): void;
+  onVideoShownChange(isShown: boolean): void;
 }
 
 function PlaybackAttempt(props: PlaybackAttemptProps): ReactElement {
-  const { mediaKey, isActive, onRetry, ...playback } = props;
+  const { mediaKey, isActive, onRetry, onVideoShownChange, ...playback } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { source, isLoading, problem, reportStatus } = useClipSource(mediaKey, playback.isPlaying);
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
+  if (!source && hasFirstFrame) setHasFirstFrame(false);
+  useLayoutEffect(() => {
+    onVideoShownChange(hasFirstFrame);
+    return () => onVideoShownChange(false);
+  }, [hasFirstFrame, onVideoShownChange]);
   const hasSpinner = useSustainedCondition(
     playback.isPlaying && isLoading && !problem,
     SPINNER_DELAY_MS,
@@ -72,16 +85,16 @@ function PlaybackAttempt(props: PlaybackAttemptProps): ReactElement {
   );
 }
 
-type ClipPosterProps = Pick<ClipPlayerProps, 'media' | 'width' | 'contentFit'>;
+const ClipPoster = memo(MediaImage);
 
-const ClipPoster = memo(function ClipPoster({
-  media,
-  width,
-  contentFit,
-}: ClipPosterProps): ReactElement {
+/** A posted clip over its poster, with its loading and failure states. It fills its parent. */
+export function ClipPlayer(props: ClipPlayerProps): ReactElement {
+  const { media, width, hasPlayer, children, ...playback } = props;
+  const [attemptNo, setAttemptNo] = useState(1);
+  const [isVideoShown, setIsVideoShown] = useState(false);
   return (
-    <>
-      {contentFit === 'contain' && media.thumbhash && (
+    <View className="absolute inset-0 overflow-hidden">
+      {playback.contentFit === 'contain' && media.thumbhash && (
         <Image
           source={{ thumbhash: media.thumbhash }}
           accessibilityLabel=""
@@ -89,29 +102,22 @@ const ClipPoster = memo(function ClipPoster({
           style={BACKDROP_STYLE}
         />
       )}
-      <MediaImage
-        media={media}
-        width={width}
-        contentFit={contentFit}
-        style={StyleSheet.absoluteFill}
-      />
-    </>
-  );
-});
-
-/** A posted clip over its poster, with its loading and failure states. It fills its parent. */
-export function ClipPlayer(props: ClipPlayerProps): ReactElement {
-  const { media, width, hasPlayer, children, ...playback } = props;
-  const [attemptNo, setAttemptNo] = useState(1);
-  return (
-    <View className="absolute inset-0 overflow-hidden">
-      <ClipPoster media={media} width={width} contentFit={playback.contentFit} />
+      {/* A browser would decode and cache a poster that is drawn under the video. */}
+      <View className="absolute inset-0" style={{ opacity: isVideoShown ? 0 : 1 }}>
+        <ClipPoster
+          media={media}
+          width={width}
+          contentFit={playback.contentFit}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       {children}
       {hasPlayer && (
         <PlaybackAttempt
           {...playback}
           key={`${media.key}:${attemptNo}`}
           mediaKey={media.key}
+          onVideoShownChange={setIsVideoShown}
           onRetry={() => setAttemptNo(attemptNo + 1)}
         />
       )}

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const UNTRANSPILED_PACKAGES = [
@@ -40,5 +41,5 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 60_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
 };

@@ -19,6 +19,7 @@ export const LIBRARIES_BY_LICENSE: Record<string, string[]> = {
     'moment',
     'nativewind',
     'papaparse',
+    'punycode',
     'react',
     'react-dom',
     'react-hook-form',

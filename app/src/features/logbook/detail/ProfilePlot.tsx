@@ -12,7 +12,6 @@ import {
   getTimeX,
   PLOT_LEFT,
   PLOT_RIGHT_MARGIN,
-  PLOT_TOP,
   type ProfileLane,
   type ProfileLayout,
 } from './profileLayout';

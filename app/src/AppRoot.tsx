@@ -1,6 +1,5 @@
 import '../global.css';
 import './lib/configureZod';
-import './lib/installTextDecoder';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppProviders } from './providers/AppProviders';

@@ -1,4 +1,3 @@
-import '../../lib/installTextDecoder';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';

@@ -42,7 +42,12 @@ function DivePicker({ onClose, onSelect }: DivePickerSheetProps): ReactElement {
 export function DivePickerSheet(props: DivePickerSheetProps): ReactElement {
   const { t } = useTranslation('logbook');
   return (
-    <Sheet visible={props.visible} title={t('picker.title')} onClose={props.onClose} contentLayout="fill">
+    <Sheet
+      visible={props.visible}
+      title={t('picker.title')}
+      onClose={props.onClose}
+      contentLayout="fill"
+    >
       <DivePicker {...props} />
     </Sheet>
   );

@@ -58,9 +58,19 @@ export function DiveList({ dives, onOpen, selectedId, ...listProps }: DiveListPr
     (row: DiveRow) => {
       if (row.type === 'section') return <SectionHeader section={row} />;
       const { dive, diveNo } = row;
-      return <ListedDive dive={dive} diveNo={diveNo} selected={dive.id === selectedId} onOpen={onOpen} />;
+      return (
+        <ListedDive dive={dive} diveNo={diveNo} selected={dive.id === selectedId} onOpen={onOpen} />
+      );
     },
     [onOpen, selectedId],
   );
-  return <ItemList data={rows} getKey={getRowKey} getItemType={getRowType} renderItem={renderRow} {...listProps} />;
+  return (
+    <ItemList
+      data={rows}
+      getKey={getRowKey}
+      getItemType={getRowType}
+      renderItem={renderRow}
+      {...listProps}
+    />
+  );
 }

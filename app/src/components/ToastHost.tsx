@@ -1,7 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-notifications';
 import { layout } from '../config/tokens';
@@ -57,7 +56,8 @@ function ToastMessage({ message, tone, action, onHide }: ToastMessageProps): Rea
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced), []);
   // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
     isVisible && Platform.OS === 'android' ? height : 0,

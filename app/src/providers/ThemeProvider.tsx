@@ -4,7 +4,6 @@ import { vars } from 'nativewind';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { renderGlyph } from '../components/Icon';
 import { darkColors, lightColors } from '../config/tokens';
 import { ThemeContext } from '../hooks/useTheme';
@@ -28,11 +27,7 @@ export function ThemeProvider({ children, overlay }: ThemeProviderProps): ReactE
   const systemScheme = useColorScheme();
   const isDark = (setting === 'system' ? systemScheme : setting) === 'dark';
   const theme = useMemo(() => ({ isDark, colors: isDark ? darkColors : lightColors }), [isDark]);
-  const isMotionReduced = useReducedMotion();
-  const paperTheme = useMemo(
-    () => createPaperTheme(theme, isMotionReduced),
-    [theme, isMotionReduced],
-  );
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const colorVariables = useMemo(() => vars(theme.colors), [theme]);
 
   useEffect(() => applySystemAppearance(setting, locale), [setting, locale]);

@@ -2,12 +2,11 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'reac
 import type { Theme } from '../hooks/useTheme';
 import { FONT_FAMILY } from '../services/fonts';
 
-export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
+export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const { accent, onAccent, accentTint, card } = colors;
   return {
     ...base,
-    animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
     colors: {
       ...base.colors,

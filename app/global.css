@@ -55,3 +55,8 @@ textarea {
     inset 0 0 0 4px var(--card);
   pointer-events: none;
 }
+
+/* Keeps small kana and closing punctuation off the start of a line. */
+html {
+  line-break: strict;
+}

@@ -16,7 +16,7 @@ export default [
     viewer: 'diver',
     path: '/settings',
     prepare: (page, t) =>
-      page.getByRole('button', { name: t('settings:earlierDives.title') }).click(),
+      page.getByRole('button', { name: t('logbook:earlierDives.title') }).click(),
   },
   { name: 'credits', viewer: 'guest', path: '/settings/credits' },
   { name: 'membership', viewer: 'newcomer', path: '/membership' },

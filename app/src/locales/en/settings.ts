@@ -28,13 +28,6 @@ export const settings = {
     moveUp: 'Move {{label}} up',
     moveDown: 'Move {{label}} down',
   },
-  earlierDives: {
-    title: 'Earlier dives',
-    firstNumber: 'Your log starts at dive #{{diveNo}}',
-    explanation:
-      'Dives you made before the first one in this log, such as those in a paper logbook. Numbering continues from them.',
-    count: 'Number of dives',
-  },
   notifications: {
     likes: 'Likes',
     comments: 'Comments and mentions',
@@ -55,8 +48,5 @@ export const settings = {
     icons: 'Icons by Pictogrammers, Apache License 2.0',
     librariesTitle: 'Open-source libraries',
     tagline: 'Your dive log, your buddies and your next trip.',
-  },
-  validation: {
-    invalid_dive_count: 'Enter a whole number, or 0.',
   },
 };

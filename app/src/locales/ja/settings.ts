@@ -30,13 +30,6 @@ export const settings: Translation<typeof english> = {
     moveUp: '{{label}}を上へ移動',
     moveDown: '{{label}}を下へ移動',
   },
-  earlierDives: {
-    title: 'これまでの本数',
-    firstNumber: 'ログは{{diveNo}}本目から始まります',
-    explanation:
-      '紙のログブックなど、このログの1本目より前に潜った本数です。その続きから番号を付けます。',
-    count: '本数',
-  },
   notifications: {
     likes: 'いいね',
     comments: 'コメントとメンション',
@@ -57,8 +50,5 @@ export const settings: Translation<typeof english> = {
     icons: 'アイコン：Pictogrammers、Apache License 2.0',
     librariesTitle: 'オープンソースライブラリ',
     tagline: 'ログも、バディも、次のダイビング旅行も。',
-  },
-  validation: {
-    invalid_dive_count: '0以上の整数を入力してください。',
   },
 };

@@ -30,13 +30,6 @@ export const settings: Translation<typeof english> = {
     moveUp: '{{label}} 위로 이동',
     moveDown: '{{label}} 아래로 이동',
   },
-  earlierDives: {
-    title: '이전 다이빙 횟수',
-    firstNumber: '로그가 {{diveNo}}번부터 시작해요',
-    explanation:
-      '종이 로그북처럼 이 로그의 첫 다이빙보다 먼저 한 다이빙이에요. 그다음 번호부터 이어서 매겨요.',
-    count: '횟수',
-  },
   notifications: {
     likes: '좋아요',
     comments: '댓글과 멘션',
@@ -57,8 +50,5 @@ export const settings: Translation<typeof english> = {
     icons: '아이콘: Pictogrammers, Apache License 2.0',
     librariesTitle: '오픈소스 라이브러리',
     tagline: '나의 로그, 버디, 그리고 다음 다이빙 여행.',
-  },
-  validation: {
-    invalid_dive_count: '0 이상의 정수를 입력해 주세요.',
   },
 };

@@ -30,12 +30,6 @@ export const settings: Translation<typeof english> = {
     moveUp: '上移{{label}}',
     moveDown: '下移{{label}}',
   },
-  earlierDives: {
-    title: '此前的潜水次数',
-    firstNumber: '日志从第 {{diveNo}} 潜开始编号',
-    explanation: '指本日志第一潜之前完成的潜水，例如纸质日志中的记录。编号会接着往下排。',
-    count: '次数',
-  },
   notifications: {
     likes: '点赞',
     comments: '评论和提及',
@@ -56,8 +50,5 @@ export const settings: Translation<typeof english> = {
     icons: '图标：Pictogrammers，Apache License 2.0',
     librariesTitle: '开源库',
     tagline: '你的潜水日志、潜伴和下一次旅程。',
-  },
-  validation: {
-    invalid_dive_count: '请输入 0 或正整数。',
   },
 };

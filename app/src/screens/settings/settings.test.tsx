@@ -61,7 +61,7 @@ describe('Settings', () => {
 
   async function saveEarlierDives(text) {
     pressButton(/Earlier dives/);
-    await fireEventAsync.changeText(screen.getByLabelText('Number of dives'), text);
+    await fireEventAsync.changeText(screen.getByLabelText('Dives that aren’t in this log'), text);
     pressButton('Save');
   }
 
@@ -72,12 +72,12 @@ describe('Settings', () => {
 
   test('continues the numbering from a count in full-width digits', async () => {
     await saveEarlierDives('５９７');
-    expect(await screen.findByText('Your log starts at dive #598')).toBeOnTheScreen();
+    expect(await screen.findByText('Your first logged dive is #598.')).toBeOnTheScreen();
   });
 
   test('refuses a count that is not a whole number', async () => {
     await saveEarlierDives('12.5');
-    expect(await screen.findByText('Enter a whole number, or 0.')).toBeOnTheScreen();
+    expect(await screen.findByText(/Enter a whole number from 0/)).toBeOnTheScreen();
   });
 
   test('opens the data archive in the system browser', async () => {

@@ -36,3 +36,9 @@ test('arbitrary trailing text never costs the rows before it', () => {
     { seed: 1 },
   );
 });
+
+test('a footer row is listed as a problem instead of becoming a species', () => {
+  expect(parseSpeciesTable(`${CLEAN_TABLE}128 species,,,,\n`).problems).toEqual([
+    expect.stringContaining('Row 3: scientificName'),
+  ]);
+});

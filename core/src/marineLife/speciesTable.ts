@@ -35,7 +35,8 @@ function parseRegion(label: string): MarineRegion {
 
 function parseEntry(getCell: (column: string) => string): SpeciesEntry {
   const name = parseName(getCell(SCIENTIFIC_NAME_COLUMN));
-  if (name === '') throw new Error('scientificName is empty');
+  if (!/^[a-z]/i.test(name))
+    throw new Error(`scientificName "${name}" does not start with a Latin letter`);
   const commonNames: LocalizedText = {};
   for (const locale of LOCALES) {
     if (getCell(locale) !== '') commonNames[locale] = parseName(getCell(locale));

@@ -22,7 +22,7 @@ async function lockCase(
   authorId: string,
   now: Date,
 ): Promise<string> {
-  const reportCase = await transaction
+  await transaction
     .insertInto('reportCases')
     .values({
       targetType: type,
@@ -32,10 +32,14 @@ async function lockCase(
       messageId: type === 'message' ? id : null,
       updatedAt: now,
     })
-    .onConflict((conflict) =>
-      conflict.columns(['targetId', 'targetType']).doUpdateSet({ targetType: type }),
-    )
-    .returning('id')
+    // No conflict target: a simultaneous insert can collide on any of the table's unique indexes.
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const reportCase = await transaction
+    .selectFrom('reportCases')
+    .select('id')
+    .where((eb) => eb.and({ targetId: id, targetType: type }))
+    .forUpdate()
     .executeTakeFirstOrThrow();
   return reportCase.id;
 }

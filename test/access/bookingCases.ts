@@ -45,6 +45,12 @@ async function createPendingChange(actors: Actors): Promise<string> {
   return id;
 }
 
+async function createNoShow(actors: Actors): Promise<string> {
+  const id = await createArrival(actors);
+  await actors.operator.call(allEndpoints.markNoShow, { params: { id }, body: {} });
+  return id;
+}
+
 export const bookingCases = {
   getAvailability: allowOnResource(EVERYONE, getResortId),
   getBoard: allowOnResource(['operator'], getResortId),
@@ -103,6 +109,7 @@ export const bookingCases = {
   checkInBooking: allowOnResource(['operator'], createArrival),
   undoCheckIn: allowOnResource(['operator'], createCheckedIn),
   markNoShow: allowOnResource(['operator'], createArrival),
+  undoNoShow: allowOnResource(['operator'], createNoShow),
   requestBookingChange: {
     allowed: ['owner'],
     prepare: async (actors) => ({

@@ -54,14 +54,24 @@ test('a front desk runs a morning of 25 guests on a tablet', async ({ server, op
     await expect(headCount).toContainText('27 of 30 booked');
   });
 
-  await test.step('mark a no-show', async () => {
-    await pressButton(page, 'Options for Guest 25');
-    await pressButton(dialog, 'Mark as no-show');
-    await pressButton(
-      page.getByRole('dialog', { name: 'Cancel as a no-show?' }),
-      'Mark as no-show',
-    );
-    await expect(page.getByTestId('section-cancelled')).toContainText('No-show');
+  await test.step('mark two no-shows', async () => {
+    for (const name of ['Guest 24', 'Guest 25']) {
+      await pressButton(page, `Options for ${name}`);
+      await pressButton(dialog, 'Mark as no-show');
+      await pressButton(
+        page.getByRole('dialog', { name: 'Cancel as a no-show?' }),
+        'Mark as no-show',
+      );
+      await expect(page.getByTestId('section-cancelled')).toContainText(name);
+    }
+    await expect(headCount).toContainText('25 of 30 booked');
+  });
+
+  await test.step('check in a no-show who arrives late', async () => {
+    await pressButton(page, 'Undo no-show: Guest 24');
+    await pressButton(page, 'Check in: Guest 24');
+    await expect(page.getByTestId('section-here')).toContainText('Guest 24');
+    await expect(headCount).toContainText('26 of 30 booked');
   });
 
   await test.step('cancel all but two bookings for weather, and close the day', async () => {

@@ -125,6 +125,11 @@ export const bookingEndpoints = {
     path: '/bookings/:id/no-show',
     summary: 'Cancels a confirmed booking whose guest did not arrive.',
   }),
+  undoNoShow: defineEndpoint({
+    ...ACTION_ENDPOINT,
+    path: '/bookings/:id/undo-no-show',
+    summary: 'Confirms a no-show again until endDate, within the capacity of its remaining days.',
+  }),
   requestBookingChange: defineEndpoint({
     ...ACTION_ENDPOINT,
     path: '/bookings/:id/request-change',
@@ -157,6 +162,7 @@ export const ACTION_ENDPOINTS = {
   check_in: bookingEndpoints.checkInBooking,
   undo_check_in: bookingEndpoints.undoCheckIn,
   no_show: bookingEndpoints.markNoShow,
+  undo_no_show: bookingEndpoints.undoNoShow,
   withdraw_change: bookingEndpoints.withdrawBookingChange,
   accept_change: bookingEndpoints.acceptBookingChange,
   decline_change: bookingEndpoints.declineBookingChange,

@@ -23,6 +23,7 @@ export const bookingErrors = {
   pass_not_found: { status: 404, message: 'No live booking at this resort has this code.' },
   pass_not_confirmed: { status: 409, message: 'The booking with this code is not confirmed.' },
   pass_already_used: { status: 409, message: 'The booking with this code is already checked in.' },
+  pass_no_show: { status: 409, message: 'The booking with this code is marked as a no-show.' },
   resort_not_bookable: { status: 422, message: 'The resort has no operator.' },
   start_date_in_past: { status: 422, message: "startDate has passed in the resort's time zone." },
   course_unavailable: { status: 422, message: 'courseId is not a current course of the resort.' },

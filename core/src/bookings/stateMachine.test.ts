@@ -39,6 +39,7 @@ const EXPECTED_TRANSITIONS: Record<string, [BookingState, DayName[]]> = {
   'checked_in cancel_for_weather operator': ['cancelled', ['first']],
   'checked_in undo_check_in operator': ['confirmed', ['first']],
   'checked_in complete system': ['completed', ['after']],
+  'cancelled undo_no_show operator': ['confirmed', ['before', 'first', 'last']],
 };
 
 function buildStatus(state: BookingState, today: string): BookingStatus {
@@ -50,6 +51,7 @@ function buildStatus(state: BookingState, today: string): BookingStatus {
     startDate: DAYS.first,
     endDate: DAYS.last,
     pendingChange: {},
+    reason: state === 'cancelled' ? 'no_show' : null,
   };
 }
 
@@ -91,6 +93,15 @@ describe('decideAction', () => {
     expect(decideAction(status, 'accept_change', ['operator'])).toEqual({
       isAllowed: false,
       refusal: 'change_not_pending',
+    });
+  });
+
+  it.each(['by_guest', 'weather'])('refuses undo_no_show when the reason is %s', (reason) => {
+    const status = { ...buildStatus('cancelled', DAYS.first), reason };
+
+    expect(decideAction(status, 'undo_no_show', ['operator'])).toEqual({
+      isAllowed: false,
+      refusal: 'booking_state_changed',
     });
   });
 

@@ -26,6 +26,7 @@ export const BOOKING_ACTIONS = [
   'check_in',
   'undo_check_in',
   'no_show',
+  'undo_no_show',
   'request_change',
   'withdraw_change',
   'accept_change',
@@ -53,6 +54,7 @@ export interface BookingStatus {
   endDate: string;
   checkedInOn: string | null;
   pendingChange: object | null;
+  reason: string | null;
   today: string;
 }
 
@@ -83,6 +85,8 @@ const requireNotStarted: Guard = ({ startDate, today }) =>
   today >= startDate ? 'cancel_too_late' : null;
 const requireCheckInToday: Guard = ({ checkedInOn, today }) =>
   checkedInOn === today ? null : 'undo_too_late';
+const requireNoShow: Guard = ({ reason }) =>
+  reason === 'no_show' ? null : 'booking_state_changed';
 const requirePendingChange: Guard = ({ pendingChange }) =>
   pendingChange ? null : 'change_not_pending';
 
@@ -102,6 +106,7 @@ const TRANSITIONS: Transition[] = [
   { role: 'operator', action: 'cancel_for_weather', from: ['checked_in'], to: 'cancelled', guards: [requireCheckInToday] },
   { role: 'operator', action: 'check_in', from: ['confirmed'], to: 'checked_in', guards: DURING_STAY },
   { role: 'operator', action: 'no_show', from: ['confirmed'], to: 'cancelled', guards: DURING_STAY },
+  { role: 'operator', action: 'undo_no_show', from: ['cancelled'], to: 'confirmed', guards: [requireNoShow, requireNotOverdue] },
   { role: 'operator', action: 'undo_check_in', from: ['checked_in'], to: 'confirmed', guards: [requireCheckInToday] },
   { role: 'operator', action: 'accept_change', from: BEFORE_ARRIVAL, guards: WITH_PENDING_CHANGE },
   { role: 'operator', action: 'decline_change', from: BEFORE_ARRIVAL, guards: WITH_PENDING_CHANGE },

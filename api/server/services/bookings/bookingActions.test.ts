@@ -1,6 +1,7 @@
 import type { Booking, ChangeRequest } from '@sumbi/core/bookings/booking';
 import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { formatPassCode } from '@sumbi/core/bookings/pass';
+import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
 import { DAY_MS, MINUTE_MS } from '@sumbi/core/time/calendar';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
@@ -215,6 +216,102 @@ describe('the settling job', () => {
       reason: 'expired',
       history: [{ action: 'request' }, { action: 'expire', role: 'system' }],
     });
+  });
+});
+
+describe('undoing a no-show', () => {
+  /** A no-show of two divers on a course, for today and tomorrow, at a resort with capacity 2. */
+  async function createNoShowScenario() {
+    const scenario = await createBookingScenario(server, { dailyCapacity: 2 });
+    const { resortId, operator, getDate } = scenario;
+    const { id: courseId } = await server.db
+      .insertInto('courses')
+      .values({ resortId, name: 'Nitrox', agency: 'SSI', priceMinor: 15_000, currency: 'USD' })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    const { id, code } = await scenario.createConfirmedBooking({
+      startDate: getDate(0),
+      endDate: getDate(1),
+      divers: 2,
+      courseId,
+    });
+    await performAction(operator, 'no_show', id, { note: 'No answer' });
+    return { ...scenario, id, code, undoNoShow: () => performAction(operator, 'undo_no_show', id) };
+  }
+
+  it('confirms the booking again with its pass code', async () => {
+    const { code, undoNoShow } = await createNoShowScenario();
+
+    expect(await undoNoShow()).toMatchObject({
+      state: 'confirmed',
+      code,
+      reason: null,
+      reasonNote: '',
+    });
+  });
+
+  it('enrolls the guest again', async () => {
+    const { id, diver, undoNoShow } = await createNoShowScenario();
+    expect((await getBooking(diver, id)).enrollmentId).toBeNull();
+
+    await undoNoShow();
+
+    expect((await getBooking(diver, id)).enrollmentId).toEqual(expect.any(String));
+  });
+
+  it('notifies the guest of a confirmation', async () => {
+    const { id, diver, undoNoShow } = await createNoShowScenario();
+    await server.db.deleteFrom('notifications').where('userId', '=', diver.id).execute();
+
+    await undoNoShow();
+
+    const { items } = await diver.call(notificationEndpoints.listNotifications, { query: {} });
+    expect(items).toMatchObject([{ kind: 'booking_confirmed', refId: id }]);
+  });
+
+  it('is refused when another booking has taken the capacity', async () => {
+    const { resortId, getDate, undoNoShow } = await createNoShowScenario();
+    await insertBooking(server.db, { resortId, state: 'confirmed', startDate: getDate(1) });
+
+    await expect(undoNoShow()).rejects.toMatchObject({ code: 'resort_full' });
+  });
+
+  it('needs no capacity on a past day', async () => {
+    const { resortId, getDate, undoNoShow } = await createNoShowScenario();
+    await insertBooking(server.db, { resortId, state: 'completed', startDate: getDate(0) });
+    server.clock.advanceBy(DAY_MS);
+
+    expect((await undoNoShow()).state).toBe('confirmed');
+  });
+
+  it('gives one winner against a simultaneous confirmation of the last places', async () => {
+    const { resortId, operator, getDate, undoNoShow } = await createNoShowScenario();
+    const requestId = await insertBooking(server.db, { resortId, startDate: getDate(0) });
+
+    const outcomes = await collectOutcomes([
+      undoNoShow(),
+      performAction(operator, 'confirm', requestId),
+    ]);
+
+    expect(outcomes).toEqual(['confirmed', 'resort_full']);
+  });
+
+  it('allocates another pass code when a live booking has the old one', async () => {
+    const { resortId, code, undoNoShow } = await createNoShowScenario();
+    await insertBooking(server.db, { resortId, code });
+
+    expect((await undoNoShow()).code).not.toBe(code);
+  });
+
+  it('is required before the pass checks in', async () => {
+    const { resortId, operator, code, undoNoShow } = await createNoShowScenario();
+    const checkInByCode = () =>
+      operator.call(bookingEndpoints.checkInByCode, { params: { id: resortId }, body: { code } });
+    await expect(checkInByCode()).rejects.toMatchObject({ code: 'pass_no_show' });
+
+    await undoNoShow();
+
+    expect((await checkInByCode()).state).toBe('checked_in');
   });
 });
 

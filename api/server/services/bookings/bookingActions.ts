@@ -20,6 +20,7 @@ import { lockBooking } from './bookingRows';
 import { runBookingWrite, type BookingWrite } from './bookingWrite';
 import { assertCapacity } from './capacity';
 import { awardCheckInStamp, revokeCheckInStamp } from './checkInStamps';
+import { allocatePassCode } from './passCodes';
 import { recordEvent } from './recordEvent';
 import { updateBooking, type BookingUpdate } from './storeBooking';
 
@@ -40,13 +41,32 @@ type ActionHandler = (context: ActionContext) => ActionEffect | Promise<ActionEf
 /** `request_change` has its own input, so `requestChange` handles it. */
 export type SimpleAction = Exclude<BookingAction, 'request_change'>;
 
-async function confirmBooking({ transaction, booking }: ActionContext): Promise<ActionEffect> {
-  await assertCapacity(transaction, booking);
+async function enrollGuest({ transaction, booking }: ActionContext): Promise<void> {
   const { id, userId, courseId, resortId } = booking;
   if (userId && courseId) {
     await enrollMember(transaction, { userId, courseId, resortId, bookingId: id });
   }
+}
+
+async function confirmBooking(context: ActionContext): Promise<ActionEffect> {
+  await assertCapacity(context.transaction, context.booking);
+  await enrollGuest(context);
   return {};
+}
+
+/** The past days of a stay that has begun need no capacity. */
+function assertRemainingCapacity(db: Database, booking: Booking): Promise<void> {
+  const { startDate, today } = booking;
+  return assertCapacity(db, { ...booking, startDate: startDate < today ? today : startDate });
+}
+
+async function undoNoShow(context: ActionContext): Promise<ActionEffect> {
+  const { transaction, booking } = context;
+  await assertRemainingCapacity(transaction, booking);
+  await enrollGuest(context);
+  // The cancellation released the code, so a newer booking may have it.
+  const code = await allocatePassCode(transaction, booking.resortId, booking.code);
+  return { update: { code, reason: null, reasonNote: '' } };
 }
 
 async function endBooking(
@@ -87,7 +107,7 @@ function getPendingChange({ booking: { pendingChange }, input }: ActionContext):
   return pendingChange;
 }
 
-/** A stay that has begun may keep its start date. Only the days from today on need capacity. */
+/** A stay that has begun may keep its start date. */
 async function assertChangeFits(
   db: Database,
   booking: Booking,
@@ -98,8 +118,7 @@ async function assertChangeFits(
   if (change.endDate < today || (startsInPast && change.startDate !== booking.startDate)) {
     throw new ApiError('start_date_in_past', { fields: { startDate: 'start_date_in_past' } });
   }
-  const startDate = startsInPast ? today : change.startDate;
-  await assertCapacity(db, { ...booking, ...getStay(change), startDate });
+  await assertRemainingCapacity(db, { ...booking, ...getStay(change) });
 }
 
 async function acceptChange(context: ActionContext): Promise<ActionEffect> {
@@ -123,6 +142,7 @@ const ACTION_HANDLERS: Record<SimpleAction, ActionHandler> = {
   cancel: endWithGivenReason,
   cancel_for_weather: endForWeather,
   no_show: (context) => endBooking(context, 'no_show', context.input.note),
+  undo_no_show: undoNoShow,
   expire: (context) => endBooking(context, 'expired'),
   check_in: checkIn,
   undo_check_in: undoCheckIn,

@@ -1,5 +1,6 @@
 import type { Booking, BookingEvent } from '@sumbi/core/bookings/booking';
 import { formatPassCode, hasPass } from '@sumbi/core/bookings/pass';
+import { BOOKING_REASON_LABELS } from '@sumbi/core/bookings/reasonLabels';
 import type { Locale } from '@sumbi/core/contract/fields';
 import { getPlaceName } from '@sumbi/core/places/placeName';
 import type { Settings } from '../../lib/settings';
@@ -29,7 +30,7 @@ export function buildBookingUrl(settings: Settings, bookingId: string): string {
 
 /** Describes the booking in "Label: value" lines, omitting those that have no value. */
 export function describeBooking(booking: Booking, locale: Locale, facts: EventFacts): string {
-  const { labels, reasons } = BOOKING_TEXTS[locale];
+  const { labels } = BOOKING_TEXTS[locale];
   const { startDate, endDate, divers } = facts.stay ?? booking;
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];
   const lines = [
@@ -38,7 +39,7 @@ export function describeBooking(booking: Booking, locale: Locale, facts: EventFa
     [labels.divers, divers],
     [labels.course, booking.course?.name],
     [labels.code, hasPass(booking) && formatPassCode(booking.code)],
-    [labels.reason, facts.reason && reasons[facts.reason]],
+    [labels.reason, facts.reason && BOOKING_REASON_LABELS[locale][facts.reason]],
     [labels.note, facts.note],
   ];
   return lines

@@ -1,4 +1,3 @@
-import type { BookingReason } from '@sumbi/core/bookings/booking';
 import type { Locale } from '@sumbi/core/contract/fields';
 import type { NotificationKind } from '@sumbi/core/notifications/kinds';
 
@@ -6,7 +5,6 @@ export type BookingNotificationKind = Extract<NotificationKind, `booking_${strin
 
 interface BookingTexts {
   subjects: Record<BookingNotificationKind, string>;
-  reasons: Record<BookingReason, string>;
   labels: Record<'guest' | 'dates' | 'divers' | 'course' | 'code' | 'reason' | 'note', string>;
   openBooking: string;
   eventTitle(resortName: string): string;
@@ -27,16 +25,6 @@ export const BOOKING_TEXTS: Record<Locale, BookingTexts> = {
       booking_change_withdrawn: 'A guest withdrew a change request',
       booking_change_accepted: 'Your change was accepted',
       booking_change_declined: 'Your change was declined',
-    },
-    reasons: {
-      full: 'Fully booked',
-      closed: 'Resort closed',
-      weather: 'Weather or sea conditions',
-      requirements: 'Certification or experience required',
-      other: 'Other',
-      by_guest: 'Cancelled by the guest',
-      no_show: 'No-show',
-      expired: 'Not answered by the start date',
     },
     labels: {
       guest: 'Guest',
@@ -64,16 +52,6 @@ export const BOOKING_TEXTS: Record<Locale, BookingTexts> = {
       booking_change_accepted: '변경 요청이 수락됐어요',
       booking_change_declined: '변경 요청이 거절됐어요',
     },
-    reasons: {
-      full: '예약 마감',
-      closed: '리조트 휴무',
-      weather: '기상·해상 상황',
-      requirements: '자격 또는 경험 부족',
-      other: '기타',
-      by_guest: '손님이 취소',
-      no_show: '노쇼',
-      expired: '시작일까지 응답 없음',
-    },
     labels: {
       guest: '예약자',
       dates: '일정',
@@ -83,7 +61,7 @@ export const BOOKING_TEXTS: Record<Locale, BookingTexts> = {
       reason: '사유',
       note: '메모',
     },
-    openBooking: 'Sumbi에서 예약을 확인하세요:',
+    openBooking: '숨비에서 예약을 확인하세요:',
     eventTitle: (resortName) => `${resortName} 다이빙`,
   },
   ja: {
@@ -99,16 +77,6 @@ export const BOOKING_TEXTS: Record<Locale, BookingTexts> = {
       booking_change_withdrawn: 'ゲストが変更リクエストを取り下げました',
       booking_change_accepted: '予約の変更が承認されました',
       booking_change_declined: '予約の変更は承認されませんでした',
-    },
-    reasons: {
-      full: '満員',
-      closed: 'リゾート休業',
-      weather: '天候・海況',
-      requirements: 'ランクまたは経験の不足',
-      other: 'その他',
-      by_guest: 'ゲストによるキャンセル',
-      no_show: '無断キャンセル',
-      expired: '開始日までに回答なし',
     },
     labels: {
       guest: 'ゲスト',
@@ -135,16 +103,6 @@ export const BOOKING_TEXTS: Record<Locale, BookingTexts> = {
       booking_change_withdrawn: '客人撤回了变更申请',
       booking_change_accepted: '你的变更申请已通过',
       booking_change_declined: '你的变更申请未获接受',
-    },
-    reasons: {
-      full: '名额已满',
-      closed: '潜店休息',
-      weather: '天气或海况',
-      requirements: '证书等级或经验不足',
-      other: '其他',
-      by_guest: '客人取消',
-      no_show: '未到店',
-      expired: '截至开始日期未答复',
     },
     labels: {
       guest: '客人',

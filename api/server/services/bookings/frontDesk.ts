@@ -1,7 +1,7 @@
 import type { Booking } from '@sumbi/core/bookings/booking';
 import { matchesGuestSearch, type Board } from '@sumbi/core/bookings/desk';
 import { parsePassCode } from '@sumbi/core/bookings/pass';
-import { findWeatherAction } from '@sumbi/core/bookings/stateMachine';
+import { canPerformAction, findWeatherAction } from '@sumbi/core/bookings/stateMachine';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { getDateInZone } from '@sumbi/core/time/timeZone';
 import type { ServerContext } from '../../lib/context';
@@ -9,7 +9,7 @@ import { assertOperator } from '../resorts/operators';
 import type { OperatorScope } from '../resorts/resortLock';
 import { applyAction } from './bookingActions';
 import { AWAITS_ANSWER, buildStayOverlap, IS_LIVE, selectBookings, toBooking } from './bookingRows';
-import { runDeskWrite } from './bookingWrite';
+import { runDeskWrite, type BookingWrite } from './bookingWrite';
 
 const MAX_AWAITING_BOOKINGS = 100;
 const MAX_SEARCH_RESULTS = 50;
@@ -78,6 +78,25 @@ export async function searchGuests(
     .slice(0, MAX_SEARCH_RESULTS);
 }
 
+/** Returns the live booking with `code`, or else a no-show with it that can still be undone. */
+async function getBookingByCode(
+  write: BookingWrite,
+  resortId: string,
+  code: string,
+): Promise<Booking> {
+  const bookingsWithCode = selectBookings(write.transaction, write.viewerId)
+    .where('resortId', '=', resortId)
+    .where('code', '=', code);
+  const liveRow = await bookingsWithCode.where(IS_LIVE).executeTakeFirst();
+  if (liveRow) return toBooking(liveRow, write);
+  const cancelledRows = await bookingsWithCode.where('state', '=', 'cancelled').execute();
+  const noShow = cancelledRows
+    .map((row) => toBooking(row, write))
+    .find((booking) => canPerformAction(booking, 'undo_no_show'));
+  if (!noShow) throw new ApiError('pass_not_found');
+  return noShow;
+}
+
 export function checkInByCode(
   context: ServerContext,
   scope: OperatorScope,
@@ -86,12 +105,8 @@ export function checkInByCode(
   return runDeskWrite(context, scope, async (write) => {
     const code = parsePassCode(codeText);
     if (!code) throw new ApiError('pass_not_found');
-    const row = await selectBookings(write.transaction, scope.operatorId)
-      .where('resortId', '=', scope.resortId)
-      .where('code', '=', code)
-      .where(IS_LIVE)
-      .executeTakeFirstOrThrow(() => new ApiError('pass_not_found'));
-    const booking = toBooking(row, write);
+    const booking = await getBookingByCode(write, scope.resortId, code);
+    if (booking.state === 'cancelled') throw new ApiError('pass_no_show');
     if (booking.state === 'requested') throw new ApiError('pass_not_confirmed');
     if (booking.state === 'checked_in') throw new ApiError('pass_already_used');
     return applyAction(write, booking, 'check_in');

@@ -24,9 +24,16 @@ async function findLiveBookingId(
   return booking?.id;
 }
 
-/** Returns a code that no live booking of the resort has. The caller must hold the resort's lock. */
-export async function allocatePassCode(db: Database, resortId: string): Promise<string> {
-  let code = generatePassCode();
+/**
+ * Returns `preferredCode`, or a random code if a live booking of the resort has it. The caller must
+ * hold the resort's lock.
+ */
+export async function allocatePassCode(
+  db: Database,
+  resortId: string,
+  preferredCode = generatePassCode(),
+): Promise<string> {
+  let code = preferredCode;
   while (await findLiveBookingId(db, resortId, code)) code = generatePassCode();
   return code;
 }

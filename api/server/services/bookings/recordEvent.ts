@@ -21,6 +21,7 @@ const NOTIFICATION_KINDS: Record<BookingEvent['action'], BookingNotificationKind
   cancel: 'booking_cancelled',
   cancel_for_weather: 'booking_cancelled',
   no_show: 'booking_cancelled',
+  undo_no_show: 'booking_confirmed',
   check_in: 'booking_checked_in',
   undo_check_in: 'booking_check_in_undone',
   complete: 'booking_completed',

@@ -1,5 +1,7 @@
 import type { Booking } from '@sumbi/core/bookings/booking';
 import { formatPassCode } from '@sumbi/core/bookings/pass';
+import { canPerformAction } from '@sumbi/core/bookings/stateMachine';
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -77,13 +79,18 @@ function GuestFacts({ booking, isExpanded }: GuestRowProps): ReactElement {
   );
 }
 
+function getRowAction(booking: Booking): 'check_in' | 'undo_no_show' | null {
+  if (booking.state === 'confirmed') return 'check_in';
+  return canPerformAction(booking, 'undo_no_show') ? 'undo_no_show' : null;
+}
+
 /** A phone has room for one control, so its rarer actions are on the booking's page. */
 export const GuestRow = memo(function GuestRow({ booking, isExpanded }: GuestRowProps) {
   const { t } = useTranslation('desk');
   const { getGuestName } = useBookingTexts();
   const isWide = useWindowLayout().hasRail;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const hasCheckInButton = !isExpanded && booking.state === 'confirmed';
+  const rowAction = isExpanded ? null : getRowAction(booking);
   return (
     <View testID="guest-row" className="border-t border-border">
       <View className="flex-row items-center pr-1">
@@ -93,10 +100,15 @@ export const GuestRow = memo(function GuestRow({ booking, isExpanded }: GuestRow
         >
           {isWide && <GuestAvatar booking={booking} />}
           <GuestFacts booking={booking} isExpanded={isExpanded} />
-          {!isWide && !hasCheckInButton && <Icon name="chevron-right" color="muted" />}
+          {!isWide && !rowAction && <Icon name="chevron-right" color="muted" />}
         </Touchable>
-        {hasCheckInButton && (
-          <ActionButton booking={booking} action="check_in" className={isWide ? 'mr-0' : 'mr-2'} />
+        {rowAction && (
+          <ActionButton
+            booking={booking}
+            action={rowAction}
+            variant={rowAction === 'check_in' ? 'primary' : 'secondary'}
+            className={clsx('max-w-[50%]', !isWide && 'mr-2')}
+          />
         )}
         {isWide && (
           <IconButton

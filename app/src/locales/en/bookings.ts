@@ -1,3 +1,5 @@
+import { BOOKING_REASON_LABELS } from '@sumbi/core/bookings/reasonLabels';
+
 export const bookings = {
   errors: {
     booking_state_changed: 'Someone has just changed this booking. Check its current status.',
@@ -13,6 +15,7 @@ export const bookings = {
     pass_not_found: 'No active booking at this resort has that code.',
     pass_not_confirmed: 'Confirm this booking before checking it in.',
     pass_already_used: 'This guest is already checked in.',
+    pass_no_show: 'This guest is marked as a no-show. Undo that under Cancelled first.',
     resort_not_bookable: 'This resort does not take bookings in Sumbi yet.',
     start_date_in_past: 'The start date has already passed at the resort.',
     course_unavailable: 'The resort no longer offers this course.',
@@ -47,16 +50,7 @@ export const bookings = {
     cancelled: 'Cancelled',
     declined: 'Declined',
   },
-  reasons: {
-    full: 'Fully booked',
-    closed: 'Resort closed',
-    weather: 'Weather or sea conditions',
-    requirements: 'More experience needed',
-    other: 'Other',
-    by_guest: 'Cancelled by the guest',
-    no_show: 'No-show',
-    expired: 'Not answered by the start date',
-  },
+  reasons: BOOKING_REASON_LABELS.en,
   rentals: {
     wetsuit: 'Wetsuit',
     bcd: 'BCD',
@@ -69,6 +63,7 @@ export const bookings = {
     check_in: 'Check in',
     undo_check_in: 'Undo check-in',
     no_show: 'Mark as no-show',
+    undo_no_show: 'Undo no-show',
     withdraw_change: 'Withdraw request',
     accept_change: 'Accept',
     decline_change: 'Decline',
@@ -80,6 +75,7 @@ export const bookings = {
     check_in: '{{name}} is checked in',
     undo_check_in: 'Check-in undone for {{name}}',
     no_show: '{{name}} is marked as a no-show',
+    undo_no_show: 'Booking restored for {{name}}',
     withdraw_change: 'Change request withdrawn',
     accept_change: 'Change accepted',
     decline_change: 'Change declined',
@@ -200,6 +196,7 @@ export const bookings = {
       check_in: 'Guest checked in',
       undo_check_in: 'Check-in undone',
       no_show: 'Booking cancelled',
+      undo_no_show: 'No-show undone',
       request_change: 'Change request sent',
       withdraw_change: 'Change request withdrawn',
       accept_change: 'Change accepted',

@@ -1,3 +1,4 @@
+import { BOOKING_REASON_LABELS } from '@sumbi/core/bookings/reasonLabels';
 import type { bookings as english } from '../en/bookings';
 import type { Translation } from '../translation';
 
@@ -16,6 +17,8 @@ export const bookings: Translation<typeof english> = {
     pass_not_found: 'このリゾートにそのコードの有効な予約はありません。',
     pass_not_confirmed: '予約を確定してからチェックインしてください。',
     pass_already_used: 'このゲストはチェックイン済みです。',
+    pass_no_show:
+      '無断キャンセル扱いのゲストです。先に「キャンセル済み」から予約を復元してください。',
     resort_not_bookable: 'このリゾートはまだSumbiで予約を受け付けていません。',
     start_date_in_past: 'リゾートの現地時間では開始日を過ぎています。',
     course_unavailable: 'このコースは現在開催されていません。',
@@ -48,16 +51,7 @@ export const bookings: Translation<typeof english> = {
     cancelled: 'キャンセル済み',
     declined: '不成立',
   },
-  reasons: {
-    full: '満員',
-    closed: 'リゾート休業',
-    weather: '天候・海況',
-    requirements: 'ランクまたは経験の不足',
-    other: 'その他',
-    by_guest: 'ゲストによるキャンセル',
-    no_show: '無断キャンセル',
-    expired: '開始日までに回答なし',
-  },
+  reasons: BOOKING_REASON_LABELS.ja,
   rentals: {
     wetsuit: 'ウェットスーツ',
     bcd: 'BCD',
@@ -70,6 +64,7 @@ export const bookings: Translation<typeof english> = {
     check_in: 'チェックイン',
     undo_check_in: 'チェックインを取り消す',
     no_show: '無断キャンセルにする',
+    undo_no_show: '予約を復元',
     withdraw_change: 'リクエストを取り下げる',
     accept_change: '承認する',
     decline_change: 'お断りする',
@@ -81,6 +76,7 @@ export const bookings: Translation<typeof english> = {
     check_in: '{{name}}さんがチェックインしました',
     undo_check_in: '{{name}}さんのチェックインを取り消しました',
     no_show: '{{name}}さんを無断キャンセルにしました',
+    undo_no_show: '{{name}}さんの予約を復元しました',
     withdraw_change: '変更リクエストを取り下げました',
     accept_change: '変更を承認しました',
     decline_change: '変更をお断りしました',
@@ -200,6 +196,7 @@ export const bookings: Translation<typeof english> = {
       check_in: 'チェックイン',
       undo_check_in: 'チェックイン取り消し',
       no_show: '予約キャンセル',
+      undo_no_show: '予約復元',
       request_change: '変更リクエスト',
       withdraw_change: '変更リクエスト取り下げ',
       accept_change: '変更承認',

@@ -1,3 +1,4 @@
+import { BOOKING_REASON_LABELS } from '@sumbi/core/bookings/reasonLabels';
 import type { bookings as english } from '../en/bookings';
 import type { Translation } from '../translation';
 
@@ -16,6 +17,7 @@ export const bookings: Translation<typeof english> = {
     pass_not_found: '이 리조트에는 해당 코드의 유효한 예약이 없어요.',
     pass_not_confirmed: '예약을 확정한 뒤에 체크인해 주세요.',
     pass_already_used: '이미 체크인한 손님이에요.',
+    pass_no_show: '노쇼로 처리된 손님이에요. ‘취소됨’에서 먼저 노쇼를 되돌려 주세요.',
     resort_not_bookable: '이 리조트는 아직 숨비에서 예약을 받지 않아요.',
     start_date_in_past: '리조트 현지 시간으로 이미 지난 날짜예요.',
     course_unavailable: '더 이상 운영하지 않는 교육 과정이에요.',
@@ -48,16 +50,7 @@ export const bookings: Translation<typeof english> = {
     cancelled: '취소됨',
     declined: '거절됨',
   },
-  reasons: {
-    full: '예약 마감',
-    closed: '리조트 휴무',
-    weather: '기상·해상 상황',
-    requirements: '자격 또는 경험 부족',
-    other: '기타',
-    by_guest: '손님이 취소',
-    no_show: '노쇼',
-    expired: '시작일까지 응답 없음',
-  },
+  reasons: BOOKING_REASON_LABELS.ko,
   rentals: {
     wetsuit: '웻슈트',
     bcd: 'BCD',
@@ -70,6 +63,7 @@ export const bookings: Translation<typeof english> = {
     check_in: '체크인',
     undo_check_in: '체크인 되돌리기',
     no_show: '노쇼로 처리',
+    undo_no_show: '노쇼 되돌리기',
     withdraw_change: '요청 철회',
     accept_change: '수락',
     decline_change: '거절',
@@ -81,6 +75,7 @@ export const bookings: Translation<typeof english> = {
     check_in: '{{name}} 님 체크인 완료',
     undo_check_in: '{{name}} 님의 체크인을 되돌렸어요',
     no_show: '{{name}} 님을 노쇼로 처리했어요',
+    undo_no_show: '{{name}}님의 예약을 복구했어요',
     withdraw_change: '변경 요청을 철회했어요',
     accept_change: '변경 요청을 수락했어요',
     decline_change: '변경 요청을 거절했어요',
@@ -199,6 +194,7 @@ export const bookings: Translation<typeof english> = {
       check_in: '체크인',
       undo_check_in: '체크인 되돌림',
       no_show: '예약 취소',
+      undo_no_show: '노쇼 되돌림',
       request_change: '변경 요청',
       withdraw_change: '변경 요청 철회',
       accept_change: '변경 수락',

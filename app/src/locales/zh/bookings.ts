@@ -1,3 +1,4 @@
+import { BOOKING_REASON_LABELS } from '@sumbi/core/bookings/reasonLabels';
 import type { bookings as english } from '../en/bookings';
 import type { Translation } from '../translation';
 
@@ -16,6 +17,7 @@ export const bookings: Translation<typeof english> = {
     pass_not_found: '本潜店没有使用此签到码的有效预订。',
     pass_not_confirmed: '请先确认此预订再签到。',
     pass_already_used: '该客人已签到。',
+    pass_no_show: '该客人已被标记为未到店，请先在“已取消”中恢复预订。',
     resort_not_bookable: '该潜店暂未在 Sumbi 开放预订。',
     start_date_in_past: '按潜店当地时间，开始日期已过。',
     course_unavailable: '潜店已不再提供此课程。',
@@ -48,16 +50,7 @@ export const bookings: Translation<typeof english> = {
     cancelled: '已取消',
     declined: '已拒绝',
   },
-  reasons: {
-    full: '名额已满',
-    closed: '潜店休息',
-    weather: '天气或海况',
-    requirements: '证书等级或经验不足',
-    other: '其他',
-    by_guest: '客人取消',
-    no_show: '未到店',
-    expired: '截至开始日期未答复',
-  },
+  reasons: BOOKING_REASON_LABELS.zh,
   rentals: {
     wetsuit: '湿衣',
     bcd: 'BCD',
@@ -70,6 +63,7 @@ export const bookings: Translation<typeof english> = {
     check_in: '签到',
     undo_check_in: '撤销签到',
     no_show: '标记为未到店',
+    undo_no_show: '恢复预订',
     withdraw_change: '撤回申请',
     accept_change: '接受',
     decline_change: '拒绝',
@@ -81,6 +75,7 @@ export const bookings: Translation<typeof english> = {
     check_in: '{{name}}已签到',
     undo_check_in: '已撤销{{name}}的签到',
     no_show: '已将{{name}}标记为未到店',
+    undo_no_show: '已恢复{{name}}的预订',
     withdraw_change: '已撤回变更申请',
     accept_change: '已接受变更',
     decline_change: '已拒绝变更',
@@ -199,6 +194,7 @@ export const bookings: Translation<typeof english> = {
       check_in: '签到',
       undo_check_in: '撤销签到',
       no_show: '取消预订',
+      undo_no_show: '恢复预订',
       request_change: '申请变更',
       withdraw_change: '撤回变更申请',
       accept_change: '接受变更',

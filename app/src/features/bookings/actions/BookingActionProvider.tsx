@@ -35,7 +35,7 @@ export function BookingActionProvider({ children }: { children: ReactNode }): Re
   );
 }
 
-/** Returns a function that applies an action, asking first if it cannot be undone. */
+/** Returns a function that applies an action, asking first if it is one of REASON_ACTIONS. */
 export function useStartAction(): StartAction {
   const startAction = useContext(StartActionContext);
   if (!startAction) throw new Error('useStartAction must be called inside BookingActionProvider.');

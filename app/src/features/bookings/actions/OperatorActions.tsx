@@ -24,7 +24,7 @@ function CheckInAction({ booking }: { booking: Booking }): ReactElement | null {
   );
 }
 
-/** The next steps of a booking for its resort: answer a request or a change, or check in. */
+/** The next steps of a booking for its resort. */
 export function OperatorActions({ booking }: { booking: Booking }): ReactElement {
   return (
     <>
@@ -36,6 +36,9 @@ export function OperatorActions({ booking }: { booking: Booking }): ReactElement
         </View>
       )}
       <CheckInAction booking={booking} />
+      {canPerformAction(booking, 'undo_no_show') && (
+        <ActionButton booking={booking} action="undo_no_show" variant="secondary" />
+      )}
     </>
   );
 }

@@ -18,7 +18,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useBookingTexts } from '../useBookingTexts';
 import { useBookingAction, useIsActionPending } from './useBookingAction';
 
-/** The actions that cannot be undone. */
+/** The actions that refuse or end something. They ask first, and take a note. */
 export const REASON_ACTIONS = ['decline', 'cancel', 'no_show', 'decline_change'] as const;
 
 export interface ReasonRequest {

@@ -14,6 +14,11 @@ import { useBookingTexts } from '../useBookingTexts';
 
 const MUTATION_KEY = ['bookingAction'];
 
+const UNDO_ACTIONS: Partial<Record<EndpointAction, EndpointAction>> = {
+  check_in: 'undo_check_in',
+  no_show: 'undo_no_show',
+};
+
 interface ActionRequest {
   booking: Booking;
   action: EndpointAction;
@@ -34,14 +39,14 @@ export function useBookingAction(): (request: ActionRequest) => void {
   const { getGuestName } = useBookingTexts();
 
   function reportSuccess(booking: Booking, { action, onApplied }: ActionRequest): void {
-    const undoAction = {
-      label: t('common:actions.undo'),
-      onPress: () => runAction({ booking, action: 'undo_check_in' }),
-    };
+    const undoAction = UNDO_ACTIONS[action];
     playSuccessHaptic();
     showToast(
       t(`results.${action}`, { name: getGuestName(booking) }),
-      action === 'check_in' ? undoAction : undefined,
+      undoAction && {
+        label: t('common:actions.undo'),
+        onPress: () => runAction({ booking, action: undoAction }),
+      },
     );
     onApplied?.();
   }

@@ -60,3 +60,12 @@ textarea {
 html {
   line-break: strict;
 }
+
+/* As on a phone, the user's font size scales text and not the spacing, which is in rem. */
+html {
+  font-size: 16px;
+}
+
+body {
+  font-size: medium;
+}

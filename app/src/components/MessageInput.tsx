@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { FONT_FAMILY } from '../services/fonts';
+import { applyFontScale } from './fontScale';
 import { Icon } from './Icon';
 import { getMessageInputProps } from './messageInputProps';
 import { Text } from './Text';
@@ -60,7 +61,12 @@ export function MessageInput({ ref, ...props }: MessageInputProps): ReactElement
             'max-h-32 min-h-12 min-w-0 flex-1 rounded-3xl border bg-inset px-4 py-3 web:[field-sizing:content]',
             error ? 'border-danger' : 'border-inputBorder',
           )}
-          style={{ fontFamily: FONT_FAMILY, fontSize: 16, lineHeight: 22, color: colors.title }}
+          style={applyFontScale({
+            fontFamily: FONT_FAMILY,
+            fontSize: 16,
+            lineHeight: 22,
+            color: colors.title,
+          })}
           {...getMessageInputProps(sendIfAllowed)}
         />
         <Touchable

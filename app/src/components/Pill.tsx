@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { playSelectionHaptic } from '../services/haptics';
+import { useFontScale } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,7 +20,7 @@ interface PillProps {
 /** The touch target is taller than the drawn pill, so rows of pills need no vertical gap. */
 export function Pill(props: PillProps): ReactElement {
   const { label, onPress, selected = false, icon, role = 'button', disabled } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const foreground = selected ? 'onAccent' : 'body';
   return (
     <Touchable

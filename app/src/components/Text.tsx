@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { typeScale, type ColorName } from '../config/tokens';
 import { useTheme } from '../hooks/useTheme';
 import { FONT_FAMILY } from '../services/fonts';
+import { applyFontScale } from './fontScale';
 
 type TextVariant = keyof typeof typeScale;
 
@@ -23,7 +24,10 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps): R
   return (
     <NativeText
       {...props}
-      style={[typeScale[variant], { fontFamily: FONT_FAMILY, color: textColor }, style]}
+      style={applyFontScale(
+        [typeScale[variant], { fontFamily: FONT_FAMILY, color: textColor }, style],
+        props,
+      )}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { FONT_FAMILY } from '../../services/fonts';
+import { applyFontScale } from '../fontScale';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
@@ -45,7 +46,7 @@ export function SearchField({
           'min-h-12 w-full rounded-full border border-inputBorder bg-card pl-11',
           value ? 'pr-12' : 'pr-3',
         )}
-        style={{ fontFamily: FONT_FAMILY, fontSize: 16, color: colors.title }}
+        style={applyFontScale({ fontFamily: FONT_FAMILY, fontSize: 16, color: colors.title })}
       />
       <View className="pointer-events-none absolute left-4">
         <Icon name="magnify" size={20} color="muted" />

@@ -1,13 +1,15 @@
 import type { ReactElement, Ref } from 'react';
-import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
+import { View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { layout, radii } from '../../config/tokens';
 import { useTheme } from '../../hooks/useTheme';
+import { applyFontScale, useFontScale } from '../fontScale';
 import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
 
 const MULTILINE_MIN_HEIGHT = 112;
 const SUFFIX_WIDTH = 44;
+const FONT_SIZE = 16;
 const LINE_HEIGHT = 24;
 const VERTICAL_PADDING = 12;
 
@@ -21,7 +23,7 @@ export type TextFieldProps = FieldProps &
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hint, error, className, suffix, ref, ...inputProps } = props;
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const sizeStyle = inputProps.multiline
     ? { minHeight: MULTILINE_MIN_HEIGHT }
     : { height: Math.max(layout.touchTarget, LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING) };
@@ -42,7 +44,7 @@ export function TextField(props: TextFieldProps): ReactElement {
               ? { paddingTop: VERTICAL_PADDING, paddingBottom: VERTICAL_PADDING }
               : { minWidth: 0, ...(suffix ? { paddingRight: SUFFIX_WIDTH * fontScale } : {}) }
           }
-          style={[{ backgroundColor: colors.card }, sizeStyle]}
+          style={applyFontScale([{ backgroundColor: colors.card, fontSize: FONT_SIZE }, sizeStyle])}
           {...inputProps}
         />
         {suffix ? (

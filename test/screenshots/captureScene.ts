@@ -1,15 +1,18 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Locale } from '@sumbi/core/contract/fields';
-import { createInstance } from 'i18next';
 import type { Browser, Page } from 'playwright-core';
 import type { SampleContext } from '../../dev/sample/loadSampleContent';
 import { collectPageErrors, isContentShown, openDevicePage, VIEWPORTS } from '../support/browser';
 import type { TestServer } from '../support/testServer';
-import type { Scene, Translate } from './scene';
+import { findAxeProblems } from './checks/axe';
+import { findControlProblems } from './checks/controls';
+import { findTextProblems } from './checks/text';
+import type { Scene } from './scene';
+import { loadTranslations } from './translations';
 import type { Variant } from './variants';
 
 const ACTION_TIMEOUT_MS = 20_000;
 const TRANSITION_MS = 400;
+const DEFAULT_FONT_SIZE = 16;
 
 export interface CaptureContext {
   browser: Browser;
@@ -18,12 +21,11 @@ export interface CaptureContext {
   runsAxe: boolean;
 }
 
-async function createTranslate(locale: Locale): Promise<Translate> {
-  const { resources } = await import(`../../app/src/locales/${locale}/index.ts`);
-  return createInstance().init({
-    lng: locale,
-    resources: { [locale]: resources },
-    interpolation: { escapeValue: false },
+/** Sets the browser's font size, which the web app follows as a phone follows its font scale. */
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', {
+    fontSizes: { standard: DEFAULT_FONT_SIZE * fontScale },
   });
 }
 
@@ -35,19 +37,6 @@ async function waitForContent(page: Page): Promise<void> {
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
   await page.waitForTimeout(TRANSITION_MS);
-}
-
-async function findAccessibilityProblems(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes }) =>
-        `axe ${id} (${nodes.length}): ${nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
-    );
 }
 
 async function prepareViewer(
@@ -62,7 +51,7 @@ async function prepareViewer(
   return member;
 }
 
-/** Writes the scene's picture to `outputPath`, and returns its console errors and axe findings. */
+/** Writes the scene's picture to `outputPath`, and returns its console errors and failed checks. */
 export async function captureScene(
   capture: CaptureContext,
   scene: Scene,
@@ -75,19 +64,23 @@ export async function captureScene(
     colorScheme: variant.theme,
     locale: variant.locale,
   });
+  await setFontScale(page, variant.fontScale);
+  const translations = await loadTranslations(variant.locale);
   const problems: string[] = [];
   collectPageErrors(page, problems);
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   try {
     const path = typeof scene.path === 'string' ? scene.path : await scene.path(capture.sample);
     await page.goto(path, { waitUntil: 'networkidle' });
-    await scene.prepare?.(page, await createTranslate(variant.locale));
+    await scene.prepare?.(page, translations.translate);
     await waitForContent(page);
   } catch (error) {
     problems.push(String(error));
   }
   await page.screenshot({ path: outputPath, animations: 'disabled' });
-  if (capture.runsAxe) problems.push(...(await findAccessibilityProblems(page)));
+  if (capture.runsAxe) problems.push(...(await findAxeProblems(page)));
+  problems.push(...(await findTextProblems(page, translations)));
+  problems.push(...(await findControlProblems(page)));
   await page.context().close();
-  return problems;
+  return [...new Set(problems)];
 }

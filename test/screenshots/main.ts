@@ -1,4 +1,4 @@
-// npm run screenshots -- [AREA...] [--variant phone-dark-ko]... [--scene NAME]... [--all] [--skip-axe] [--skip-build] [--dev]
+// npm run screenshots -- [AREA...] [--variant phone-dark-ko[-large]]... [--scene NAME]... [--all] [--skip-axe] [--skip-build] [--dev]
 import { runCommand } from '@sumbi/api/server/lib/command';
 import { execSync } from 'node:child_process';
 import { parseArgs } from 'node:util';

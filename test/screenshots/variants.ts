@@ -9,12 +9,14 @@ export interface Variant {
   viewport: ViewportName;
   theme: 'light' | 'dark';
   locale: Locale;
+  fontScale: number;
 }
 
 const VIEWPORT_NAMES = Object.keys(VIEWPORTS) as ViewportName[];
 const THEMES = ['light', 'dark'] as const;
+const LARGE_FONT_SCALE = 1.75;
 
-/** Covers every viewport, and every language in both themes. */
+/** Covers every viewport, every language in both themes, and large text. */
 export const DEFAULT_VARIANT_NAMES = [
   'phone-light-en',
   'phone-dark-ko',
@@ -24,6 +26,7 @@ export const DEFAULT_VARIANT_NAMES = [
   'landscape-dark-zh',
   'tablet-light-ko',
   'tablet-dark-ja',
+  'phone-light-en-large',
 ];
 
 export const ALL_VARIANT_NAMES = VIEWPORT_NAMES.flatMap((viewport) =>
@@ -31,8 +34,8 @@ export const ALL_VARIANT_NAMES = VIEWPORT_NAMES.flatMap((viewport) =>
 );
 
 export function parseVariant(name: string): Variant {
-  const [viewport, theme, locale] = z
-    .tuple([z.enum(VIEWPORT_NAMES), z.enum(THEMES), localeSchema])
+  const [viewport, theme, locale, textSize] = z
+    .tuple([z.enum(VIEWPORT_NAMES), z.enum(THEMES), localeSchema, z.literal('large').optional()])
     .parse(name.split('-'));
-  return { name, viewport, theme, locale };
+  return { name, viewport, theme, locale, fontScale: textSize ? LARGE_FONT_SCALE : 1 };
 }

@@ -5,9 +5,6 @@ const { copyLandShapes } = require('./scripts/copyLandShapes');
 // Expo runs in the project directory, which can be another project that reuses this config.
 const config = getDefaultConfig(process.cwd());
 config.resolver.assetExts.push('woff2', 'topojson');
-// jschardet's default build needs node:zlib, and its browser build is plain JavaScript.
-for (const platform of ['ios', 'android'])
-  config.resolver.unstable_conditionsByPlatform[platform].push('browser');
 copyLandShapes();
 
 module.exports = withNativeWind(config, {

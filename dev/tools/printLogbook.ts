@@ -1,15 +1,16 @@
-// npm run -s logbook -- FILE [--date-order dmy|mdy|ymd]
+// npm run -s logbook -- FILE [--date-order dmy|mdy|ymd] [--encoding LABEL]
 import {
   DATE_ORDERS,
   type CsvQuestion,
   type LogFile,
   type LogProblem,
 } from '@sumbi/core/logFiles/logFile';
+import { describeEncodingChoices, ENCODINGS } from '@sumbi/core/text/encodings';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { readLogPath } from './readLogPath';
 
-const USAGE = `Usage: npm run -s logbook -- FILE [--date-order ${DATE_ORDERS.join('|')}]`;
+const USAGE = `Usage: npm run -s logbook -- FILE [--date-order ${DATE_ORDERS.join('|')}] [--encoding ${ENCODINGS.join('|')}]`;
 
 function describeProblem({ code, row, field, value }: LogProblem): string {
   const messages = {
@@ -31,6 +32,7 @@ function describeProblem({ code, row, field, value }: LogProblem): string {
 }
 
 function describeQuestion(question: CsvQuestion, { columns = [] }: LogFile): string {
+  if (question.kind === 'encoding') return describeEncodingChoices(question.choices);
   if (question.kind === 'missing_columns') {
     const headers = columns.map(({ header }) => header).join(', ');
     return `The CSV has no recognized column for ${question.fields.join(', ')}. Its headers are: ${headers}.`;
@@ -60,13 +62,18 @@ function formatLogFile({ dives, problems }: LogFile): string {
 async function printLogbook(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { 'date-order': { type: 'string' } },
+    options: { 'date-order': { type: 'string' }, encoding: { type: 'string' } },
   });
   const dateOrder = DATE_ORDERS.find((order) => order === values['date-order']);
+  const encoding = ENCODINGS.find((label) => label === values.encoding);
+  const hasValidOptions = dateOrder === values['date-order'] && encoding === values.encoding;
   const [path, ...otherPaths] = positionals;
-  if (!path || otherPaths.length > 0 || dateOrder !== values['date-order']) throw new Error(USAGE);
+  if (!path || otherPaths.length > 0 || !hasValidOptions) throw new Error(USAGE);
   // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
-  const logFile = await readLogPath(resolve(process.env.INIT_CWD ?? '', path), { dateOrder });
+  const logFile = await readLogPath(resolve(process.env.INIT_CWD ?? '', path), {
+    dateOrder,
+    encoding,
+  });
   if (logFile.question) throw new Error(describeQuestion(logFile.question, logFile));
   console.log(formatLogFile(logFile));
 }

@@ -1,4 +1,6 @@
 import { readOsmFeatures } from '@sumbi/core/places/osmFeatures';
+import { decodeText } from '@sumbi/core/text/decodeText';
+import { describeEncodingChoices, ENCODINGS } from '@sumbi/core/text/encodings';
 import { readFile } from 'node:fs/promises';
 import { extname, resolve } from 'node:path';
 import type { Database } from '../lib/database';
@@ -7,25 +9,37 @@ import { importSpeciesCsv } from '../services/marineLife/importSpecies';
 import { importPlaces } from '../services/places/importPlaces';
 import { parseOptions } from './parseOptions';
 
-export const IMPORT_USAGE = 'import FILE [--credit TEXT]';
+export const IMPORT_USAGE = 'import FILE [--credit TEXT] [--encoding LABEL]';
 
 const MAX_PRINTED_PROBLEMS = 20;
 const KIND_LABELS = { site: 'Sites', resort: 'Dive centres' };
 
-function parseJson(bytes: Uint8Array): unknown {
+async function readTextFile(filePath: string, encodingLabel: string | undefined): Promise<string> {
+  const encoding = ENCODINGS.find((label) => label === encodingLabel);
+  if (encoding !== encodingLabel) {
+    throw new SetupError(`--encoding must be one of ${ENCODINGS.join(', ')}.`);
+  }
+  // npm runs scripts at the project root, and passes the caller's directory as INIT_CWD.
+  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', filePath)).catch(
+    (error: Error) => {
+      throw new SetupError(`Cannot read ${filePath}: ${error.message}`);
+    },
+  );
+  const text = decodeText(bytes, encoding);
+  if (typeof text !== 'string') throw new SetupError(describeEncodingChoices(text));
+  return text;
+}
+
+function parseJson(text: string): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
     throw new SetupError(`The file is not valid JSON: ${(error as Error).message}`);
   }
 }
 
-async function importGeoJson(
-  db: Database,
-  bytes: Uint8Array,
-  credit: string | null,
-): Promise<string> {
-  const file = readOsmFeatures(parseJson(bytes));
+async function importGeoJson(db: Database, text: string, credit: string | null): Promise<string> {
+  const file = readOsmFeatures(parseJson(text));
   if (!file) throw new SetupError('The file is not a GeoJSON FeatureCollection.');
   const lines = file.problems.slice(0, MAX_PRINTED_PROBLEMS);
   if (file.places.length === 0) {
@@ -44,16 +58,11 @@ async function importGeoJson(
 
 /** Imports species from a .csv file, and sites or dive centres from any other file as GeoJSON. */
 export async function importFile(db: Database, args: string[]): Promise<string> {
-  const { values, positionals } = parseOptions(args, ['credit']);
+  const { values, positionals } = parseOptions(args, ['credit', 'encoding']);
   const [filePath] = positionals;
   if (!filePath || positionals.length > 1) throw new SetupError(`Usage: ${IMPORT_USAGE}`);
 
-  // npm runs scripts at the project root, and passes the caller's directory as INIT_CWD.
-  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', filePath)).catch(
-    (error: Error) => {
-      throw new SetupError(`Cannot read ${filePath}: ${error.message}`);
-    },
-  );
-  const importBytes = extname(filePath).toLowerCase() === '.csv' ? importSpeciesCsv : importGeoJson;
-  return importBytes(db, bytes, values.credit || null);
+  const text = await readTextFile(filePath, values.encoding);
+  const importText = extname(filePath).toLowerCase() === '.csv' ? importSpeciesCsv : importGeoJson;
+  return importText(db, text, values.credit || null);
 }

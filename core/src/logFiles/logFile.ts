@@ -1,6 +1,7 @@
 import type { DiveFields } from '../dives/dive';
 import type { DiveProfile } from '../dives/profile';
 import type { UnitSystem } from '../dives/units';
+import type { Encoding, EncodingChoice } from '../text/encodings';
 import type { ColumnAssignment, ColumnField, CsvColumn } from './csv/columnFields';
 
 export type LogFormat = 'subsurface' | 'uddf' | 'fit' | 'csv' | 'backup';
@@ -51,6 +52,7 @@ export interface ImportedDive {
 
 /** What the diver must decide before a CSV can be read. */
 export type CsvQuestion =
+  | { kind: 'encoding'; choices: EncodingChoice[] }
   | { kind: 'date_order'; row: number; value: string; dates: Partial<Record<DateOrder, string>> }
   | { kind: 'missing_columns'; fields: ColumnField[] };
 
@@ -74,8 +76,8 @@ export interface ByteSource {
 export type ProgressListener = (fraction: number) => void | Promise<void>;
 
 export interface CsvOptions {
-  /** The diver's choice, for a file with too little non-ASCII text to detect it from. */
-  encoding?: string;
+  /** Replaces detection. A byte order mark still wins. */
+  encoding?: Encoding;
   /** Used only if the file does not settle the order. */
   dateOrder?: DateOrder;
   /** Replaces the recognized fields and units, by column index. */

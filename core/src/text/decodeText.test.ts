@@ -2,16 +2,48 @@ import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decodeText } from './decodeText';
+import { describeEncodingChoices } from './encodings';
 
 const ENGLISH_ROW = '2026-03-01,Reef,18,45,We saw a turtle and then the current picked up\n';
 
+function encodeSheet(notes, encoding) {
+  const text = `${ENGLISH_ROW.repeat(2000)}2026-03-02,Reef,18,45,${notes}\n`;
+  return { text, bytes: createMultibyteEncoder(encoding)(text) };
+}
+
 test.each([
-  ['euc-kr', '날짜,포인트,최대수심,시간\n2026-03-01,문섬,18,45\n'],
-  ['shift_jis', '日付,ポイント,最大水深,潜水時間\n2026-03-01,大瀬崎,18,45\n'],
-  ['gbk', '日期,潜点,最大深度,时长\n2026-03-01,蜈支洲岛,18,45\n'],
-  ['big5', '日期,潛點,最大深度,時間\n2026-03-01,綠島,18,45\n'],
-])('decodes a two-row sheet in %s', (encoding, text) => {
-  expect(decodeText(createMultibyteEncoder(encoding)(text))).toBe(text);
+  ['euc-kr', '조류가 강했지만 시야는 좋았고 바위 아래에서 문어를 보았다. 다시 가고 싶은 곳이다'],
+  ['shift_jis', '流れが強かったが透明度は良く、岩の下でタコを見つけた。また来たいと思う'],
+  ['gbk', '水流很大但是能见度不错，我们在石头下面发现了一只章鱼，下次还要来这个地方'],
+  ['big5', '水流很大但是能見度不錯，我們在石頭下面發現了一隻章魚，下次還要來這個地方'],
+])('decodes one sentence in %s below many English rows', (encoding, notes) => {
+  const { text, bytes } = encodeSheet(notes, encoding);
+  expect(decodeText(bytes)).toBe(text);
+});
+
+test.each([
+  ['euc-kr', '문섬'],
+  ['euc-kr', '똠얌'],
+  ['shift_jis', 'ケラマ'],
+  ['gb18030', '龙洞 赵磊 千岛湖 小林 兰屿'],
+  ['big5', '綠島'],
+])('offers %s among the choices for a file with only "%s"', (encoding, notes) => {
+  expect(decodeText(encodeSheet(notes, encoding).bytes)).toContainEqual({
+    encoding,
+    words: notes.split(' '),
+  });
+});
+
+test('names the word that two Latin encodings decode differently', () => {
+  const choices = decodeText(Buffer.from('José,Curaçao,Søren', 'latin1'));
+  expect(describeEncodingChoices(choices)).toContain(
+    'windows-1252 (Søren) or windows-1250 (Sřren)',
+  );
+});
+
+test('offers UTF-8 for a file that ends inside a character', () => {
+  const choices = decodeText(Buffer.from('문섬,범섬').subarray(0, -1));
+  expect(choices).toContainEqual({ encoding: 'utf-8', words: ['문섬', '범\ufffd'] });
 });
 
 test.each([

@@ -1,29 +1,15 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { chardet } from 'jschardet';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import type { Encoding, EncodingChoice } from './encodings';
+import { listEncodingChoices } from './listEncodingChoices';
 
-/** The encodings that spreadsheets save, from the detector's names to WHATWG labels. */
-const ENCODING_LABELS: Record<string, string> = {
-  'utf-8': 'utf-8',
-  'utf-16-le': 'utf-16le',
-  cp949: 'euc-kr',
-  cp932: 'shift_jis',
-  gb18030: 'gb18030',
-  big5hkscs: 'big5',
-  cp1250: 'windows-1250',
-  cp1251: 'windows-1251',
-  cp1252: 'windows-1252',
-};
-
-function detectEncoding(bytes: Uint8Array): string | undefined {
-  const options = {
-    maxBytes: Number.MAX_SAFE_INTEGER,
-    compatNames: false,
-    includeEncodings: Object.keys(ENCODING_LABELS),
-  };
-  return ENCODING_LABELS[chardet.detect(bytes, options).encoding ?? ''];
-}
-
-/** Decodes a text file that does not state its encoding, such as a CSV saved by Excel. */
-export function decodeText(bytes: Uint8Array, encoding = detectEncoding(bytes)): string {
-  return legacyHookDecode(bytes, encoding);
+/** Decodes a file such as Excel's CSV. Returns the choices instead if its encoding is ambiguous. */
+export function decodeText(bytes: Uint8Array, encoding?: Encoding): string | EncodingChoice[] {
+  if (encoding ?? getBOMEncoding(bytes)) return legacyHookDecode(bytes, encoding);
+  try {
+    return utf8toString(bytes);
+  } catch {
+    const choices = listEncodingChoices(bytes);
+    return choices.length === 1 ? legacyHookDecode(bytes, choices[0]!.encoding) : choices;
+  }
 }

@@ -32,6 +32,7 @@ export default [
   { name: 'import-start', viewer: 'newcomer', path: '/dives/import' },
   createImportScene('import-preview', ['jeju.ssrf', 'palau.uddf']),
   createImportScene('import-question', ['untidy-sheet.csv']),
+  createImportScene('import-encoding', ['korean-names-only.csv']),
   createImportScene('import-problems', ['untidy-sheet.csv'], answerDateOrder),
   createImportScene('import-columns', ['korean-excel.csv'], createClickStep('columns.title')),
   createImportScene('import-repair', ['untidy-sheet.csv'], async (page, t) => {

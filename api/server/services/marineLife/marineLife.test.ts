@@ -21,9 +21,7 @@ describe('species', () => {
   });
 
   test('a repeated import adds new species once and keeps existing names', async () => {
-    const csv = Buffer.from(
-      'scientificName,en,regions\nMola mola,Headfish,Arctic\nMola tecta,Hoodwinker,\n',
-    );
+    const csv = 'scientificName,en,regions\nMola mola,Headfish,Arctic\nMola tecta,Hoodwinker,\n';
     await importSpeciesCsv(server.db, csv, 'Example Survey');
     await importSpeciesCsv(server.db, csv, 'Example Survey');
     expect(

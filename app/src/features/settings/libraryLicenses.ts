@@ -10,6 +10,7 @@ export const LIBRARIES_BY_LICENSE: Record<string, string[]> = {
     '@tanstack/react-query',
     '@tanstack/react-query-persist-client',
     'axios',
+    'chardet',
     'clsx',
     'dequal',
     'encoding-sniffer',
@@ -50,7 +51,6 @@ export const LIBRARIES_BY_LICENSE: Record<string, string[]> = {
   ],
   ISC: ['idb', 'intl-pluralrules', 'supercluster', 'topojson-client', 'world-atlas'],
   'BSD-2-Clause': ['entities', 'leaflet'],
-  '0BSD': ['jschardet'],
   'Apache-2.0': ['jsqr'],
   'OFL-1.1': ['pretendard'],
 };

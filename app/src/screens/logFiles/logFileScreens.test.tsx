@@ -124,6 +124,14 @@ test('reads a file from Korean Excel', async () => {
   expect(listDives()).toMatchObject([{ fields: { placeName: '문섬', maxDepthM: 18.5 } }]);
 });
 
+test('asks which text is right if the file does not settle its encoding', async () => {
+  await chooseFile('korean-names-only.csv');
+  fireEvent.press(await screen.findByRole('radio', { name: '문섬 김민수' }));
+  await pressButton('Import 1 dive');
+  await screen.findByText('Open my log');
+  expect(listDives()).toMatchObject([{ fields: { placeName: '문섬', buddyName: '김민수' } }]);
+});
+
 test('names the cause for a truncated file', async () => {
   await chooseFile('jeju.ssrf', readFixture('jeju.ssrf').slice(0, 500));
   expect(await screen.findByText(/cut off before its end/)).toBeOnTheScreen();

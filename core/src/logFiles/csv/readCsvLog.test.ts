@@ -1,3 +1,4 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import {
@@ -306,11 +307,21 @@ test("reads Shearwater Cloud's row with its table of samples", async () => {
   ]);
 });
 
-test('reads a file in the encoding that the diver chose', async () => {
-  const bytes = Buffer.from(
-    'Date,Depth,Duration,Site\n2024-03-15,18,45,\xb9\xae\xbc\xb6\n',
-    'latin1',
+test.each([
+  ['euc-kr', '날짜,수심,시간,장소', '문섬'],
+  ['shift_jis', '日付,水深,時間,場所', '富戸'],
+  ['gbk', '日期,深度,时长,潜点', '西岛'],
+  ['big5', '日期,深度,時間,潛點', '綠島'],
+])('the headers settle that a one-row sheet is in %s', async (encoding, header, placeName) => {
+  const bytes = createMultibyteEncoder(encoding)(`${header}\n2024-03-15,18,45,${placeName}\n`);
+  expect((await readLogContent(bytes)).dives).toMatchObject([{ fields: { placeName } }]);
+});
+
+test('asks for an encoding that the file does not settle, and reads the file once chosen', async () => {
+  const bytes = createMultibyteEncoder('euc-kr')(
+    'Date,Depth,Duration,Site\n2024-03-15,18,45,문섬\n',
   );
+  expect(await readLogContent(bytes)).toMatchObject({ dives: [], question: { kind: 'encoding' } });
   const { dives } = await readLogContent(bytes, { encoding: 'euc-kr' });
   expect(dives[0].fields.placeName).toBe('문섬');
 });

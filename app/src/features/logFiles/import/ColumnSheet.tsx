@@ -7,6 +7,7 @@ import {
 } from '@sumbi/core/logFiles/csv/columnFields';
 import type { CsvOptions } from '@sumbi/core/logFiles/logFile';
 import { DIMENSION_UNITS, type Unit } from '@sumbi/core/logFiles/values/units';
+import { ENCODINGS, type Encoding } from '@sumbi/core/text/encodings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,16 +19,6 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { joinTexts } from '../../logbook/useDiveTexts';
-
-const ENCODINGS = {
-  unicode: 'utf-8',
-  korean: 'euc-kr',
-  japanese: 'shift_jis',
-  simplifiedChinese: 'gb18030',
-  traditionalChinese: 'big5',
-  western: 'windows-1252',
-};
-const ENCODING_NAMES = Object.keys(ENCODINGS) as (keyof typeof ENCODINGS)[];
 
 interface ColumnRowProps {
   column: CsvColumn;
@@ -98,7 +89,7 @@ function ColumnRow({
 
 interface ColumnSheetProps {
   columns: CsvColumn[];
-  encoding: string | undefined;
+  encoding: Encoding | undefined;
   onApply(options: CsvOptions): void;
   onClose(): void;
 }
@@ -145,10 +136,7 @@ export function ColumnSheet({
       <View className="px-4 pt-4">
         <PillGroup
           label={t('columns.encoding')}
-          options={ENCODING_NAMES.map((name) => ({
-            value: ENCODINGS[name],
-            label: t(`encodings.${name}`),
-          }))}
+          options={ENCODINGS.map((value) => ({ value, label: t(`encodings.${value}`) }))}
           value={encoding}
           onChange={(value) => onApply({ encoding: value })}
         />

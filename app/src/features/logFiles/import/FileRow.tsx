@@ -1,9 +1,4 @@
-import {
-  DATE_ORDERS,
-  type CsvOptions,
-  type CsvQuestion,
-  type LogProblem,
-} from '@sumbi/core/logFiles/logFile';
+import type { CsvOptions, LogProblem } from '@sumbi/core/logFiles/logFile';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,12 +6,11 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
-import { PillGroup } from '../../../components/PillGroup';
 import { Text } from '../../../components/Text';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { joinTexts } from '../../logbook/useDiveTexts';
 import { FORMAT_ICONS } from '../formatIcons';
 import { ColumnSheet } from './ColumnSheet';
+import { FileQuestion } from './FileQuestion';
 import { describeFileError, describeProblem } from './importTexts';
 import type { ImportFile } from './useImportFiles';
 
@@ -41,30 +35,6 @@ function FileProblems({ problems }: { problems: LogProblem[] }): ReactElement {
       tone="warning"
       message={problems.slice(0, shownCount).map(describeProblem).join('\n')}
       action={hiddenCount > 0 ? showMore : undefined}
-    />
-  );
-}
-
-function FileQuestion({
-  question,
-  onChangeOptions,
-}: Pick<FileRowProps, 'onChangeOptions'> & { question: CsvQuestion }): ReactElement {
-  const { t } = useTranslation('logFiles');
-  const { formatDate } = useFormatters();
-  if (question.kind === 'missing_columns') {
-    const fields = question.fields.map((field) => t(`fields.${field}`)).join(', ');
-    return <Notice tone="warning" message={t('columns.missing', { fields })} />;
-  }
-  const options = DATE_ORDERS.flatMap((order) => {
-    const date = question.dates[order];
-    return date ? { value: order, label: formatDate(date) } : [];
-  });
-  return (
-    <PillGroup
-      label={t('files.dateOrderQuestion', { value: question.value })}
-      options={options}
-      value={null}
-      onChange={(dateOrder) => onChangeOptions({ dateOrder })}
     />
   );
 }
@@ -106,7 +76,7 @@ export function FileRow({ file, onChangeOptions, onRemove }: FileRowProps): Reac
         />
       </View>
       {!logFile && <Notice tone="danger" message={describeFileError(file.error)} />}
-      {question && <FileQuestion question={question} onChangeOptions={onChangeOptions} />}
+      {question && <FileQuestion question={question} onAnswer={onChangeOptions} />}
       {problems.length > 0 && <FileProblems problems={problems} />}
       {!question && unusedHeaders.length > 0 && (
         <Text variant="caption" numberOfLines={3}>

@@ -37,7 +37,6 @@ async function readImportFile(
   options: CsvOptions,
   onProgress: ProgressListener,
 ): Promise<ImportFile> {
-  await import('../../../lib/installTextDecoder');
   const { readLogFile } = await import('@sumbi/core/logFiles/formats');
   const id = randomUUID();
   await onProgress(0);

@@ -1,2 +1,0 @@
-// A browser's TextDecoder has every encoding.
-export {};

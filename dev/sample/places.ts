@@ -1,5 +1,5 @@
 import type { Database } from '@sumbi/api/server/lib/database';
-import { getVisibleSite } from '@sumbi/api/server/services/places/siteQueries';
+import { loadCatalogueSites } from '@sumbi/api/server/services/places/siteQueries';
 import { getStarterSiteId } from '@sumbi/api/server/services/places/starterSites';
 import type { Site } from '@sumbi/core/places/site';
 
@@ -19,6 +19,8 @@ export const SAMPLE_RESORT_IDS = {
 export const SAMPLE_PRIVATE_SITE_ID = '5a3b1e00-0000-4000-8000-000000000101';
 
 /** Returns a starter site by its slug in api/content/sites. */
-export function getSampleSite(db: Database, slug: string): Promise<Site> {
-  return getVisibleSite(db, getStarterSiteId(slug), null);
+export async function getSampleSite(db: Database, slug: string): Promise<Site> {
+  const [site] = await loadCatalogueSites(db, [getStarterSiteId(slug)]);
+  if (!site) throw new Error(`No starter site has the slug "${slug}"`);
+  return site;
 }

@@ -4,6 +4,7 @@ import { collectFieldErrors } from '@sumbi/core/contract/fieldErrors';
 import express, { type Request, type RequestHandler, type Router } from 'express';
 import { promisify } from 'node:util';
 import type { z } from 'zod';
+import { retryLostRace } from '../lib/concurrency';
 import type { ServerContext } from '../lib/context';
 import type { NamedRateLimitRule } from '../lib/rateLimiter';
 import type { Route } from '../lib/route';
@@ -55,14 +56,15 @@ function createRequestHandler(context: ServerContext, route: Route): RequestHand
       await context.rateLimiter.consumePoint(rateLimitRule, viewer?.id ?? String(request.ip));
     }
     if (endpoint.body) await readJsonBody(request, response);
-    const result = await route.handler({
+    const input = {
       viewer,
       request,
       response,
       params: parseInput(endpoint.params, request.params),
       query: parseInput(endpoint.query, request.query),
       body: parseInput(endpoint.body, request.body),
-    });
+    };
+    const result = await retryLostRace(context.logger, () => route.handler(input));
     if (endpoint.binary !== 'response') await sendJson(request, response, result);
   };
 }

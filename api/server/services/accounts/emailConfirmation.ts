@@ -6,8 +6,8 @@ import type { ServerContext } from '../../lib/context';
 import type { Viewer } from '../../lib/viewer';
 import { enqueueAccountMail, RECIPIENT_LIMIT, requestAccountMail } from './accountMail';
 import { findAddressOwner, markAddressConfirmed, rethrowAddressConflict } from './addresses';
-import { consumeChallenge, deleteUserChallenges, verifyMailProof } from './mailChallenges';
-import { assertViewerPassword } from './passwords';
+import { consumeChallenge, verifyMailProof } from './mailChallenges';
+import { changeCredentials, verifyViewerPassword } from './passwords';
 import { getUser } from './users';
 
 export async function requestEmailConfirmation(
@@ -39,10 +39,9 @@ export async function changeEmail(
   viewer: Viewer,
   { email, password, redirectUri }: EmailChange,
 ): Promise<User> {
-  await assertViewerPassword(context, viewer, password);
+  const credentials = await verifyViewerPassword(context, viewer, password);
   await context.rateLimiter.consumePoint(RECIPIENT_LIMIT, email);
-  return context.db.transaction().execute(async (transaction) => {
-    await deleteUserChallenges(transaction, viewer.id);
+  return changeCredentials(context.db, credentials, async (transaction) => {
     await transaction
       .updateTable('users')
       .set({ email, emailConfirmedAt: null })

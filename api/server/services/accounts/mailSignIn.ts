@@ -67,8 +67,10 @@ async function claimAccount(
   const { id } = await transaction
     .insertInto('users')
     .values({ email: challenge.email, emailConfirmedAt: now, locale, theme, units })
+    // A sign-up can take the address after findAddressOwner found it free.
+    .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError('address_unconfirmed'));
   return id;
 }
 

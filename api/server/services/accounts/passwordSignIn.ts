@@ -7,8 +7,7 @@ import type { Database } from '../../lib/database';
 import type { Viewer } from '../../lib/viewer';
 import { enqueueAccountMail } from './accountMail';
 import { findAddressOwner, rethrowAddressConflict } from './addresses';
-import { deleteUserChallenges } from './mailChallenges';
-import { assertViewerPassword, hashPassword, verifyPassword } from './passwords';
+import { changeCredentials, hashPassword, verifyPassword, verifyViewerPassword } from './passwords';
 import { createSession, endSessions, signInUser } from './sessions';
 
 export async function signUp(
@@ -44,14 +43,13 @@ export async function signInWithPassword(
   });
 }
 
-/** Stores `passwordHash`, and invalidates the mails and every session except `keptSessionId`. */
+/** Stores `passwordHash`, and ends every session except `keptSessionId`. */
 export async function replacePassword(
   transaction: Database,
   userId: string,
   passwordHash: string,
   keptSessionId: string | undefined,
 ): Promise<void> {
-  await deleteUserChallenges(transaction, userId);
   await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   await endSessions(transaction, userId, keptSessionId);
 }
@@ -61,11 +59,9 @@ export async function changePassword(
   viewer: Viewer,
   { password, newPassword }: PasswordChange,
 ): Promise<void> {
-  await assertViewerPassword(context, viewer, password);
+  const credentials = await verifyViewerPassword(context, viewer, password);
   const passwordHash = await hashPassword(newPassword);
-  await context.db
-    .transaction()
-    .execute((transaction) =>
-      replacePassword(transaction, viewer.id, passwordHash, viewer.sessionId),
-    );
+  await changeCredentials(context.db, credentials, (transaction) =>
+    replacePassword(transaction, viewer.id, passwordHash, viewer.sessionId),
+  );
 }

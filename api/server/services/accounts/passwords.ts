@@ -1,8 +1,10 @@
 import { hash, verify } from '@node-rs/argon2';
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { ServerContext } from '../../lib/context';
+import type { Database } from '../../lib/database';
 import type { NamedRateLimitRule } from '../../lib/rateLimiter';
 import type { Viewer } from '../../lib/viewer';
+import { deleteUserChallenges } from './mailChallenges';
 
 // The strict limit is per client, so that one stranger's guesses do not lock the member out.
 const CLIENT_LIMIT: NamedRateLimitRule = { name: 'password_client', points: 10, durationSec: 900 };
@@ -46,29 +48,59 @@ export async function verifyPassword(
   return true;
 }
 
+function createWrongPasswordError(): ApiError {
+  return new ApiError('wrong_password', { fields: { password: 'wrong_password' } });
+}
+
 export async function assertPassword(
   context: ServerContext,
   attempt: PasswordAttempt,
 ): Promise<void> {
-  if (await verifyPassword(context, attempt)) return;
-  throw new ApiError('wrong_password', { fields: { password: 'wrong_password' } });
+  if (!(await verifyPassword(context, attempt))) throw createWrongPasswordError();
 }
 
-/** Re-authenticates a signed-in member before a change to their credentials. */
-export async function assertViewerPassword(
+interface VerifiedCredentials {
+  id: string;
+  passwordHash: string | null;
+}
+
+/** Re-authenticates a signed-in member. Pass the result to `changeCredentials`. */
+export async function verifyViewerPassword(
   context: ServerContext,
   viewer: Viewer,
   password: string,
-): Promise<void> {
-  const { passwordHash } = await context.db
+): Promise<VerifiedCredentials> {
+  const credentials = await context.db
     .selectFrom('users')
-    .select('passwordHash')
+    .select(['id', 'passwordHash'])
     .where('id', '=', viewer.id)
     .executeTakeFirstOrThrow();
   await assertPassword(context, {
     password,
-    passwordHash,
+    passwordHash: credentials.passwordHash,
     accountKey: viewer.id,
     clientKey: viewer.sessionId,
+  });
+  return credentials;
+}
+
+/**
+ * Invalidates the member's mails and runs `change`, unless the password was replaced after it was
+ * verified. A request with the old password therefore cannot undo a reset that overtook it.
+ */
+export function changeCredentials<Result>(
+  db: Database,
+  credentials: VerifiedCredentials,
+  change: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    await deleteUserChallenges(transaction, credentials.id);
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where((eb) => eb.and(credentials))
+      .forUpdate()
+      .executeTakeFirstOrThrow(() => createWrongPasswordError());
+    return change(transaction);
   });
 }

@@ -50,6 +50,16 @@ export async function getUser(db: Database, userId: string): Promise<User> {
   return { ...user, roles, emailConfirmed: emailConfirmedAt !== null };
 }
 
+/** Serializes changes to the member's row, and to what is derived from it, until commit. */
+export function lockUser(transaction: Database, userId: string): Promise<Pick<User, 'membership'>> {
+  return transaction
+    .selectFrom('users')
+    .select('membership')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
 export async function updateUser(db: Database, userId: string, update: UserUpdate): Promise<User> {
   try {
     return await db.transaction().execute(async (transaction) => {

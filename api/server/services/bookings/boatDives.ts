@@ -3,24 +3,12 @@ import { ApiError } from '@sumbi/core/contract/errors';
 import type { DiveFields } from '@sumbi/core/dives/dive';
 import { getDateInZone, getUtcOffsetMin } from '@sumbi/core/time/timeZone';
 import type { ServerContext } from '../../lib/context';
-import type { Database } from '../../lib/database';
 import { offerDive } from '../diveOffers/offerDive';
+import { findCatalogueSiteId } from '../places/siteQueries';
 import type { OperatorScope } from '../resorts/resortLock';
 import { buildStayOverlap, selectBookings, toBooking } from './bookingRows';
 import { runDeskWrite } from './bookingWrite';
 import { publishBookingUpdate } from './recordEvent';
-
-/** Returns null for a private site, which the guests could not open. */
-async function findCatalogueSiteId(db: Database, siteId: string | null): Promise<string | null> {
-  if (!siteId) return null;
-  const site = await db
-    .selectFrom('sites')
-    .select('id')
-    .where('id', '=', siteId)
-    .where('ownerId', 'is', null)
-    .executeTakeFirst();
-  return site?.id ?? null;
-}
 
 export function createBoatDive(
   context: ServerContext,
@@ -53,6 +41,7 @@ export function createBoatDive(
     const [firstBooking] = bookings;
     if (!firstBooking) throw new ApiError('no_checked_in_members');
 
+    // The guests could not open a private site.
     const siteId = await findCatalogueSiteId(transaction, input.siteId);
     const facts: Partial<DiveFields> = {
       ...input,

@@ -19,7 +19,7 @@ import { lockBooking, selectBookings, toBooking } from './bookingRows';
 import { runBookingWrite, runDeskWrite } from './bookingWrite';
 import { assertCapacity } from './capacity';
 import { publishBookingUpdate, recordEvent } from './recordEvent';
-import { shareLicenses } from './sharedLicenses';
+import { setSharedLicenses } from './sharedLicenses';
 import { insertBooking, updateBooking, type BookingUpdate } from './storeBooking';
 
 function getOfferedCourse(db: Database, resortId: string, courseId: string): Promise<BookedCourse> {
@@ -74,7 +74,9 @@ export function createBooking(
       course: course && JSON.stringify(course),
       party: JSON.stringify(input.party),
     });
-    await shareLicenses(transaction, { bookingId: id, ownerId: userId }, input.licenseIds);
+    if (input.licenseIds.length > 0) {
+      await setSharedLicenses(transaction, { bookingId: id, ownerId: userId }, input.licenseIds);
+    }
     await recordEvent(write, booking, { action: 'request', role: 'guest', stay });
     return booking;
   });
@@ -90,8 +92,7 @@ export function updateSharing(
     const booking = await lockBooking(transaction, id, write);
     if (!booking.viewerRoles.includes('guest')) throw new ApiError('forbidden');
     if (!isLiveBooking(booking)) throw new ApiError('booking_state_changed');
-    await transaction.deleteFrom('bookingLicenses').where('bookingId', '=', id).execute();
-    await shareLicenses(transaction, { bookingId: id, ownerId: userId }, sharing.licenseIds);
+    await setSharedLicenses(transaction, { bookingId: id, ownerId: userId }, sharing.licenseIds);
     await publishBookingUpdate(transaction, booking);
     return updateBooking(write, id, toSharingColumns(sharing));
   });

@@ -1,4 +1,5 @@
 import { ApiError } from '@sumbi/core/contract/errors';
+import { sql } from 'kysely';
 import type { Database } from '../../lib/database';
 import { IS_LIVE } from './bookingRows';
 
@@ -28,24 +29,26 @@ export async function canOperatorViewLicense(
   return (await query.limit(1).executeTakeFirst()) !== undefined;
 }
 
-/** Shares `licenseIds` on the booking. Throws when `ownerId` does not own one of them. */
-export async function shareLicenses(
-  db: Database,
+/** Makes `licenseIds` the booking's shared licenses. Throws unless `ownerId` owns all of them. */
+export async function setSharedLicenses(
+  transaction: Database,
   { bookingId, ownerId }: { bookingId: string; ownerId: string },
   licenseIds: string[],
 ): Promise<void> {
-  if (licenseIds.length === 0) return;
-  const sharedRows = await db
-    .insertInto('bookingLicenses')
-    .columns(['bookingId', 'licenseId'])
-    .expression((eb) =>
-      eb
-        .selectFrom('licenses')
-        .select([eb.val(bookingId).as('bookingId'), 'id'])
-        .where('ownerId', '=', ownerId)
-        .where('id', 'in', licenseIds),
-    )
-    .returning('licenseId')
+  // Deleting a license locks it before its booking_licenses rows.
+  const licenses = await transaction
+    .selectFrom('licenses')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where(sql<boolean>`id = ANY(${licenseIds})`)
+    .forKeyShare()
     .execute();
-  if (sharedRows.length !== new Set(licenseIds).size) throw new ApiError('license_unavailable');
+  if (licenses.length !== new Set(licenseIds).size) throw new ApiError('license_unavailable');
+
+  await transaction.deleteFrom('bookingLicenses').where('bookingId', '=', bookingId).execute();
+  if (licenses.length === 0) return;
+  await transaction
+    .insertInto('bookingLicenses')
+    .values(licenses.map(({ id }) => ({ bookingId, licenseId: id })))
+    .execute();
 }

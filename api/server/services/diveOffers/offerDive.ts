@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../lib/database';
 import { buildBlockCondition } from '../members/blockRule';
 import { createNotification } from '../notifications/createNotification';
+import { findCatalogueSiteId } from '../places/siteQueries';
 
 export interface NewDiveOffer {
   recipientId: string;
@@ -17,14 +18,7 @@ export interface NewDiveOffer {
 /** A private site is offered by name only, because the recipient cannot open it. */
 async function extractSharedFacts(db: Database, fields: Partial<DiveFields>): Promise<SharedFacts> {
   const facts = sharedFactsSchema.parse(fields);
-  if (facts.siteId === null) return facts;
-  const catalogueSite = await db
-    .selectFrom('sites')
-    .select('id')
-    .where('id', '=', facts.siteId)
-    .where('ownerId', 'is', null)
-    .executeTakeFirst();
-  return { ...facts, siteId: catalogueSite?.id ?? null };
+  return { ...facts, siteId: await findCatalogueSiteId(db, facts.siteId) };
 }
 
 /** Replaces the facts of an offer and reopens it if it was withdrawn. A dismissed one is unchanged. */

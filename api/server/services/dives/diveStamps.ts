@@ -1,17 +1,7 @@
 import { getReachedMilestones, type Stamp } from '@sumbi/core/stamps/stamp';
 import type { Database } from '../../lib/database';
+import { listCatalogueSiteIds } from '../places/siteQueries';
 import { awardStamps, type StampSubject } from '../stamps/awardStamps';
-
-async function listCatalogueSiteIds(db: Database, siteIds: string[]): Promise<string[]> {
-  if (siteIds.length === 0) return [];
-  const sites = await db
-    .selectFrom('sites')
-    .select('id')
-    .where('id', 'in', siteIds)
-    .where('ownerId', 'is', null)
-    .execute();
-  return sites.map((site) => site.id);
-}
 
 /** Awards site and milestone stamps. A private site earns none. */
 export async function awardDiveStamps(

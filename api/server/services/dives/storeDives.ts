@@ -1,3 +1,4 @@
+import { ApiError } from '@sumbi/core/contract/errors';
 import { ORDER_FIELD_NAMES } from '@sumbi/core/dives/order';
 import { MAX_TRACKED_EDIT_IDS, type DiveVersion } from '@sumbi/core/dives/sync';
 import {
@@ -112,7 +113,8 @@ export async function storeDives(
     )
     .executeTakeFirstOrThrow();
   if (Number(numInsertedOrUpdatedRows) !== rows.length) {
-    throw new Error('A dive id in the batch was inserted concurrently by another member.');
+    // Another member inserted one of the ids concurrently. A repeat refuses only that dive.
+    throw new ApiError('id_taken');
   }
   await storeProfiles(transaction, accepted);
   await updateBuddyOffers(transaction, ownerId, accepted.map(convertToTransition), now);

@@ -9,6 +9,7 @@ import type { Species } from '@sumbi/core/marineLife/species';
 import { isFutureDate } from '@sumbi/core/time/calendar';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
+import { acquireNamedLock } from '../../lib/concurrency';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { fetchPage, orderByTime } from '../../lib/paging';
@@ -63,6 +64,10 @@ async function assertSpeciesExists(db: Database, speciesId: string): Promise<voi
     );
 }
 
+function lockObservation(transaction: Database, id: string): Promise<void> {
+  return acquireNamedLock(transaction, `observation:${id}`);
+}
+
 export async function putObservation(
   { db, clock }: ServerContext,
   ownerId: string,
@@ -74,6 +79,7 @@ export async function putObservation(
   }
   if (fields.speciesId) await assertSpeciesExists(db, fields.speciesId);
   return db.transaction().execute(async (transaction) => {
+    await lockObservation(transaction, id);
     const [photo] = await attachMedia(transaction, {
       ownerId,
       keys: [photoKey],
@@ -94,6 +100,7 @@ export async function putObservation(
 
 export async function deleteObservation(db: Database, ownerId: string, id: string): Promise<void> {
   await db.transaction().execute(async (transaction) => {
+    await lockObservation(transaction, id);
     await getObservation(transaction, ownerId, id);
     await transaction.deleteFrom('observations').where('id', '=', id).execute();
     await detachMedia(transaction, { type: 'observation', id });

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
+import { lockUser } from '../accounts/users';
 import { convertToMediaRef } from './mediaRows';
 
 // A poster has no reservation of its own, so every video is charged for one.
@@ -31,12 +32,7 @@ export async function reserveMedia(
   const now = clock.now();
   return db.transaction().execute(async (transaction) => {
     // The lock keeps concurrent reservations from exceeding the quota together.
-    const { membership } = await transaction
-      .selectFrom('users')
-      .select('membership')
-      .where('id', '=', ownerId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const { membership } = await lockUser(transaction, ownerId);
     const row = await transaction
       .insertInto('media')
       .values({ ...media, key, ownerId, detachedAt: now })

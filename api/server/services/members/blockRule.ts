@@ -1,4 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { acquireNamedLock } from '../../lib/concurrency';
 import type { Database } from '../../lib/database';
 
 /** A member's id as a value or as an SQL expression. Null is a guest. */
@@ -21,6 +22,5 @@ export async function lockMemberPair(
   firstId: string,
   secondId: string,
 ): Promise<void> {
-  const pairKey = [firstId, secondId].sort().join();
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`.execute(transaction);
+  await acquireNamedLock(transaction, [firstId, secondId].sort().join());
 }

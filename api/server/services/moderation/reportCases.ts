@@ -1,5 +1,6 @@
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { Page, PageQuery } from '@sumbi/core/contract/paging';
+import { mediaRefSchema } from '@sumbi/core/media/mediaRef';
 import type { ReportCase, ReportCaseState } from '@sumbi/core/moderation/endpoints';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
@@ -55,7 +56,9 @@ async function loadCases(
     const lastAction = latestActions.find(
       ({ targetId, targetType }) => targetId === row.targetId && targetType === row.targetType,
     );
-    return { ...row, lastAction: lastAction ?? null };
+    // Parsing drops the alt texts of a post, which a case does not declare.
+    const media = row.media.map((item) => mediaRefSchema.parse(item));
+    return { ...row, media, lastAction: lastAction ?? null };
   });
 }
 

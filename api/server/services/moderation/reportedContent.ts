@@ -1,6 +1,7 @@
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { ReportTarget } from '@sumbi/core/moderation/report';
 import type { Database } from '../../lib/database';
+import { lockUser } from '../accounts/users';
 import { attachAvailableMedia, detachMedia } from '../media/attachments';
 import { indexMember } from '../members/indexMember';
 import { buildMemberVisibility } from '../members/memberVisibility';
@@ -137,6 +138,8 @@ export async function setContentHidden(
 ): Promise<void> {
   const status = isHidden ? 'hidden' : 'active';
   if (type === 'member') {
+    // A profile edit also locks the member before their avatar.
+    await lockUser(transaction, id);
     await (isHidden ? hideProfile(transaction, id) : restoreProfile(transaction, id));
     await indexMember(transaction, id);
   } else if (type === 'message') {

@@ -21,16 +21,15 @@ export interface NewNotification {
 /**
  * Stores and publishes a notification, unless the recipient is the actor, has muted its category,
  * awaits deletion, is in a block with the actor or was already told of this like or follow.
- * Returns whether it was created.
  */
 export async function createNotification(
   db: Database,
   { userId, actorId, kind, refId, subjectName }: NewNotification,
-): Promise<boolean> {
-  if (userId === actorId) return false;
+): Promise<void> {
+  if (userId === actorId) return;
   const notificationId = randomUUID();
   const event = { type: 'notification.new', notificationId, kind } as const;
-  const { rows } = await sql`
+  await sql`
     INSERT INTO notifications (id, user_id, actor_id, kind, ref_id, subject_name)
     SELECT ${notificationId}, id, ${actorId}, ${kind}, ${refId}, ${subjectName ?? null} FROM users
     WHERE id = ${userId}
@@ -39,5 +38,4 @@ export async function createNotification(
       AND NOT (${buildBlockCondition(actorId, userId)})
     ON CONFLICT DO NOTHING
     RETURNING ${buildPublication([userId], event)}`.execute(db);
-  return rows.length > 0;
 }

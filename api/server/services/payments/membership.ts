@@ -2,6 +2,7 @@ import { deriveMembership } from '@sumbi/core/payments/membershipPeriod';
 import { sql, type NotNull } from 'kysely';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
+import { lockUser } from '../accounts/users';
 
 /** Recomputes the member's membership from their payments. */
 export async function updateMembership(
@@ -10,12 +11,7 @@ export async function updateMembership(
   now: Date,
 ): Promise<void> {
   // The lock makes the later of two concurrent purchases see the earlier one.
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockUser(transaction, userId);
   const purchases = await transaction
     .selectFrom('payments')
     .select(['planId', 'paidAt', sql<boolean>`state = 'refunded'`.as('isRefunded')])

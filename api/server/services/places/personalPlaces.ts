@@ -2,9 +2,10 @@ import type { EndpointInput } from '@sumbi/core/contract/endpoint';
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { PersonalPlaces, placeEndpoints } from '@sumbi/core/places/endpoints';
 import { MAX_PRIVATE_SITES, type Site } from '@sumbi/core/places/site';
+import { acquireNamedLock } from '../../lib/concurrency';
 import type { Database } from '../../lib/database';
 import { estimateGeography } from './geography';
-import { convertSiteRow, getVisibleSite, loadCatalogueSites, SITE_COLUMNS } from './siteQueries';
+import { convertSiteRow, findCatalogueSiteId, lockVisibleSite, SITE_COLUMNS } from './siteQueries';
 
 type PrivateSiteInput = EndpointInput<typeof placeEndpoints.putPrivateSite>['body'];
 
@@ -30,7 +31,7 @@ export async function getPersonalPlaces(db: Database, userId: string): Promise<P
 }
 
 async function assertNotInCatalogue(db: Database, siteId: string): Promise<void> {
-  if ((await loadCatalogueSites(db, [siteId])).length > 0) throw new ApiError('site_is_public');
+  if (await findCatalogueSiteId(db, siteId)) throw new ApiError('site_is_public');
 }
 
 export async function putPrivateSite(
@@ -39,32 +40,35 @@ export async function putPrivateSite(
   siteId: string,
   input: PrivateSiteInput,
 ): Promise<Site> {
-  const { otherSiteCount } = await db
-    .selectFrom('sites')
-    .select((builder) => builder.fn.countAll<number>().as('otherSiteCount'))
-    .where('ownerId', '=', ownerId)
-    .where('id', '!=', siteId)
-    .executeTakeFirstOrThrow();
-  if (otherSiteCount >= MAX_PRIVATE_SITES) throw new ApiError('private_site_limit');
+  return db.transaction().execute(async (transaction) => {
+    await acquireNamedLock(transaction, `private_sites:${ownerId}`);
+    const { otherSiteCount } = await transaction
+      .selectFrom('sites')
+      .select((builder) => builder.fn.countAll<number>().as('otherSiteCount'))
+      .where('ownerId', '=', ownerId)
+      .where('id', '!=', siteId)
+      .executeTakeFirstOrThrow();
+    if (otherSiteCount >= MAX_PRIVATE_SITES) throw new ApiError('private_site_limit');
 
-  const values = {
-    ...input,
-    ...estimateGeography(input),
-    maxDepthM: input.maxDepthM ?? null,
-    difficulty: input.difficulty ?? null,
-    description: input.description || null,
-  };
-  const row = await db
-    .insertInto('sites')
-    .values({ ...values, id: siteId, ownerId })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(values).where('sites.ownerId', '=', ownerId),
-    )
-    .returning(SITE_COLUMNS)
-    .executeTakeFirst();
-  if (row) return convertSiteRow(row);
-  await assertNotInCatalogue(db, siteId);
-  throw new ApiError('id_taken');
+    const values = {
+      ...input,
+      ...estimateGeography(input),
+      maxDepthM: input.maxDepthM ?? null,
+      difficulty: input.difficulty ?? null,
+      description: input.description || null,
+    };
+    const row = await transaction
+      .insertInto('sites')
+      .values({ ...values, id: siteId, ownerId })
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(values).where('sites.ownerId', '=', ownerId),
+      )
+      .returning(SITE_COLUMNS)
+      .executeTakeFirst();
+    if (row) return convertSiteRow(row);
+    await assertNotInCatalogue(transaction, siteId);
+    throw new ApiError('id_taken');
+  });
 }
 
 export async function deletePrivateSite(
@@ -84,12 +88,14 @@ export async function deletePrivateSite(
 }
 
 export async function addWishListSite(db: Database, userId: string, siteId: string): Promise<void> {
-  await getVisibleSite(db, siteId, userId);
-  await db
-    .insertInto('wishListSites')
-    .values({ userId, siteId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await db.transaction().execute(async (transaction) => {
+    await lockVisibleSite(transaction, siteId, userId);
+    await transaction
+      .insertInto('wishListSites')
+      .values({ userId, siteId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 export async function removeWishListSite(

@@ -12,7 +12,7 @@ import { recordModerationAction } from '../moderation/moderationActions';
 import { createNotification } from '../notifications/createNotification';
 import { awardStamps } from '../stamps/awardStamps';
 import { estimateGeography } from './geography';
-import { convertSiteRow, getVisibleSite, SITE_COLUMNS } from './siteQueries';
+import { convertSiteRow, findCatalogueSiteId, SITE_COLUMNS } from './siteQueries';
 
 type ProposalRow = Selectable<Schema['siteProposals']>;
 
@@ -150,7 +150,7 @@ export async function verifySite(
   moderatorId: string,
   siteId: string,
 ): Promise<void> {
-  await getVisibleSite(db, siteId, null);
+  if (!(await findCatalogueSiteId(db, siteId))) throw new ApiError('not_found');
   await db
     .updateTable('sites')
     .set({ verifiedBy: moderatorId, verifiedAt: clock.now(), followsSource: false })

@@ -10,7 +10,7 @@ import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { fetchPage, mapPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
-import { getVisibleSite, loadCatalogueSites } from './siteQueries';
+import { loadCatalogueSites, lockVisibleSite } from './siteQueries';
 
 /** Returns whether the member has already created this proposal, and throws if another one has. */
 async function isRepeatedProposal(db: Database, id: string, proposerId: string): Promise<boolean> {
@@ -28,28 +28,32 @@ export async function createSiteProposal(
   proposerId: string,
   input: SiteProposalInput,
 ): Promise<void> {
-  if (await isRepeatedProposal(db, input.id, proposerId)) return;
-  const site = await getVisibleSite(db, input.siteId, proposerId);
-  const fields = getSiteFields(site, input.locale);
-  // A private site is copied, so that a later edit cannot be published unreviewed.
-  const changes = site.isPrivate ? fields : diffSiteFields(fields, { ...fields, ...input.changes });
-  if (Object.keys(changes).length === 0) throw new ApiError('site_proposal_empty');
+  await db.transaction().execute(async (transaction) => {
+    if (await isRepeatedProposal(transaction, input.id, proposerId)) return;
+    const site = await lockVisibleSite(transaction, input.siteId, proposerId);
+    const fields = getSiteFields(site, input.locale);
+    // A private site is copied, so that a later edit cannot be published unreviewed.
+    const changes = site.isPrivate
+      ? fields
+      : diffSiteFields(fields, { ...fields, ...input.changes });
+    if (Object.keys(changes).length === 0) throw new ApiError('site_proposal_empty');
 
-  const created = await db
-    .insertInto('siteProposals')
-    .values({
-      ...input,
-      proposerId,
-      kind: site.isPrivate ? 'new_site' : 'correction',
-      changes: JSON.stringify(changes),
-      createdAt: clock.now(),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!created && !(await isRepeatedProposal(db, input.id, proposerId))) {
-    throw new ApiError('site_proposal_open');
-  }
+    const created = await transaction
+      .insertInto('siteProposals')
+      .values({
+        ...input,
+        proposerId,
+        kind: site.isPrivate ? 'new_site' : 'correction',
+        changes: JSON.stringify(changes),
+        createdAt: clock.now(),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!created && !(await isRepeatedProposal(transaction, input.id, proposerId))) {
+      throw new ApiError('site_proposal_open');
+    }
+  });
 }
 
 export async function listSiteProposals(

@@ -41,19 +41,41 @@ export function buildSiteVisibility(viewerId: string | null): RawBuilder<boolean
   return sql`(sites.owner_id IS NULL OR sites.owner_id = ${viewerId})`;
 }
 
-export async function getVisibleSite(
-  db: Database,
+/** Throws `not_found` unless the viewer sees the site, and delays its deletion until commit. */
+export async function lockVisibleSite(
+  transaction: Database,
   siteId: string,
   viewerId: string | null,
 ): Promise<Site> {
-  const row = await db
+  const row = await transaction
     .selectFrom('sites')
     .select(SITE_COLUMNS)
     .where('id', '=', siteId)
     .where(buildSiteVisibility(viewerId))
-    .executeTakeFirst();
-  if (!row) throw new ApiError('not_found');
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
   return convertSiteRow(row);
+}
+
+/** Returns those of `siteIds` that name a catalogue site. */
+export async function listCatalogueSiteIds(db: Database, siteIds: string[]): Promise<string[]> {
+  if (siteIds.length === 0) return [];
+  const sites = await db
+    .selectFrom('sites')
+    .select('id')
+    .where(sql<boolean>`id = ANY(${siteIds})`)
+    .where('ownerId', 'is', null)
+    .execute();
+  return sites.map((site) => site.id);
+}
+
+/** Returns `siteId` if it names a catalogue site, and null for a private or unknown one. */
+export async function findCatalogueSiteId(
+  db: Database,
+  siteId: string | null,
+): Promise<string | null> {
+  const [catalogueSiteId = null] = await listCatalogueSiteIds(db, siteId ? [siteId] : []);
+  return catalogueSiteId;
 }
 
 /** Loads the catalogue sites among `siteIds`. */

@@ -75,6 +75,27 @@ async function notifyOfComment(
   await notifyMentions(db, { postId, actorId, handles: extractMentions(text), notifiedIds });
 }
 
+/**
+ * Returns the answered comment, and delays the deletion of its thread until commit. It locks only
+ * the thread's first comment, which a deletion locks before the replies.
+ */
+async function lockCommentThread(
+  transaction: Database,
+  viewerId: string,
+  key: { id: string; postId: string },
+): Promise<{ authorId: string; firstCommentId: string; threadNo: number }> {
+  const { id, parentId, authorId } = await selectVisibleComments(transaction, viewerId)
+    .where((eb) => eb.and(key))
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+  const thread = await transaction
+    .selectFrom('comments')
+    .select(['id as firstCommentId', 'threadNo'])
+    .where('id', '=', parentId ?? id)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+  return { ...thread, authorId };
+}
+
 /** A repeat with the same `id` changes nothing and returns the stored comment. */
 export function createComment(
   { db, clock }: ServerContext,
@@ -85,13 +106,8 @@ export function createComment(
   return db.transaction().execute(async (transaction) => {
     const post = await lockVisiblePost(transaction, postId, authorId);
     if (post.status === 'hidden') throw new ApiError('post_under_review');
-    const postComments = selectVisibleComments(transaction, authorId).where('postId', '=', postId);
     const parent = parentId
-      ? await postComments
-          .select('threadNo')
-          .where('id', '=', parentId)
-          .forKeyShare()
-          .executeTakeFirstOrThrow(() => new ApiError('not_found'))
+      ? await lockCommentThread(transaction, authorId, { id: parentId, postId })
       : undefined;
     const inserted = await transaction
       .insertInto('comments')
@@ -100,15 +116,15 @@ export function createComment(
         postId,
         authorId,
         text,
-        parentId: parent?.parentId ?? parentId,
+        parentId: parent?.firstCommentId,
         threadNo: parent?.threadNo,
         createdAt: clock.now(),
       })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .executeTakeFirst();
-    const comment = await postComments
-      .where((eb) => eb.and({ id, authorId }))
+    const comment = await selectVisibleComments(transaction, authorId)
+      .where((eb) => eb.and({ id, postId, authorId }))
       .executeTakeFirstOrThrow(() => new ApiError('id_taken'));
     if (inserted) await notifyOfComment(transaction, comment, post.authorId, parent?.authorId);
     return comment;

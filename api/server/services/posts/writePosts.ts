@@ -6,9 +6,10 @@ import {
   type PostContent,
 } from '@sumbi/core/posts/post';
 import { extractMentions } from '@sumbi/core/posts/textTokens';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
 import type { Schema } from '../../../db/schema';
+import { acquireNamedLock } from '../../lib/concurrency';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { attachMedia, detachMedia } from '../media/attachments';
@@ -44,8 +45,7 @@ function mergeContent(post: StoredPost, changes: Partial<PostContent>): PostCont
 
 /** Serializes an author's writes, so that the later of two concurrent reviews replaces the other. */
 async function lockAuthor(transaction: Database, authorId: string): Promise<void> {
-  const lockName = `posts:${authorId}`;
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+  await acquireNamedLock(transaction, `posts:${authorId}`);
 }
 
 async function removePost(transaction: Database, postId: string): Promise<void> {

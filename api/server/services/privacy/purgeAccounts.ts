@@ -1,5 +1,6 @@
 import { DELETION_GRACE_DAYS } from '@sumbi/core/privacy/deletion';
 import { DAY_MS } from '@sumbi/core/time/calendar';
+import { retryLostRace } from '../../lib/concurrency';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { deleteUserChallenges } from '../accounts/mailChallenges';
@@ -65,8 +66,8 @@ export async function purgeDueAccounts(context: ServerContext): Promise<void> {
     .where('deletedRequestedAt', '<=', cutoff)
     .execute();
   for (const { id } of dueUsers) {
-    await purgeAccount(context, id, cutoff).catch((error: unknown) =>
-      context.logger.error({ err: error, userId: id }, 'account purge failed'),
+    await retryLostRace(context.logger, () => purgeAccount(context, id, cutoff)).catch(
+      (error: unknown) => context.logger.error({ err: error, userId: id }, 'account purge failed'),
     );
   }
 }

@@ -8,7 +8,7 @@ import type {
 import type { SelectQueryBuilder } from 'kysely';
 import type { Schema } from '../../../db/schema';
 import type { ServerContext } from '../../lib/context';
-import { isUniqueViolation, type Database } from '../../lib/database';
+import type { Database } from '../../lib/database';
 import { fetchPage, orderByTime, type SortDirection } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { recordModerationAction } from '../moderation/moderationActions';
@@ -79,28 +79,38 @@ async function resolveSubject(
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
+async function findOwnApplication(
+  db: Database,
+  id: string,
+  applicantId: string,
+): Promise<ResortApplication | undefined> {
+  const application = await selectApplications(db)
+    .where('resortApplications.id', '=', id)
+    .executeTakeFirst();
+  if (application && application.applicant.id !== applicantId) throw new ApiError('id_taken');
+  return application;
+}
+
+/** A repeat with the same `id` changes nothing and returns the stored application. */
 export async function createApplication(
   { db, clock }: ServerContext,
   applicantId: string,
   input: ResortApplicationInput,
 ): Promise<ResortApplication> {
   const { id, resortId, evidence } = input;
+  const repeated = await findOwnApplication(db, id, applicantId);
+  if (repeated) return repeated;
+
   const subject = await resolveSubject(db, input);
   const kind = input.listing ? 'listing' : 'claim';
-  try {
-    await db
-      .insertInto('resortApplications')
-      .values({ ...subject, id, kind, applicantId, resortId, evidence, createdAt: clock.now() })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute();
-  } catch (error) {
-    if (!isUniqueViolation(error, 'resort_applications_one_open')) throw error;
-    throw new ApiError('application_pending');
-  }
-  return selectApplications(db)
-    .where('resortApplications.id', '=', id)
-    .where('applicantId', '=', applicantId)
-    .executeTakeFirstOrThrow(() => new ApiError('id_taken'));
+  await db
+    .insertInto('resortApplications')
+    .values({ ...subject, id, kind, applicantId, resortId, evidence, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const application = await findOwnApplication(db, id, applicantId);
+  if (!application) throw new ApiError('application_pending');
+  return application;
 }
 
 /** Returns the id of the claimed resort, or of the resort that it creates for a listing. */

@@ -5,6 +5,7 @@ import {
   type License,
   type LicenseInput,
 } from '@sumbi/core/training/license';
+import { acquireNamedLock } from '../../lib/concurrency';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { attachMedia, detachMedia } from '../media/attachments';
@@ -39,6 +40,10 @@ export async function getLicense(db: Database, ownerId: string, id: string): Pro
   return license;
 }
 
+function lockLicenses(transaction: Database, ownerId: string): Promise<void> {
+  return acquireNamedLock(transaction, `licenses:${ownerId}`);
+}
+
 function matchesInput(license: License, input: LicenseInput): boolean {
   return Object.entries(input).every(
     ([name, value]) => license[name as keyof LicenseInput] === value,
@@ -55,6 +60,7 @@ export async function putLicense(
     throw new ApiError('invalid_input', { fields: { issuedOn: 'date_in_future' } });
   }
   return db.transaction().execute(async (transaction) => {
+    await lockLicenses(transaction, ownerId);
     const licenses = await listLicenses(transaction, ownerId);
     const stored = licenses.find((license) => license.id === id);
     if (stored && matchesInput(stored, input)) return stored;
@@ -91,6 +97,7 @@ export async function putLicense(
 
 export async function deleteLicense(db: Database, ownerId: string, id: string): Promise<void> {
   await db.transaction().execute(async (transaction) => {
+    await lockLicenses(transaction, ownerId);
     await transaction
       .deleteFrom('licenses')
       .where('id', '=', id)

@@ -23,7 +23,7 @@ export async function verifyLicense(
       .selectFrom('licenses')
       .select(['ownerId', 'revision', 'verifiedResortId'])
       .where('id', '=', licenseId)
-      .forUpdate()
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => new ApiError('not_found'));
     if (stored.ownerId === operatorId) throw new ApiError('own_license');
     if (stored.revision !== revision) throw new ApiError('license_changed');

@@ -5,6 +5,9 @@ export default defineConfig({
   test: {
     include: ['{core,api,app,dev,test}/**/*.test.ts'],
     exclude: [...configDefaults.exclude, 'test/journeys/**'],
+    setupFiles: ['test/support/vitestSetup.ts'],
+    silent: 'passed-only',
+    expect: { poll: { timeout: 30_000 } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     maxWorkers: 3,

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { createAllRoutes } from './routes/allRoutes';
 import { enqueueMail } from './services/mail/mailQueue';
 
-const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = await startSuiteServer();
 
 function formatEndpoint({ method, path }) {
   return `${method} ${path}`;

@@ -46,8 +46,13 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await withConnection(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), (client) =>
-    client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
-  );
+  const name = getDatabaseName(databaseUrl);
+  await withConnection(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), async (client) => {
+    // WITH (FORCE) fails for a role without superuser rights while autovacuum is connected.
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+      [name],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }

@@ -1,6 +1,6 @@
-import { createLogger } from '@sumbi/api/server/lib/logger';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { startSuiteServer } from '../support/apiSuite';
+import { printServerProblem } from '../support/serverLog';
 import { OPERATIONS } from './accessTable';
 import { ALL_ROLES, createActors, getAccount, MEMBER_ROLES } from './actors';
 import { sendCaseRequest } from './endpointCase';
@@ -10,11 +10,13 @@ const OWNER_SECRETS = [PRIVATE_TEXT, String(PRIVATE_POSITION.lat)];
 const JWT_PREFIX = 'eyJhbGci';
 
 const logLines = [];
-const logger = createLogger('debug', { write: (line) => logLines.push(line) });
 // With one connection, an endpoint that uses the pool inside a transaction fails.
 const server = await startSuiteServer({
-  services: { logger },
-  environment: { DATABASE_POOL_SIZE: '1' },
+  environment: { DATABASE_POOL_SIZE: '1', LOG_LEVEL: 'debug' },
+  onLogLine(line) {
+    logLines.push(line);
+    printServerProblem(line);
+  },
 });
 const sharedActors = await createActors(server);
 

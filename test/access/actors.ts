@@ -1,4 +1,5 @@
 import type { MemberCaller } from '../../dev/server/apiCaller';
+import { getNoonTimeZone } from '../support/bookingFixtures';
 import { insertResort } from '../support/placeFixtures';
 import type { TestServer } from '../support/testServer';
 
@@ -19,6 +20,7 @@ export const ALL_ROLES: Role[] = [...MEMBER_ROLES, 'guest', 'deletingMember'];
 export interface Actors extends Record<Exclude<Role, 'guest'>, MemberCaller> {
   server: TestServer;
   resortId: string;
+  resortTimeZone: string;
 }
 
 export async function createActors(server: TestServer): Promise<Actors> {
@@ -36,7 +38,9 @@ export async function createActors(server: TestServer): Promise<Actors> {
     .values({ blockerId: members.owner.id, blockedId: members.blockedMember.id })
     .execute();
   await insertResort(server.db, [members.otherOperator.id]);
-  return { ...members, server, resortId: await insertResort(server.db, [members.operator.id]) };
+  const timeZone = getNoonTimeZone(server.clock.now());
+  const resortId = await insertResort(server.db, [members.operator.id], { timeZone });
+  return { ...members, server, resortId, resortTimeZone: timeZone };
 }
 
 /** A role without a usable account has its request prepared with the owner's. */

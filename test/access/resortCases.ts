@@ -12,8 +12,8 @@ export function getResortId({ resortId }: Actors): string {
   return resortId;
 }
 
-export function getResortDate({ server }: Actors, dayOffset: number): string {
-  return addDays(getDateInZone(server.clock.now(), 'Asia/Seoul'), dayOffset);
+export function getResortDate({ server, resortTimeZone }: Actors, dayOffset: number): string {
+  return addDays(getDateInZone(server.clock.now(), resortTimeZone), dayOffset);
 }
 
 async function createCourse({

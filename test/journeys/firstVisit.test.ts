@@ -129,7 +129,7 @@ test('in Japanese and dark, a guest joins, posts over a failing connection and b
     await page.getByRole('searchbox').fill('あおぞら');
     await getButton(page.getByTestId('place-list'), /あおぞらダイバーズ/).click();
     await getButton(page, '予約する').click();
-    await pressCalendarDay(page, getDate(1), getDate(0));
+    await pressCalendarDay(page, getDate(1), getDate(0), '次の月');
     await getButton(page, 'リクエストを送る').click();
     await expect(page.getByTestId('booking-summary')).toContainText('リクエスト中');
     const id = new URL(page.url()).pathname.split('/').at(-1)!;

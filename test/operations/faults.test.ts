@@ -17,7 +17,7 @@ const WRITE_COUNT = 60;
 const WAIT_OPTIONS = { timeout: 30_000 };
 
 // The suite's server shares the database, and takes over as a restarted process would.
-const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = await startSuiteServer();
 const spawnServerProcess = await buildSuiteBundle();
 
 async function spawnForTest(environment = {}) {
@@ -134,7 +134,7 @@ test('writes and jobs resume after the database drops every connection', async (
 
   await enqueueMail(server.db, { to: member.email, subject: 'After the outage', text: 'Hello' });
   await expect
-    .poll(() => server.inbox.mails.filter(({ to }) => to === member.email), WAIT_OPTIONS)
+    .poll(() => server.inbox.mails.filter(({ to }) => to === member.email))
     .toHaveLength(1);
 });
 

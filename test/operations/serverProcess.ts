@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { afterAll } from 'vitest';
+import { printServerProblem } from '../support/serverLog';
 
 export interface ServerProcess {
   origin: string;
@@ -26,6 +27,7 @@ async function spawnBundle(
   const stderr = text(child.stderr);
   const port = await new Promise<number>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      printServerProblem(line);
       if (line.includes('server started')) resolve(JSON.parse(line).port);
     });
     void stderr.then((message) => reject(new Error(message)));

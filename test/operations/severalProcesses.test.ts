@@ -1,16 +1,13 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { createApiCaller } from '../../dev/server/apiCaller';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../../dev/server/databases';
+import { dropDatabase } from '../../dev/server/databases';
 import { startSuiteServer } from '../support/apiSuite';
 import { createTestPost } from '../support/postFixtures';
 import { openAuthenticatedSocket } from '../support/socketClient';
+import { createTestDatabase } from '../support/testDatabase';
 import { buildSuiteBundle } from './serverProcess';
 
 const PASSWORD = 'correct horse battery';
@@ -18,11 +15,7 @@ const PASSWORD = 'correct horse battery';
 // Two API processes and a worker start together on an empty database.
 const { environment, inbox } = await startSuiteServer();
 const spawnServerProcess = await buildSuiteBundle();
-const DATABASE_URL = replaceDatabaseName(
-  environment.DATABASE_URL,
-  `sumbi_test_${randomBytes(6).toString('hex')}`,
-);
-await createDatabaseIfMissing(DATABASE_URL);
+const DATABASE_URL = await createTestDatabase();
 const processes = await Promise.all(
   ['api', 'api', 'worker'].map((PROCESS_ROLE) =>
     spawnServerProcess({ ...environment, DATABASE_URL, PROCESS_ROLE }),
@@ -48,7 +41,7 @@ test('the worker sends the mail of both API processes once', async () => {
       .map(({ to }) => to)
       .filter((to) => emails.includes(to))
       .sort();
-  await expect.poll(listRecipients, { timeout: 30_000 }).toEqual(emails);
+  await expect.poll(listRecipients).toEqual(emails);
 });
 
 test("a write on one process reaches the other's socket", async () => {

@@ -3,32 +3,23 @@ import { createLogger } from '@sumbi/api/server/lib/logger';
 import { applyMigrations } from '@sumbi/api/server/lib/migrations';
 import { MIGRATIONS_DIRECTORY } from '@sumbi/api/server/paths';
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
-import { randomBytes } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createApiCaller } from '../../dev/server/apiCaller';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  getDevDatabaseUrl,
-  replaceDatabaseName,
-} from '../../dev/server/databases';
+import { dropDatabase } from '../../dev/server/databases';
 import recording from '../fixtures/releases/1.0/recording.json';
 import { TEST_PASSWORD } from '../support/accountFixtures';
 import { startSuiteServer } from '../support/apiSuite';
 import { createTestImage, downloadMedia } from '../support/mediaFixtures';
+import { createTestDatabase } from '../support/testDatabase';
 
 const RELEASE_ROWS = new URL('../fixtures/releases/1.0/rows.sql', import.meta.url);
 const recordedUser = recording.responses['/me'];
 
 /** Creates a database with the schema of the release and the rows that it wrote. */
 async function createReleaseDatabase() {
-  const databaseUrl = replaceDatabaseName(
-    getDevDatabaseUrl(),
-    `sumbi_test_${randomBytes(6).toString('hex')}`,
-  );
-  await createDatabaseIfMissing(databaseUrl);
+  const databaseUrl = await createTestDatabase();
   afterAll(() => dropDatabase(databaseUrl));
   const pool = createPool(databaseUrl, createLogger('error'));
   await applyMigrations(createDatabase(pool), MIGRATIONS_DIRECTORY, recording.lastMigration);

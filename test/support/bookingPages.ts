@@ -1,10 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Presses `date` in a calendar that shows the month of `today`. It can be in the next month. */
-export async function pressCalendarDay(page: Page, date: string, today: string): Promise<Locator> {
+export async function pressCalendarDay(
+  page: Page,
+  date: string,
+  today: string,
+  nextMonthLabel = 'Next month',
+): Promise<Locator> {
   await expect(page.getByTestId(`day-${today}`)).toBeVisible();
   if (date.slice(0, 7) !== today.slice(0, 7)) {
-    await page.getByRole('button', { name: 'Next month' }).click();
+    await page.getByRole('button', { name: nextMonthLabel }).click();
   }
   const day = page.getByTestId(`day-${date}`);
   await day.click();

@@ -2,9 +2,9 @@ import { createAllJobs } from '@sumbi/api/server/jobs/allJobs';
 import { createTaskList, createWorkerLogger } from '@sumbi/api/server/jobs/worker';
 import type { ServerContext, ServerServices } from '@sumbi/api/server/lib/context';
 import type { Database } from '@sumbi/api/server/lib/database';
+import { createLogger } from '@sumbi/api/server/lib/logger';
 import { parseSettings, settingsSchema } from '@sumbi/api/server/lib/settings';
 import { startServer } from '@sumbi/api/server/server';
-import getPort from 'get-port';
 import { runOnce } from 'graphile-worker';
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -18,21 +18,20 @@ import {
   type MemberCaller,
   type MemberValues,
 } from '../../dev/server/apiCaller';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  getDevDatabaseUrl,
-  replaceDatabaseName,
-} from '../../dev/server/databases';
+import { dropDatabase } from '../../dev/server/databases';
 import { localReceiptVerifier } from '../../dev/server/localReceiptVerifier';
 import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
+import { printServerProblem } from './serverLog';
 import { TestClock } from './testClock';
+import { createTestDatabase } from './testDatabase';
 
 export interface TestServerOptions {
   /** Overrides settings. Set PROCESS_ROLE to `all` for a worker that runs jobs continuously. */
   environment?: Record<string, string>;
   services?: Partial<ServerServices>;
   webBuildDirectory?: string;
+  /** Receives the JSON log. By default, warnings and errors go to the console. */
+  onLogLine?(line: string): void;
 }
 
 export interface TestServer {
@@ -61,34 +60,34 @@ async function waitForJobRelease({ pool }: ServerContext): Promise<void> {
 
 /** Starts the real server on a new database, with its own SMTP inbox and media directory. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = replaceDatabaseName(
-    getDevDatabaseUrl(),
-    `sumbi_test_${randomBytes(6).toString('hex')}`,
-  );
-  await createDatabaseIfMissing(databaseUrl);
+  const { onLogLine = printServerProblem } = options;
+  const databaseUrl = await createTestDatabase();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'sumbi-media-'));
   const inbox = await startMailInbox();
   const clock = new TestClock();
-  const port = await getPort({ host: '127.0.0.1' });
-  const origin = `http://127.0.0.1:${port}`;
   const environment = {
     DATABASE_URL: databaseUrl,
-    PUBLIC_URL: origin,
-    PORT: String(port),
+    PUBLIC_URL: 'http://127.0.0.1',
+    PORT: '0',
     AUTH_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Sumbi <hello@sumbi.test>',
     MEDIA_DIR: mediaDirectory,
     PROCESS_ROLE: 'api',
-    LOG_LEVEL: 'error',
+    LOG_LEVEL: 'warn',
     ...options.environment,
   };
+  const logger = createLogger(environment.LOG_LEVEL, { write: onLogLine });
   const server = await startServer({
     settings: parseSettings(settingsSchema, environment),
-    services: { clock, receiptVerifier: localReceiptVerifier, ...options.services },
+    services: { clock, logger, receiptVerifier: localReceiptVerifier, ...options.services },
     webBuildDirectory: options.webBuildDirectory,
   });
   const { context } = server;
+  // The system assigns the port, because another process can take one that is chosen in advance.
+  const origin = `http://127.0.0.1:${server.port}`;
+  environment.PUBLIC_URL = origin;
+  context.settings.PUBLIC_URL = origin;
   return {
     origin,
     environment,

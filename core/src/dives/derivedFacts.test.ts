@@ -79,7 +79,7 @@ describe('profiles', () => {
       expect(keptDepths).toContain(Math.max(...depths));
       expect(keptDepths.length).toBeLessThanOrEqual(42);
     });
-    fc.assert(property, { seed: 1 });
+    fc.assert(property);
   });
 
   test('a sparse column has no value before its first reading', () => {

@@ -10,7 +10,7 @@ import {
 } from '../../../../test/support/accountFixtures';
 import { startSuiteServer } from '../../../../test/support/apiSuite';
 
-const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = await startSuiteServer();
 const LINK_REJECTED = { code: 'mail_link_rejected' };
 const CODE_REJECTED = { code: 'mail_code_rejected' };
 const NEW_PASSWORD = 'a different passphrase';

@@ -22,7 +22,7 @@ import { deleteMemberMedia, UNATTACHED_RETENTION_MS } from './deleteMedia';
 import { writeLockedMedia } from './mediaRows';
 import { receiveMedia } from './uploads';
 
-const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = await startSuiteServer();
 const member = await server.createMember();
 const image = await createTestImage();
 const LARGEST_VIDEO = { kind: 'video', contentType: 'video/mp4', bytes: MAX_FILE_BYTES.video };

@@ -14,7 +14,7 @@ import {
 import { createTestPost } from '../../../../test/support/postFixtures';
 import { createRendition } from './renditions';
 
-const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = await startSuiteServer();
 const member = await server.createMember();
 const LIGHT = '?rendition=light';
 // The clips hold the position as text, and as the fixed-point numbers of a `loci` box.

@@ -152,7 +152,7 @@ describe('the queue', () => {
   test('a decision is recorded with its moderator and time', async () => {
     const { author, post } = await createAuthoredPost();
     await reportAsSpam(reporters[0], 'post', post.id);
-    server.clock.setNow('2040-05-01T09:00:00Z');
+    server.clock.setNow('2099-05-01T09:00:00Z');
     await decideCase(await findOpenCase(post.id), 'dismiss');
 
     const { items } = await moderator.call(moderationEndpoints.listModerationActions, {
@@ -163,7 +163,7 @@ describe('the queue', () => {
       targetId: post.id,
       subjectName: author.handle,
       moderator: { id: moderator.id },
-      createdAt: expect.stringMatching(/^2040-05-01T09/),
+      createdAt: expect.stringMatching(/^2099-05-01T09/),
     });
   });
 

@@ -1,6 +1,6 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { paymentEndpoints } from '@sumbi/core/payments/endpoints';
-import { DAY_MS } from '@sumbi/core/time/calendar';
+import { DAY_MS, SECOND_MS } from '@sumbi/core/time/calendar';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { submitLocalReceipt } from '../../../../dev/server/localPurchases';
@@ -155,8 +155,10 @@ describe('a donation', () => {
 
 test('the history pages newest first', async () => {
   const member = await server.createMember();
-  for (const amountMinor of [1000, 2000, 3000])
+  for (const amountMinor of [1000, 2000, 3000]) {
     await submitLocalReceipt(member, { planId: null, amountMinor });
+    server.clock.advanceBy(SECOND_MS);
+  }
   const firstPage = await member.call(paymentEndpoints.listPayments, { query: { limit: 2 } });
   const lastPage = await member.call(paymentEndpoints.listPayments, {
     query: { cursor: firstPage.nextCursor },

@@ -1,4 +1,5 @@
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
+import { SECOND_MS } from '@sumbi/core/time/calendar';
 import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import { uploadTestImage } from '@sumbi/test/support/mediaFixtures';
 import { insertSite } from '@sumbi/test/support/placeFixtures';
@@ -72,6 +73,7 @@ describe('paging', () => {
     const member = await server.createMember();
     const [olderPost, newerPost] = [await createTestPost(member), await createTestPost(member)];
     await member.call(postEndpoints.savePost, { params: newerPost });
+    server.clock.advanceBy(SECOND_MS);
     await member.call(postEndpoints.savePost, { params: olderPost });
     expect(await listPostIds(member, { saved: true, limit: 1 })).toEqual([
       olderPost.id,
@@ -113,6 +115,7 @@ describe('search', () => {
     const expectedIds = [];
     for (let index = 0; index < 5; index += 1) {
       expectedIds.unshift((await createTestPost(author, { text: 'A nudibranch' })).id);
+      server.clock.advanceBy(SECOND_MS);
     }
     expect(await listPostIds(guest, { q: 'nudibranch', limit: 2 })).toEqual(expectedIds);
   });
@@ -204,7 +207,9 @@ describe('visibility', () => {
   test('the author still sees a hidden post, marked as hidden', async () => {
     const scenario = await createScenario();
     await hidePost(scenario);
-    const { items } = await scenario.author.call(postEndpoints.listPosts, { query: { limit: 1 } });
+    const { items } = await scenario.author.call(postEndpoints.listPosts, {
+      query: { authorId: scenario.author.id },
+    });
     expect(items).toMatchObject([{ id: scenario.post.id, status: 'hidden' }]);
   });
 

@@ -7,7 +7,7 @@ import { startSuiteServer } from '../../../../test/support/apiSuite';
 import { uploadTestImage } from '../../../../test/support/mediaFixtures';
 import { createActiveMember } from '../../../../test/support/memberActivity';
 
-const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = await startSuiteServer();
 const { pool } = server.context;
 
 async function runPurgeAfter(dayCount) {

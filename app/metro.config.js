@@ -5,6 +5,7 @@ const { copyLandShapes } = require('./scripts/copyLandShapes');
 // Expo runs in the project directory, which can be another project that reuses this config.
 const config = getDefaultConfig(process.cwd());
 config.resolver.assetExts.push('woff2', 'topojson');
+config.transformer.assetPlugins = [require.resolve('./scripts/omitUnusedFont')];
 copyLandShapes();
 
 module.exports = withNativeWind(config, {

@@ -1,12 +1,13 @@
 // Builds the web app of the Expo project in the working directory into its dist directory.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { runExpo } from './expoCli.mjs';
 
 const OUTPUT_DIRECTORY = 'dist';
 const COMPRESSIBLE_FILE = /\.(js|css|json|topojson|ttf)$/;
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
 
@@ -29,5 +30,7 @@ await generateSW({
 for (const fileName of await readdir(OUTPUT_DIRECTORY, { recursive: true })) {
   if (!COMPRESSIBLE_FILE.test(fileName)) continue;
   const filePath = join(OUTPUT_DIRECTORY, fileName);
-  await writeFile(`${filePath}.gz`, gzipSync(await readFile(filePath), { level: 9 }));
+  const content = await readFile(filePath);
+  await writeFile(`${filePath}.gz`, gzipSync(content, { level: 9 }));
+  await writeFile(`${filePath}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
 }

@@ -29,6 +29,8 @@ export function createWebAppRouter(buildDirectory: string): Router {
   router.use(
     expressStaticGzip(buildDirectory, {
       index: false,
+      enableBrotli: true,
+      orderPreference: ['br'],
       serveStatic: {
         setHeaders: (response, filePath) =>
           response.setHeader(

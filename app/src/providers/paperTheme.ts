@@ -1,15 +1,16 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 import type { Theme } from '../hooks/useTheme';
 import { FONT_FAMILY } from '../services/fonts';
 
-export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+type PaperTheme = Pick<MD3Theme, 'dark' | 'fonts' | 'colors'>;
+
+/** Sets every colour. Importing one of Paper's own themes as a base would bundle all of Paper. */
+export function createPaperTheme({ isDark, colors }: Theme): PaperTheme {
   const { accent, onAccent, accentTint, card } = colors;
   return {
-    ...base,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
       primary: accent,
       onPrimary: onAccent,
       primaryContainer: accentTint,
@@ -18,6 +19,10 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       onSecondary: onAccent,
       secondaryContainer: accentTint,
       onSecondaryContainer: accent,
+      tertiary: accent,
+      onTertiary: onAccent,
+      tertiaryContainer: accentTint,
+      onTertiaryContainer: accent,
       background: colors.page,
       onBackground: colors.title,
       surface: card,
@@ -28,7 +33,15 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       onSurfaceDisabled: colors.inputBorder,
       outline: colors.inputBorder,
       outlineVariant: colors.border,
+      inverseSurface: colors.title,
+      inverseOnSurface: card,
+      inversePrimary: accentTint,
       error: colors.danger,
+      onError: onAccent,
+      errorContainer: colors.dangerTint,
+      onErrorContainer: colors.danger,
+      shadow: colors.shadow,
+      scrim: colors.scrim,
       backdrop: colors.scrim,
       elevation: {
         level0: 'transparent',

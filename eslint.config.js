@@ -50,6 +50,10 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: ['{api,core,dev,test}/**/*.{ts,tsx}'],
+    rules: { 'import/no-relative-packages': 'error' },
+  },
   restrictImports(['core/src/**'], ['node:*', 'react', 'react-native', 'expo*', '@sumbi/*']),
   restrictImports(['api/**'], ['@sumbi/app/**']),
   restrictImports(['api/server/services/**'], ['**/routes/**', '**/jobs/**', '**/middleware/**']),

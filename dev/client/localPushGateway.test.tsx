@@ -1,9 +1,9 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { clearSession } from '@sumbi/app/src/stores/sessionStore';
 import { memberEndpoints } from '@sumbi/core/members/endpoints';
+import { preloadRoutes, renderRoutes, startStandIn } from '@sumbi/test/phone/renderRoutes';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
-import { preloadRoutes, renderRoutes, startStandIn } from '../../test/phone/renderRoutes';
 import { createLocalPushGateway } from './localPushGateway';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));

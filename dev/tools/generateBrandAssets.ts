@@ -1,8 +1,8 @@
 // Renders the app icon, adaptive icon and favicon from the brand mark: tsx dev/tools/generateBrandAssets.ts
+import { BRAND_MARK } from '@sumbi/app/src/config/brandMark';
+import { lightColors } from '@sumbi/app/src/config/tokens';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { BRAND_MARK } from '../../app/src/config/brandMark';
-import { lightColors } from '../../app/src/config/tokens';
 
 const { brandStart, brandEnd, onMedia } = lightColors;
 

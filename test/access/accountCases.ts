@@ -3,9 +3,9 @@ import { issueChallenge } from '@sumbi/api/server/services/accounts/mailChalleng
 import { createSession } from '@sumbi/api/server/services/accounts/sessions';
 import type { MailPurpose } from '@sumbi/core/accounts/mailLinks';
 import { privacyEndpoints } from '@sumbi/core/privacy/endpoints';
+import { encodeLocalReceipt } from '@sumbi/dev/client/localReceipt';
+import type { MemberCaller } from '@sumbi/dev/server/apiCaller';
 import { randomUUID } from 'node:crypto';
-import { encodeLocalReceipt } from '../../dev/client/localReceipt';
-import type { MemberCaller } from '../../dev/server/apiCaller';
 import { createTestEmail, TEST_PASSWORD } from '../support/accountFixtures';
 import type { Actors } from './actors';
 import { allowRoles, EVERYONE, MEMBERS, type EndpointCases } from './endpointCase';

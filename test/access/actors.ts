@@ -1,5 +1,6 @@
-import type { MemberCaller } from '../../dev/server/apiCaller';
+import type { MemberCaller } from '@sumbi/dev/server/apiCaller';
 import { getNoonTimeZone } from '../support/bookingFixtures';
+import { insertBlock } from '../support/memberFixtures';
 import { insertResort } from '../support/placeFixtures';
 import type { TestServer } from '../support/testServer';
 
@@ -33,10 +34,7 @@ export async function createActors(server: TestServer): Promise<Actors> {
     moderator: await server.createMember({ isModerator: true }),
     deletingMember: await server.createMember({ deletedRequestedAt: server.clock.now() }),
   };
-  await server.db
-    .insertInto('blocks')
-    .values({ blockerId: members.owner.id, blockedId: members.blockedMember.id })
-    .execute();
+  await insertBlock(server.db, members.owner, members.blockedMember);
   await insertResort(server.db, [members.otherOperator.id]);
   const timeZone = getNoonTimeZone(server.clock.now());
   const resortId = await insertResort(server.db, [members.operator.id], { timeZone });

@@ -1,7 +1,7 @@
 import { buildRequestPath } from '@sumbi/core/contract/endpoint';
+import { createSeededRandom } from '@sumbi/dev/sample/seededRandom';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { createSeededRandom } from '../../dev/sample/seededRandom';
 import { startSuiteServer } from '../support/apiSuite';
 import { OPERATIONS } from './accessTable';
 import { createActors } from './actors';

@@ -5,7 +5,7 @@ import {
   type EndpointRequest,
   type RequestParts,
 } from '@sumbi/core/contract/endpoint';
-import type { MemberCaller } from '../../dev/server/apiCaller';
+import type { MemberCaller } from '@sumbi/dev/server/apiCaller';
 import { MEMBER_ROLES, type Actors, type Role } from './actors';
 
 export const MEMBERS: Role[] = [...MEMBER_ROLES];

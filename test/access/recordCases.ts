@@ -1,8 +1,8 @@
 import { offerDive } from '@sumbi/api/server/services/diveOffers/offerDive';
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
 import { getDateAtOffset } from '@sumbi/core/time/calendar';
+import type { MemberCaller } from '@sumbi/dev/server/apiCaller';
 import { randomUUID } from 'node:crypto';
-import type { MemberCaller } from '../../dev/server/apiCaller';
 import { createTestImage, uploadTestImage } from '../support/mediaFixtures';
 import type { Actors } from './actors';
 import { allowOnResource, allowRoles, EVERYONE, MEMBERS, type EndpointCases } from './endpointCase';

@@ -7,7 +7,8 @@ import {
   findAccountMail,
   TEST_PASSWORD,
 } from '../support/accountFixtures';
-import { fillField, getButton, signInWithPassword } from '../support/accountSteps';
+import { signInWithPassword } from '../support/accountSteps';
+import { fillField, getButton } from '../support/controls';
 import { expect, test } from '../support/journey';
 import { createTestPost } from '../support/postFixtures';
 import type { TestServer } from '../support/testServer';

@@ -2,10 +2,12 @@ import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { formatPassCode } from '@sumbi/core/bookings/pass';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { createBookingScenario } from '../support/bookingFixtures';
-import { pressButton, pressCalendarDay, showImageToCamera } from '../support/bookingPages';
+import { pressCalendarDay, showImageToCamera } from '../support/bookingPages';
 import { goOffline, VIEWPORTS } from '../support/browser';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/journey';
 import { DAY_MS } from '@sumbi/core/time/calendar';
+import { waitForPersistedQuery } from '../support/queryCache';
 
 test('acceptance 6: a confirmed booking shows as confirmed, with a notification', async ({
   server,
@@ -136,10 +138,7 @@ test('a pass opens offline and the desk scans it without contacting another host
     serviceWorkers: 'allow',
     colorScheme: 'dark',
   });
-  await phone.waitForFunction(
-    (bookingId) => localStorage.getItem('sumbi.queryCache')?.includes(bookingId),
-    id,
-  );
+  await waitForPersistedQuery(phone, id);
   await goOffline(phone);
 
   await phone.goto('/bookings');

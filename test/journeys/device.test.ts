@@ -1,5 +1,6 @@
 import { createPasswordMember } from '../support/accountFixtures';
-import { fillField, getButton, signInWithPassword } from '../support/accountSteps';
+import { signInWithPassword } from '../support/accountSteps';
+import { fillField, getButton } from '../support/controls';
 import { expect, test } from '../support/journey';
 import { openTestThread, sendTestMessage } from '../support/messageFixtures';
 import { waitForPersistedQuery } from '../support/queryCache';

@@ -1,10 +1,11 @@
 import { moderationEndpoints } from '@sumbi/core/moderation/endpoints';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
 import { goOffline, VIEWPORTS } from '../support/browser';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/journey';
-import { getButton } from '../support/accountSteps';
 import { uploadTestImage } from '../support/mediaFixtures';
 import { createTestComment, createTestPost } from '../support/postFixtures';
+import { waitForPersistedQuery } from '../support/queryCache';
 
 function getPost(page, text) {
   return page.getByRole('article').filter({ hasText: text });
@@ -44,10 +45,7 @@ test('offline, a restarted Feed shows cached posts with a banner and disables po
   const member = await server.createMember();
   const { id, text } = await createTestPost(member, { text: 'Readable on the boat' });
   const page = await openDevice('/feed', { member, serviceWorkers: 'allow' });
-  await page.waitForFunction(
-    (postId) => localStorage.getItem('sumbi.queryCache')?.includes(postId),
-    id,
-  );
+  await waitForPersistedQuery(page, id);
   await goOffline(page);
   await page.reload();
 

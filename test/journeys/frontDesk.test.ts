@@ -1,11 +1,13 @@
 import { placeEndpoints } from '@sumbi/core/places/endpoints';
 import { readFile } from 'node:fs/promises';
 import { createBookingScenario, insertBooking } from '../support/bookingFixtures';
-import { pressButton, pressCalendarDay } from '../support/bookingPages';
+import { pressCalendarDay } from '../support/bookingPages';
 import { goOffline, VIEWPORTS } from '../support/browser';
+import { pressButton } from '../support/controls';
 import { chooseFieldPhoto } from '../support/filePicker';
 import { expect, test } from '../support/journey';
 import { insertResort } from '../support/placeFixtures';
+import { waitForPersistedQuery } from '../support/queryCache';
 
 const GUEST_NAMES = Array.from(
   { length: 25 },
@@ -87,9 +89,7 @@ test('a front desk runs a morning of 25 guests on a tablet', async ({ server, op
   });
 
   await test.step('read the board offline after a restart', async () => {
-    await page.waitForFunction(() =>
-      localStorage.getItem('sumbi.queryCache')?.includes('Swell warning'),
-    );
+    await waitForPersistedQuery(page, 'Swell warning');
     await goOffline(page);
     await page.reload();
     await expect(headCount).toContainText('3 checked in');

@@ -1,10 +1,12 @@
 import { offerDive } from '@sumbi/api/server/services/diveOffers/offerDive';
 import { randomUUID } from 'node:crypto';
 import { goOffline, goOnline, VIEWPORTS } from '../support/browser';
+import { getButton, getField } from '../support/controls';
 import { listServerDives, putTestDive } from '../support/diveFixtures';
 import { expect, test } from '../support/journey';
-import { getButton, getDiveCards, getField } from '../support/logPage';
+import { getDiveCards } from '../support/logPage';
 import { createTestImage } from '../support/mediaFixtures';
+import { chooseLibraryFiles } from '../support/mediaGestures';
 
 const PROFILE = {
   timeSec: [0, 600, 1500, 2700],
@@ -28,11 +30,11 @@ test('acceptance 2: a dive saved offline is local, and synced after reconnecting
   await goOffline(page);
   await getButton(page, 'Add a dive').click();
   await getButton(page, 'Add photos').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'reef.jpg', mimeType: 'image/jpeg', buffer: await createTestImage() });
+  await chooseLibraryFiles(page, {
+    name: 'reef.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createTestImage(),
+  });
   await expect(getButton(page, 'Photo 1')).toBeVisible();
   await saveBasicDive(page);
   await expect(getDiveCards(page)).toContainText(/Local.*18 m.*45 min/);

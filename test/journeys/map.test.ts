@@ -12,7 +12,6 @@ import { insertResort, insertSite } from '../support/placeFixtures';
 // A page on the server's origin that does not load the app.
 const BLANK_PATH = '/api/health';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getPin = (page: Page, name: string | RegExp) =>
   page.getByTestId('map').getByRole('button', { name });
 const getListRows = (page: Page) => page.getByTestId('place-list').getByRole('button');

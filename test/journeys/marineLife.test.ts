@@ -1,6 +1,5 @@
-import { diveEndpoints } from '@sumbi/core/dives/endpoints';
-import { randomUUID } from 'node:crypto';
-import { getSampleSite } from '../../dev/sample/places';
+import { getStarterSiteId } from '@sumbi/api/server/services/places/starterSites';
+import { putTestDive } from '../support/diveFixtures';
 import { fillPhotoField } from '../support/filePicker';
 import { expect, test } from '../support/journey';
 
@@ -9,13 +8,7 @@ test('an observation is added to a dive, relabelled and deleted', async ({
   openDevice,
 }) => {
   const member = await server.createMember();
-  const body = {
-    date: '2026-03-01',
-    bottomMin: 45,
-    maxDepthM: 18,
-    siteId: (await getSampleSite(server.db, 'munseom')).id,
-  };
-  const dive = await member.call(diveEndpoints.putDiveLog, { params: { id: randomUUID() }, body });
+  const dive = await putTestDive(member, { siteId: getStarterSiteId('munseom') });
   const page = await openDevice(`/dives/${dive.id}`, { member });
   const dialog = page.getByRole('dialog');
 

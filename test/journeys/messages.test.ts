@@ -1,6 +1,7 @@
 import { VIEWPORTS } from '../support/browser';
 import { expect, test } from '../support/journey';
 import { createTestImage } from '../support/mediaFixtures';
+import { chooseLibraryFiles } from '../support/mediaGestures';
 import { openTestThread, sendTestMessage } from '../support/messageFixtures';
 
 const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
@@ -77,14 +78,12 @@ test('a failed photo message survives a restart and is delivered once', async ({
   const { mina, threadId } = await createConversation(server);
   const page = await openDevice(`/threads/${threadId}`, { member: mina });
   await page.getByRole('button', { name: 'Add a photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
   const photoFile = {
     name: 'octopus.jpg',
     mimeType: 'image/jpeg',
     buffer: await createTestImage(),
   };
-  await (await fileChooser).setFiles(photoFile);
+  await chooseLibraryFiles(page, photoFile);
   await expect(page.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
   const sendUrl = '**/api/threads/*/messages';
   await page.route(sendUrl, (route) => route.abort());

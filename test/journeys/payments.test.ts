@@ -1,6 +1,6 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { paymentEndpoints } from '@sumbi/core/payments/endpoints';
-import { getButton } from '../support/accountSteps';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/journey';
 
 test.use({ webBuild: 'dev' });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { mediaEndpoints } from '@sumbi/core/media/endpoints';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
-import { isProgramInstalled } from '../../dev/server/programs';
+import { isProgramInstalled } from '@sumbi/dev/server/programs';
 import { VIEWPORTS } from '../support/browser';
 import { expect, test } from '../support/journey';
 import { getTestClipPath, uploadTestClip } from '../support/mediaFixtures';

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { createPasswordMember } from '../support/accountFixtures';
-import { getButton, signInWithPassword } from '../support/accountSteps';
+import { signInWithPassword } from '../support/accountSteps';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/journey';
 import { insertResort } from '../support/placeFixtures';
 

@@ -1,5 +1,4 @@
-import { diveEndpoints } from '@sumbi/core/dives/endpoints';
-import { randomUUID } from 'node:crypto';
+import { putTestDive } from '../support/diveFixtures';
 import { expect, test } from '../support/journey';
 
 test('the tenth dive shows a notice that leads to the earned milestone', async ({
@@ -8,8 +7,7 @@ test('the tenth dive shows a notice that leads to the earned milestone', async (
 }) => {
   const member = await server.createMember();
   for (let day = 1; day <= 9; day += 1) {
-    const body = { date: `2026-03-0${day}`, bottomMin: 45, maxDepthM: 18 };
-    await member.call(diveEndpoints.putDiveLog, { params: { id: randomUUID() }, body });
+    await putTestDive(member, { date: `2026-03-0${day}` });
   }
   const page = await openDevice('/dives/new', { member });
   await page.getByRole('textbox', { name: 'Max depth' }).fill('18');

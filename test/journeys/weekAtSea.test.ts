@@ -1,8 +1,9 @@
 import { addDays } from '@sumbi/core/time/calendar';
 import { goOffline, goOnline } from '../support/browser';
+import { chooseFiles, getButton, getField } from '../support/controls';
 import { listServerDives } from '../support/diveFixtures';
 import { expect, test } from '../support/journey';
-import { getButton, getDiveCards, getField } from '../support/logPage';
+import { getDiveCards } from '../support/logPage';
 
 const KOREAN_PHONE = { locale: 'ko-KR', timezoneId: 'Asia/Seoul' };
 const IMPORTED_DIVE_COUNT = 600;
@@ -20,11 +21,11 @@ function buildKoreanCsv() {
 
 async function importDives(page) {
   await getButton(page, '로그 가져오기').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, '파일 선택').click();
-  await (
-    await fileChooser
-  ).setFiles({ name: '로그북.csv', mimeType: 'text/csv', buffer: buildKoreanCsv() });
+  await chooseFiles(page, '파일 선택', {
+    name: '로그북.csv',
+    mimeType: 'text/csv',
+    buffer: buildKoreanCsv(),
+  });
   await getButton(page, '로그 600개 가져오기').click();
   await getButton(page, '내 로그 보기').click();
 }

@@ -1,15 +1,15 @@
 import { withConnection } from '@sumbi/api/server/lib/databaseConnection';
 import { enqueueMail } from '@sumbi/api/server/services/mail/mailQueue';
-import { diveEndpoints } from '@sumbi/core/dives/endpoints';
 import { mediaEndpoints } from '@sumbi/core/media/endpoints';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
+import { createApiCaller } from '@sumbi/dev/server/apiCaller';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { createServer } from 'node:net';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createApiCaller } from '../../dev/server/apiCaller';
 import { startSuiteServer } from '../support/apiSuite';
+import { listServerDives, putTestDive } from '../support/diveFixtures';
 import { createTestImage } from '../support/mediaFixtures';
 import { buildSuiteBundle } from './serverProcess';
 
@@ -33,22 +33,14 @@ async function spawnForTest(environment = {}) {
   };
 }
 
-function putDive(caller, id) {
-  return caller.call(diveEndpoints.putDiveLog, {
-    params: { id },
-    body: { date: '2026-03-01', bottomMin: 45, maxDepthM: 18 },
-  });
-}
-
 async function listDiveIds(member) {
-  const { items } = await member.call(diveEndpoints.listDiveLogs, { query: { limit: 200 } });
-  return items.map((dive) => dive.id).sort();
+  return (await listServerDives(member)).map((dive) => dive.id).sort();
 }
 
 /** Sends concurrent writes and calls `causeFault` when the first is acknowledged. */
 async function writeDuringFault(caller, causeFault) {
   const ids = Array.from({ length: WRITE_COUNT }, () => randomUUID()).sort();
-  const writes = ids.map((id) => putDive(caller, id));
+  const writes = ids.map((id) => putTestDive(caller, { id }));
   await Promise.any(writes);
   await causeFault();
   const outcomes = await Promise.allSettled(writes);
@@ -84,7 +76,7 @@ describe('a killed server', () => {
       serverProcess.sendSignal('SIGKILL'),
     );
     expect(await listDiveIds(member)).toEqual(expect.arrayContaining(acknowledgedIds));
-    await Promise.all(ids.map((id) => putDive(member, id)));
+    await Promise.all(ids.map((id) => putTestDive(member, { id })));
     expect(await listDiveIds(member)).toEqual(ids);
   });
 
@@ -129,7 +121,7 @@ test('writes and jobs resume after the database drops every connection', async (
         WHERE datname = current_database() AND application_name = 'faulted_server'`),
     ),
   );
-  await vi.waitFor(() => Promise.all(ids.map((id) => putDive(caller, id))), WAIT_OPTIONS);
+  await vi.waitFor(() => Promise.all(ids.map((id) => putTestDive(caller, { id }))), WAIT_OPTIONS);
   expect(await listDiveIds(member)).toEqual(ids);
 
   await enqueueMail(server.db, { to: member.email, subject: 'After the outage', text: 'Hello' });

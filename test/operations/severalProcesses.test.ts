@@ -1,9 +1,9 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
+import { createApiCaller } from '@sumbi/dev/server/apiCaller';
+import { dropDatabase } from '@sumbi/dev/server/databases';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { createApiCaller } from '../../dev/server/apiCaller';
-import { dropDatabase } from '../../dev/server/databases';
 import { startSuiteServer } from '../support/apiSuite';
 import { createTestPost } from '../support/postFixtures';
 import { openAuthenticatedSocket } from '../support/socketClient';

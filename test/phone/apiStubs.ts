@@ -1,7 +1,7 @@
 // Answers the app's axios requests in process: from a stub, or else from the in-memory stand-in.
+import { setDefaultServerOrigin } from '@sumbi/app/src/services/api/serverOrigin';
 import { ApiError } from '@sumbi/core/contract/errors';
 import axios, { AxiosError } from 'axios';
-import { setDefaultServerOrigin } from '../../app/src/services/api/serverOrigin';
 import { findRoute, parseRequest } from '../standIn/route';
 
 let stubbedRoutes = [];

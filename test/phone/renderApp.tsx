@@ -1,10 +1,10 @@
+import { AppProviders } from '@sumbi/app/src/providers/AppProviders';
+import { initializeApp } from '@sumbi/app/src/providers/initializeApp';
+import { queryClient } from '@sumbi/app/src/services/queryClient';
+import { clearSession, saveSession } from '@sumbi/app/src/stores/sessionStore';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import timers from 'node:timers';
-import { AppProviders } from '../../app/src/providers/AppProviders';
-import { initializeApp } from '../../app/src/providers/initializeApp';
-import { queryClient } from '../../app/src/services/queryClient';
-import { clearSession, saveSession } from '../../app/src/stores/sessionStore';
 import { buildNewUser } from '../standIn/routes/accounts';
 
 // React Query's garbage collection timers would keep Jest from exiting.

@@ -1,10 +1,10 @@
+import { useActiveLogbookStore } from '@sumbi/app/src/features/logbook/sync/activeLogbook';
+import { useLogbookLifecycle } from '@sumbi/app/src/features/logbook/sync/useLogbookLifecycle';
+import { openDiveStorage } from '@sumbi/app/src/services/diveStorage/openDiveStorage';
 import { diveFieldsSchema } from '@sumbi/core/dives/dive';
 import { createSyncedDive } from '@sumbi/core/dives/localDive';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { useActiveLogbookStore } from '../../app/src/features/logbook/sync/activeLogbook';
-import { useLogbookLifecycle } from '../../app/src/features/logbook/sync/useLogbookLifecycle';
-import { openDiveStorage } from '../../app/src/services/diveStorage/openDiveStorage';
 import { buildUser, renderApp } from './renderApp';
 
 export function buildLocalDive(fields = {}, overrides = {}) {

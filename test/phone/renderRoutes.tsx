@@ -1,8 +1,8 @@
+import { AppProviders } from '@sumbi/app/src/providers/AppProviders';
+import { initializeApp } from '@sumbi/app/src/providers/initializeApp';
+import { clearSession, saveSession } from '@sumbi/app/src/stores/sessionStore';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { join } from 'node:path';
-import { AppProviders } from '../../app/src/providers/AppProviders';
-import { initializeApp } from '../../app/src/providers/initializeApp';
-import { clearSession, saveSession } from '../../app/src/stores/sessionStore';
 import { StandInSocket } from '../standIn/socket';
 import { StandIn } from '../standIn/standIn';
 import { routeRequestsTo } from './apiStubs';

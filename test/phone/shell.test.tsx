@@ -1,10 +1,10 @@
+import { FormSheet, useSheetDiscardGuard } from '@sumbi/app/src/components/FormSheet';
+import { SplitView } from '@sumbi/app/src/components/layout/SplitView';
+import { useSplitSelection } from '@sumbi/app/src/hooks/useSplitSelection';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { BackHandler, Platform, Text, TextInput } from 'react-native';
-import { FormSheet, useSheetDiscardGuard } from '../../app/src/components/FormSheet';
-import { SplitView } from '../../app/src/components/layout/SplitView';
-import { useSplitSelection } from '../../app/src/hooks/useSplitSelection';
 import { preloadRoutes, renderRoutes, startStandIn } from './renderRoutes';
 
 const mockLogScreen = jest.fn();

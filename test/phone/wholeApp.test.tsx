@@ -1,3 +1,5 @@
+import { darkColors, lightColors } from '@sumbi/app/src/config/tokens';
+import { updatePreferences } from '@sumbi/app/src/stores/preferenceStore';
 import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { diveEndpoints } from '@sumbi/core/dives/endpoints';
 import { marineLifeEndpoints } from '@sumbi/core/marineLife/endpoints';
@@ -6,8 +8,6 @@ import { ApiError } from '@sumbi/core/contract/errors';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
-import { darkColors, lightColors } from '../../app/src/config/tokens';
-import { updatePreferences } from '../../app/src/stores/preferenceStore';
 import { openTestThread, sendTestMessage } from '../support/messageFixtures';
 import { createTestPost } from '../support/postFixtures';
 import { stubEndpoint } from './apiStubs';

@@ -1,6 +1,6 @@
 import type { Locale } from '@sumbi/core/contract/fields';
+import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
 import type { Browser, Page } from 'playwright-core';
-import type { SampleContext } from '../../dev/sample/loadSampleContent';
 import { collectPageErrors, isContentShown, openDevicePage, VIEWPORTS } from '../support/browser';
 import type { TestServer } from '../support/testServer';
 import { findAxeProblems } from './checks/axe';

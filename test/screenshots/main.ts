@@ -1,11 +1,11 @@
 // npm run screenshots -- [AREA...] [--variant phone-dark-ko[-large]]... [--scene NAME]... [--all] [--skip-axe] [--skip-build] [--dev]
 import { runCommand } from '@sumbi/api/server/lib/command';
+import { loadSampleContent } from '@sumbi/dev/sample/loadSampleContent';
+import { importDirectory } from '@sumbi/dev/server/importDirectory';
 import { execSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { chromium } from 'playwright-core';
 import sharp from 'sharp';
-import { loadSampleContent } from '../../dev/sample/loadSampleContent';
-import { importDirectory } from '../../dev/server/importDirectory';
 import { getLaunchOptions, VIEWPORTS, WEB_BUILD_DIRECTORIES } from '../support/browser';
 import { startTestServer } from '../support/testServer';
 import { captureScene, type CaptureContext } from './captureScene';

@@ -1,6 +1,6 @@
+import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
+import type { SampleHandle } from '@sumbi/dev/sample/members';
 import type { Page } from 'playwright-core';
-import type { SampleContext } from '../../dev/sample/loadSampleContent';
-import type { SampleHandle } from '../../dev/sample/members';
 
 /** Returns the text of a key such as `common:actions.save` in the language being captured. */
 export type Translate = (key: string, values?: Record<string, unknown>) => string;

@@ -1,4 +1,4 @@
-import { createApiCaller, type ApiCaller } from '../../dev/server/apiCaller';
+import { createApiCaller, type ApiCaller } from '@sumbi/dev/server/apiCaller';
 import { uploadTestImage } from '../support/mediaFixtures';
 import { insertResort, insertSite } from '../support/placeFixtures';
 import type { TestServer } from '../support/testServer';

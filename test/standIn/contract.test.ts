@@ -15,6 +15,7 @@ import { trainingEndpoints } from '@sumbi/core/training/endpoints';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { startSuiteServer } from '../support/apiSuite';
+import { putTestDive } from '../support/diveFixtures';
 import { openTestThread, reportAsSpam, sendTestMessage } from '../support/messageFixtures';
 import { createTestComment, createTestPost } from '../support/postFixtures';
 import { createServerBackend, createStandInBackend } from './backends';
@@ -24,10 +25,6 @@ const DIVE = { date: '2024-05-01', bottomMin: 45, maxDepthM: 18 };
 async function listItems(caller, endpoint, query = {}) {
   const { items, nextCursor: cursor } = await caller.call(endpoint, { query });
   return cursor ? [...items, ...(await listItems(caller, endpoint, { ...query, cursor }))] : items;
-}
-
-function putDive(member, body, id = randomUUID()) {
-  return member.call(diveEndpoints.putDiveLog, { params: { id }, body: { ...DIVE, ...body } });
 }
 
 describe.each([
@@ -172,13 +169,13 @@ describe.each([
   });
 
   test('a depth of 400 m is refused', async () => {
-    await expect(putDive(member, { maxDepthM: 400 })).rejects.toMatchObject({
+    await expect(putTestDive(member, { maxDepthM: 400 })).rejects.toMatchObject({
       fields: { maxDepthM: 'too_big' },
     });
   });
 
   test('dives are numbered by date', async () => {
-    for (const date of ['2024-05-02', '2024-05-01']) await putDive(member, { date });
+    for (const date of ['2024-05-02', '2024-05-01']) await putTestDive(member, { date });
     expect(await listItems(member, diveEndpoints.listDiveLogs)).toMatchObject([
       { date: '2024-05-02', diveNo: 2 },
       { date: '2024-05-01', diveNo: 1 },
@@ -186,9 +183,9 @@ describe.each([
   });
 
   test('a stale updatedAt answers 409 with the server copy', async () => {
-    const { id, updatedAt } = await putDive(member, {});
-    const serverCopy = await putDive(member, { updatedAt, notes: 'First' }, id);
-    await expect(putDive(member, { updatedAt, notes: 'Second' }, id)).rejects.toMatchObject({
+    const { id, updatedAt } = await putTestDive(member);
+    const serverCopy = await putTestDive(member, { id, updatedAt, notes: 'First' });
+    await expect(putTestDive(member, { id, updatedAt, notes: 'Second' })).rejects.toMatchObject({
       status: 409,
       details: { serverCopy },
     });
@@ -206,8 +203,8 @@ describe.each([
 
   test('two dives at a site earn one stamp', async () => {
     const siteId = await backend.addSite('Arch');
-    await putDive(member, { siteId });
-    await putDive(member, { siteId });
+    await putTestDive(member, { siteId });
+    await putTestDive(member, { siteId });
     expect(await listItems(member, stampEndpoints.listStamps)).toMatchObject([
       { kind: 'site_visit', refId: siteId },
     ]);

@@ -1,8 +1,8 @@
 import type { Session, User } from '@sumbi/core/accounts/user';
 import { buildRequestPath, type Endpoint, type RequestParts } from '@sumbi/core/contract/endpoint';
 import type { PlaceSummary } from '@sumbi/core/places/place';
+import type { ApiCaller } from '@sumbi/dev/server/apiCaller';
 import { randomUUID } from 'node:crypto';
-import type { ApiCaller } from '../../dev/server/apiCaller';
 import { findRoute, parseRequest, type ApiRequest } from './route';
 import { accountRoutes, authenticateToken, createAccount, createSession } from './routes/accounts';
 import { bookingRoutes } from './routes/bookings';

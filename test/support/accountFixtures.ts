@@ -1,7 +1,7 @@
 import { hashPassword } from '@sumbi/api/server/services/accounts/passwords';
+import type { MemberCaller, MemberValues } from '@sumbi/dev/server/apiCaller';
+import type { MailInbox, ReceivedMail } from '@sumbi/dev/server/mailInbox';
 import { randomBytes } from 'node:crypto';
-import type { MemberCaller, MemberValues } from '../../dev/server/apiCaller';
-import type { MailInbox, ReceivedMail } from '../../dev/server/mailInbox';
 import type { TestServer } from './testServer';
 
 export const TEST_PASSWORD = 'soft coral garden';

@@ -10,9 +10,9 @@ import {
 } from '@sumbi/core/bookings/endpoints';
 import { addDays } from '@sumbi/core/time/calendar';
 import { getDateInZone } from '@sumbi/core/time/timeZone';
+import type { MemberCaller } from '@sumbi/dev/server/apiCaller';
 import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import type { MemberCaller } from '../../dev/server/apiCaller';
 import { insertResort } from './placeFixtures';
 import type { TestServer } from './testServer';
 

@@ -16,10 +16,6 @@ export async function pressCalendarDay(
   return day;
 }
 
-export function pressButton(scope: Page | Locator, name: string): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
 /** Replaces the page's camera with a video that shows the PNG `image`. */
 export async function showImageToCamera(page: Page, image: Buffer): Promise<void> {
   await page.evaluate(

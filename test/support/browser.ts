@@ -1,8 +1,8 @@
 import type { ServerContext } from '@sumbi/api/server/lib/context';
 import { createSession } from '@sumbi/api/server/services/accounts/sessions';
+import { findProgram } from '@sumbi/dev/server/programs';
 import { fileURLToPath } from 'node:url';
 import type { Browser, BrowserContextOptions, LaunchOptions, Page } from 'playwright-core';
-import { findProgram } from '../../dev/server/programs';
 
 export const WEB_BUILD_DIRECTORIES = {
   production: fileURLToPath(new URL('../../app/dist', import.meta.url)),

@@ -1,7 +1,7 @@
 import { runCommand } from '@sumbi/api/server/lib/command';
 import { SetupError } from '@sumbi/api/server/lib/settings';
+import { isProgramInstalled } from '@sumbi/dev/server/programs';
 import { chromium } from 'playwright-core';
-import { isProgramInstalled } from '../../dev/server/programs';
 import { getLaunchOptions } from './browser';
 import { startTestServer } from './testServer';
 

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { chooseFiles } from './controls';
 
 const ENGLISH_LABELS = { add: 'Add photos or videos', library: 'Choose from library' };
 
@@ -9,11 +10,9 @@ export async function addComposePhotos(
   labels = ENGLISH_LABELS,
 ): Promise<void> {
   await page.getByRole('button', { name: labels.add }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: labels.library }).click();
-  await (
-    await fileChooser
-  ).setFiles(
+  await chooseFiles(
+    page,
+    labels.library,
     images.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -1,6 +1,6 @@
 import { diveEndpoints, type DiveLog, type DiveLogInput } from '@sumbi/core/dives/endpoints';
+import type { ApiCaller } from '@sumbi/dev/server/apiCaller';
 import { randomUUID } from 'node:crypto';
-import type { ApiCaller } from '../../dev/server/apiCaller';
 
 /** Creates a dive of 18 m and 45 minutes. Given a returned dive with changes, it edits that dive. */
 export function putTestDive(

@@ -1,14 +1,15 @@
 import type { Page } from 'playwright-core';
 import { createTestImage } from './mediaFixtures';
+import { chooseLibraryFiles } from './mediaGestures';
 
 /** Chooses a photo from the library in the page's PhotoField, which starts its upload. */
 export async function chooseFieldPhoto(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Add photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await createTestImage() });
+  await chooseLibraryFiles(page, {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createTestImage(),
+  });
 }
 
 /** Fills the page's PhotoField from the library, and waits for the upload. */

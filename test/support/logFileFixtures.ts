@@ -4,6 +4,7 @@ import { FitBaseType, FitEncoder, type FitEncoderField } from 'fit-file-parser/e
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { Page } from 'playwright-core';
+import { chooseFiles } from './controls';
 
 export function getLogFixturePath(name: string): string {
   return fileURLToPath(new URL(`../../core/src/logFiles/fixtures/${name}`, import.meta.url));
@@ -85,7 +86,5 @@ export async function chooseLogFiles(
   buttonName: string,
   names: string[],
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles(names.map(getLogFixturePath));
+  await chooseFiles(page, buttonName, names.map(getLogFixturePath));
 }

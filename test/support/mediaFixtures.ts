@@ -1,9 +1,9 @@
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
+import type { ApiCaller } from '@sumbi/dev/server/apiCaller';
+import { uploadMediaFile } from '@sumbi/dev/server/uploadMedia';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import type { ApiCaller } from '../../dev/server/apiCaller';
-import { uploadMediaFile } from '../../dev/server/uploadMedia';
 
 interface TestImageOptions {
   width?: number;

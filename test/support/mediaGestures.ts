@@ -1,16 +1,13 @@
-import type { FileChooser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
+import { chooseFiles, type ChosenFiles } from './controls';
 
 /** Chooses `files` in an open MediaPickerSheet. */
-export async function chooseLibraryFiles(
+export function chooseLibraryFiles(
   page: Page,
-  files: Parameters<FileChooser['setFiles']>[0],
+  files: ChosenFiles,
   buttonName = 'Choose from library',
 ): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: buttonName }).click(),
-  ]);
-  await fileChooser.setFiles(files);
+  return chooseFiles(page, buttonName, files);
 }
 
 /** Swipes with a finger, on a phone-sized page that was opened with `hasTouch`. */

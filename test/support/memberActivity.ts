@@ -1,7 +1,7 @@
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
+import type { MemberCaller } from '@sumbi/dev/server/apiCaller';
+import { submitLocalReceipt } from '@sumbi/dev/server/localPurchases';
 import { randomUUID } from 'node:crypto';
-import type { MemberCaller } from '../../dev/server/apiCaller';
-import { submitLocalReceipt } from '../../dev/server/localPurchases';
 import { createBookingScenario, type BookingScenario } from './bookingFixtures';
 import { uploadTestImage } from './mediaFixtures';
 import { insertResort, insertSite } from './placeFixtures';

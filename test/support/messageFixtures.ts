@@ -1,8 +1,8 @@
 import { messageEndpoints, type Message, type MessageInput } from '@sumbi/core/messages/endpoints';
 import { moderationEndpoints, type Report } from '@sumbi/core/moderation/endpoints';
 import type { ReportTargetType } from '@sumbi/core/moderation/report';
+import type { ApiCaller } from '@sumbi/dev/server/apiCaller';
 import { randomUUID } from 'node:crypto';
-import type { ApiCaller } from '../../dev/server/apiCaller';
 
 /** Returns the id of the thread between the two members. */
 export async function openTestThread(member: ApiCaller, peer: { id: string }): Promise<string> {

@@ -1,9 +1,9 @@
 import type { NewComment, PostComment } from '@sumbi/core/posts/comment';
 import { postEndpoints, type PostFilter } from '@sumbi/core/posts/endpoints';
 import type { newPostSchema, Post } from '@sumbi/core/posts/post';
+import type { ApiCaller } from '@sumbi/dev/server/apiCaller';
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
-import type { ApiCaller } from '../../dev/server/apiCaller';
 
 /** Publishes a post through the API. The default is a story without media. */
 export function createTestPost(

@@ -2,7 +2,7 @@ import {
   createDatabaseIfMissing,
   getDevDatabaseUrl,
   replaceDatabaseName,
-} from '../../dev/server/databases';
+} from '@sumbi/dev/server/databases';
 import { randomBytes } from 'node:crypto';
 
 /** Creates an empty database on the development server and returns its URL. */

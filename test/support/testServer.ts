@@ -5,22 +5,22 @@ import type { Database } from '@sumbi/api/server/lib/database';
 import { createLogger } from '@sumbi/api/server/lib/logger';
 import { parseSettings, settingsSchema } from '@sumbi/api/server/lib/settings';
 import { startServer } from '@sumbi/api/server/server';
-import { runOnce } from 'graphile-worker';
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import {
   createApiCaller,
   createMember,
   type ApiCaller,
   type MemberCaller,
   type MemberValues,
-} from '../../dev/server/apiCaller';
-import { dropDatabase } from '../../dev/server/databases';
-import { localReceiptVerifier } from '../../dev/server/localReceiptVerifier';
-import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
+} from '@sumbi/dev/server/apiCaller';
+import { dropDatabase } from '@sumbi/dev/server/databases';
+import { localReceiptVerifier } from '@sumbi/dev/server/localReceiptVerifier';
+import { startMailInbox, type MailInbox } from '@sumbi/dev/server/mailInbox';
+import { runOnce } from 'graphile-worker';
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { printServerProblem } from './serverLog';
 import { TestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';

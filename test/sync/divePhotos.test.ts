@@ -1,9 +1,9 @@
+import { uploadDivePhotos } from '@sumbi/app/src/features/logbook/photos/uploadDivePhotos';
+import { ConnectionError } from '@sumbi/app/src/services/api/apiClient';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { MAX_DIVE_PHOTOS } from '@sumbi/core/dives/dive';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { uploadDivePhotos } from '../../app/src/features/logbook/photos/uploadDivePhotos';
-import { ConnectionError } from '../../app/src/services/api/apiClient';
 import { startSuiteServer } from '../support/apiSuite';
 import { listServerDives, putTestDive } from '../support/diveFixtures';
 import { uploadTestImage } from '../support/mediaFixtures';

@@ -1,12 +1,12 @@
 import 'fake-indexeddb/auto';
+import { createSession } from '@sumbi/api/server/services/accounts/sessions';
+import { Logbook } from '@sumbi/app/src/features/logbook/sync/logbook';
+import { syncLogbook } from '@sumbi/app/src/features/logbook/sync/syncLogbook';
+import { ConnectionError, createApiClient } from '@sumbi/app/src/services/api/apiClient';
+import { openDiveStorage } from '@sumbi/app/src/services/diveStorage/openDiveStorage.web';
 import { diveFieldsSchema } from '@sumbi/core/dives/dive';
 import axios, { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
-import { createSession } from '../../api/server/services/accounts/sessions';
-import { Logbook } from '../../app/src/features/logbook/sync/logbook';
-import { syncLogbook } from '../../app/src/features/logbook/sync/syncLogbook';
-import { ConnectionError, createApiClient } from '../../app/src/services/api/apiClient';
-import { openDiveStorage } from '../../app/src/services/diveStorage/openDiveStorage.web';
 
 const sendOverHttp = axios.getAdapter('http');
 

@@ -1,7 +1,7 @@
 import { diveEndpoints } from '@sumbi/core/dives/endpoints';
 import { addDays, DAY_MS } from '@sumbi/core/time/calendar';
+import { createSeededRandom } from '@sumbi/dev/sample/seededRandom';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createSeededRandom } from '../../dev/sample/seededRandom';
 import { startSuiteServer } from '../support/apiSuite';
 import { NETWORK, SimulatedDevice } from './simulatedDevice';
 

@@ -1,6 +1,6 @@
+import { endSessions } from '@sumbi/api/server/services/accounts/sessions';
 import { DAY_MS, HOUR_MS } from '@sumbi/core/time/calendar';
 import { describe, expect, test } from 'vitest';
-import { endSessions } from '../../api/server/services/accounts/sessions';
 import { startSuiteServer } from '../support/apiSuite';
 import { NETWORK, SimulatedDevice } from './simulatedDevice';
 

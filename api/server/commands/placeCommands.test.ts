@@ -1,11 +1,11 @@
 import { placeEndpoints } from '@sumbi/core/places/endpoints';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { insertSite } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
-import { startSuiteServer } from '../../../test/support/apiSuite';
-import { insertSite } from '../../../test/support/placeFixtures';
 import { addResort } from './addResort';
 import { importFile } from './importFile';
 

@@ -1,13 +1,13 @@
 import { CLOSE_CODE_UNAUTHORIZED } from '@sumbi/core/contract/realtime';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { startSuiteServer } from '../../../test/support/apiSuite';
-import { openTestThread, sendTestMessage } from '../../../test/support/messageFixtures';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { openTestThread, sendTestMessage } from '@sumbi/test/support/messageFixtures';
 import {
   openAuthenticatedSocket,
   openSocket,
   publishMarker,
-} from '../../../test/support/socketClient';
+} from '@sumbi/test/support/socketClient';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { parseSettings, settingsSchema } from '../lib/settings';
 import { startServer } from '../server';
 import {

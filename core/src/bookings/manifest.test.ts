@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { writeManifestCsv, writeManifestHtml, type Manifest } from './manifest';
 
 function buildManifest(text: string): Manifest {
@@ -12,7 +12,7 @@ function buildManifest(text: string): Manifest {
 }
 
 describe('the manifest', () => {
-  it.each(['=1+1', '+82 10 0000', '-1', '@SUM(A1)', '＝1', '=1\n2'])(
+  test.each(['=1+1', '+82 10 0000', '-1', '@SUM(A1)', '＝1', '=1\n2'])(
     'keeps %j as text in a spreadsheet',
     (text) => {
       expect(writeManifestCsv(buildManifest(text))).toBe(
@@ -21,7 +21,7 @@ describe('the manifest', () => {
     },
   );
 
-  it('keeps markup in names as text when printed', () => {
+  test('keeps markup in names as text when printed', () => {
     const html = writeManifestHtml(buildManifest('<img src=x> & co'));
 
     expect(html).toContain('<td>&lt;img src=x&gt; &amp; co</td>');

@@ -1,15 +1,15 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildPassQrText, formatPassCode, parsePassCode } from './pass';
 
 describe('parsePassCode', () => {
-  it.each([buildPassQrText('K7M2QX'), formatPassCode('K7M2QX'), ' k7m 2qx ', 'Ｋ７Ｍ－２ＱＸ'])(
+  test.each([buildPassQrText('K7M2QX'), formatPassCode('K7M2QX'), ' k7m 2qx ', 'Ｋ７Ｍ－２ＱＸ'])(
     'reads the code in %j',
     (text) => {
       expect(parsePassCode(text)).toBe('K7M2QX');
     },
   );
 
-  it.each(['', 'K7M2Q', 'https://sumbi.test/K7M2QX', '김하늘'])('finds no code in %j', (text) => {
+  test.each(['', 'K7M2Q', 'https://sumbi.test/K7M2QX', '김하늘'])('finds no code in %j', (text) => {
     expect(parsePassCode(text)).toBeNull();
   });
 });

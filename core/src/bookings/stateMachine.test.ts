@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   BOOKING_ACTIONS,
   BOOKING_ROLES,
@@ -60,7 +60,7 @@ describe.each(BOOKING_STATES)('a %s booking', (state) => {
     BOOKING_ROLES.map((role) => ({ action, role })),
   );
 
-  it.each(cases)('follows the table for $action by $role', ({ action, role }) => {
+  test.each(cases)('follows the table for $action by $role', ({ action, role }) => {
     const outcomes = Object.entries(DAYS).flatMap(([dayName, today]) => {
       const decision = decideAction(buildStatus(state, today), action, [role]);
       return decision.isAllowed ? [[dayName, decision.nextState]] : [];
@@ -72,7 +72,7 @@ describe.each(BOOKING_STATES)('a %s booking', (state) => {
 });
 
 describe('decideAction', () => {
-  it.each([
+  test.each([
     ['confirmed', 'before', 'check_in', 'operator', 'booking_not_started'],
     ['confirmed', 'after', 'check_in', 'operator', 'booking_ended'],
     ['confirmed', 'first', 'check_in', 'guest', 'forbidden'],
@@ -87,7 +87,7 @@ describe('decideAction', () => {
     });
   });
 
-  it('refuses to accept a change when none is pending', () => {
+  test('refuses to accept a change when none is pending', () => {
     const status = { ...buildStatus('confirmed', DAYS.before), pendingChange: null };
 
     expect(decideAction(status, 'accept_change', ['operator'])).toEqual({
@@ -96,7 +96,7 @@ describe('decideAction', () => {
     });
   });
 
-  it.each(['by_guest', 'weather'])('refuses undo_no_show when the reason is %s', (reason) => {
+  test.each(['by_guest', 'weather'])('refuses undo_no_show when the reason is %s', (reason) => {
     const status = { ...buildStatus('cancelled', DAYS.first), reason };
 
     expect(decideAction(status, 'undo_no_show', ['operator'])).toEqual({
@@ -105,7 +105,7 @@ describe('decideAction', () => {
     });
   });
 
-  it('uses the operator role when the guest role of the same member is refused', () => {
+  test('uses the operator role when the guest role of the same member is refused', () => {
     const decision = decideAction(buildStatus('confirmed', DAYS.first), 'cancel', [
       'guest',
       'operator',

@@ -1,11 +1,7 @@
+import { createFitFile, readLogContent, readLogFixture } from '@sumbi/test/support/logFileFixtures';
 import fc from 'fast-check';
 import { FitEncoder } from 'fit-file-parser/encoder';
 import { describe, expect, test, vi } from 'vitest';
-import {
-  createFitFile,
-  readLogContent,
-  readLogFixture,
-} from '../../../test/support/logFileFixtures';
 import { diveProfileSchema } from '../dives/profile';
 import { LogFileError } from './logFileError';
 import { readLogFile } from './readLogFile';

@@ -1,5 +1,5 @@
+import { buildPlace } from '@sumbi/test/support/placeSummaries';
 import { expect, test } from 'vitest';
-import { buildPlace } from '../../../test/support/placeSummaries';
 import { layOutMapLabels } from './mapLabels';
 import type { MapCamera } from './camera';
 import {

@@ -1,5 +1,5 @@
+import { buildPlace } from '@sumbi/test/support/placeSummaries';
 import { expect, test } from 'vitest';
-import { buildPlace } from '../../../test/support/placeSummaries';
 import { buildMapIndex, STEP_ITEM_COUNT, type MapIndexSource } from './mapIndex';
 import { EMPTY_PLACE_FILTER, groupDives, type MapItem } from './mapItems';
 import { addSearchText } from './placeSearch';

@@ -1,5 +1,5 @@
+import { buildPlace } from '@sumbi/test/support/placeSummaries';
 import { describe, expect, test } from 'vitest';
-import { buildPlace } from '../../../test/support/placeSummaries';
 import {
   addDiveLayer,
   createPlaceMatcher,

@@ -1,5 +1,5 @@
+import { buildPlace } from '@sumbi/test/support/placeSummaries';
 import { expect, test } from 'vitest';
-import { buildPlace } from '../../../test/support/placeSummaries';
 import { buildMarkers } from './clustering';
 import { layOutMapLabels } from './mapLabels';
 import { createQuadtree } from './quadtree';

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getDateInZone, getUtcOffsetMin, timeZoneSchema } from './timeZone';
 
 describe('getDateInZone', () => {
-  it.each([
+  test.each([
     ['Asia/Seoul', '2027-03-09T15:00:00Z'],
     ['Asia/Kathmandu', '2027-03-09T18:15:00Z'],
     ['Pacific/Kiritimati', '2027-03-09T10:00:00Z'],
@@ -14,18 +14,18 @@ describe('getDateInZone', () => {
 });
 
 describe('getUtcOffsetMin', () => {
-  it('follows the start of daylight saving time within a day', () => {
+  test('follows the start of daylight saving time within a day', () => {
     expect(getUtcOffsetMin('America/Los_Angeles', '2027-03-14', '01:30')).toBe(-480);
     expect(getUtcOffsetMin('America/Los_Angeles', '2027-03-14', '03:30')).toBe(-420);
   });
 
-  it('uses noon for an unknown time', () => {
+  test('uses noon for an unknown time', () => {
     expect(getUtcOffsetMin('America/Los_Angeles', '2027-03-14', null)).toBe(-420);
   });
 });
 
 describe('timeZoneSchema', () => {
-  it.each(['Asia/Atlantis', '+09:00', '', 'Asia/Seoul\0'])('rejects %j', (name) => {
+  test.each(['Asia/Atlantis', '+09:00', '', 'Asia/Seoul\0'])('rejects %j', (name) => {
     expect(timeZoneSchema.safeParse(name).success).toBe(false);
   });
 });

@@ -1,5 +1,5 @@
+import { layout } from '@sumbi/app/src/config/tokens';
 import type { Page } from 'playwright-core';
-import { layout } from '../../../app/src/config/tokens';
 
 const CONTROL_SELECTOR = [
   'a[href], button, input, select, textarea',

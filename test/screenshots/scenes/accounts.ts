@@ -1,5 +1,5 @@
+import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
 import type { Page } from 'playwright-core';
-import type { SampleContext } from '../../../dev/sample/loadSampleContent';
 import { issueChallenge } from '@sumbi/api/server/services/accounts/mailChallenges';
 import { createTestEmail, TEST_PASSWORD } from '../../support/accountFixtures';
 import type { Scene, Translate } from '../scene';

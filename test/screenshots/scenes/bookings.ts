@@ -1,6 +1,6 @@
+import { SAMPLE_BOOKING_IDS } from '@sumbi/dev/sample/bookings';
+import { SAMPLE_RESORT_IDS } from '@sumbi/dev/sample/places';
 import type { Page } from 'playwright-core';
-import { SAMPLE_BOOKING_IDS } from '../../../dev/sample/bookings';
-import { SAMPLE_RESORT_IDS } from '../../../dev/sample/places';
 import type { Scene, Translate } from '../scene';
 
 const RESORT_PATH = `/resorts/${SAMPLE_RESORT_IDS.jeju}`;

@@ -1,6 +1,6 @@
+import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
+import { createSamplePicture } from '@sumbi/dev/sample/pictures';
 import type { Page } from 'playwright-core';
-import type { SampleContext } from '../../../dev/sample/loadSampleContent';
-import { createSamplePicture } from '../../../dev/sample/pictures';
 import { addComposePhotos } from '../../support/composeActions';
 import type { Scene, Translate } from '../scene';
 

@@ -1,7 +1,7 @@
 import type { DiveFields } from '@sumbi/core/dives/dive';
 import type { DiveWrite } from '@sumbi/core/dives/sync';
+import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
 import type { Locator, Page } from 'playwright-core';
-import type { SampleContext } from '../../../dev/sample/loadSampleContent';
 import { listServerDives } from '../../support/diveFixtures';
 import type { Scene, Translate } from '../scene';
 

@@ -1,6 +1,6 @@
 import { getStarterSiteId } from '@sumbi/api/server/services/places/starterSites';
+import { SAMPLE_PRIVATE_SITE_ID, SAMPLE_RESORT_IDS } from '@sumbi/dev/sample/places';
 import type { Page } from 'playwright-core';
-import { SAMPLE_PRIVATE_SITE_ID, SAMPLE_RESORT_IDS } from '../../../dev/sample/places';
 import type { Scene } from '../scene';
 
 const MUNSEOM_PATH = `/sites/${getStarterSiteId('munseom')}`;

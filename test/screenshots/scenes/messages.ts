@@ -1,5 +1,5 @@
 import { messageEndpoints } from '@sumbi/core/messages/endpoints';
-import type { SampleContext } from '../../../dev/sample/loadSampleContent';
+import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
 import { openTestThread } from '../../support/messageFixtures';
 import type { Scene } from '../scene';
 

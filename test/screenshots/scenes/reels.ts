@@ -1,7 +1,7 @@
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
+import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
+import { getSampleClipPath } from '@sumbi/dev/sample/reels';
 import type { Page } from 'playwright-core';
-import type { SampleContext } from '../../../dev/sample/loadSampleContent';
-import { getSampleClipPath } from '../../../dev/sample/reels';
 import { getTestClipPath } from '../../support/mediaFixtures';
 import { chooseLibraryFiles } from '../../support/mediaGestures';
 import type { Scene, Translate } from '../scene';

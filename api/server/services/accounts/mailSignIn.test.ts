@@ -1,14 +1,14 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { HOUR_MS, MINUTE_MS } from '@sumbi/core/time/calendar';
-import { describe, expect, test } from 'vitest';
 import {
   createPasswordMember,
   createTestEmail,
   deliverAccountMail,
   findAccountMail,
   TEST_PASSWORD,
-} from '../../../../test/support/accountFixtures';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
+} from '@sumbi/test/support/accountFixtures';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { describe, expect, test } from 'vitest';
 
 const server = await startSuiteServer();
 const LINK_REJECTED = { code: 'mail_link_rejected' };

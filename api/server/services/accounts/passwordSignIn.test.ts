@@ -1,14 +1,14 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { DAY_MS, MINUTE_MS } from '@sumbi/core/time/calendar';
-import jwt from 'jsonwebtoken';
-import { describe, expect, test } from 'vitest';
-import { createApiCaller } from '../../../../dev/server/apiCaller';
+import { createApiCaller } from '@sumbi/dev/server/apiCaller';
 import {
   createPasswordMember,
   createTestEmail,
   TEST_PASSWORD,
-} from '../../../../test/support/accountFixtures';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
+} from '@sumbi/test/support/accountFixtures';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import jwt from 'jsonwebtoken';
+import { describe, expect, test } from 'vitest';
 
 const server = await startSuiteServer({ environment: { TRUSTED_PROXY_COUNT: '1' } });
 

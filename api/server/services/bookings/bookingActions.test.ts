@@ -3,15 +3,15 @@ import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { formatPassCode } from '@sumbi/core/bookings/pass';
 import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
 import { DAY_MS, MINUTE_MS } from '@sumbi/core/time/calendar';
-import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
-import type { MemberCaller, MemberValues } from '../../../../dev/server/apiCaller';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
+import type { MemberCaller, MemberValues } from '@sumbi/dev/server/apiCaller';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import {
   createBookingScenario,
   insertBooking,
   performAction,
-} from '../../../../test/support/bookingFixtures';
+} from '@sumbi/test/support/bookingFixtures';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
 
 const server = await startSuiteServer();
 
@@ -53,7 +53,7 @@ describe('notifications', () => {
     return server.inbox.mails.filter((mail) => mail.to === member.email);
   }
 
-  it('mails each side in its own language', async () => {
+  test('mails each side in its own language', async () => {
     const { diver, operator, createConfirmedBooking } = await createBookingScenario(server);
     await updateMember(diver, { locale: 'ja' });
     await updateMember(operator, { locale: 'ko' });
@@ -71,7 +71,7 @@ describe('notifications', () => {
     ]);
   });
 
-  it('mails no name or pass code to an unconfirmed address', async () => {
+  test('mails no name or pass code to an unconfirmed address', async () => {
     const { diver, createConfirmedBooking } = await createBookingScenario(server);
     await updateMember(diver, { emailConfirmedAt: null });
 
@@ -84,7 +84,7 @@ describe('notifications', () => {
 });
 
 describe('history', () => {
-  it('records who did what, with the reason', async () => {
+  test('records who did what, with the reason', async () => {
     const { operator, requestBooking } = await createBookingScenario(server);
     const { id } = await requestBooking();
 
@@ -102,7 +102,7 @@ describe('history', () => {
     ]);
   });
 
-  it('stores a free-text reason as the note', async () => {
+  test('stores a free-text reason as the note', async () => {
     const { operator, requestBooking } = await createBookingScenario(server);
     const { id } = await requestBooking();
 
@@ -113,7 +113,7 @@ describe('history', () => {
 });
 
 describe('concurrent actions', () => {
-  it('never exceeds the capacity with 50 simultaneous confirmations', async () => {
+  test('never exceeds the capacity with 50 simultaneous confirmations', async () => {
     const { resortId, operator } = await createBookingScenario(server, { dailyCapacity: 25 });
     const ids = await Promise.all(
       Array.from({ length: 50 }, () => insertBooking(server.db, { resortId, divers: 2 })),
@@ -124,7 +124,7 @@ describe('concurrent actions', () => {
     expect(outcomes).toEqual([...Array(12).fill('confirmed'), ...Array(38).fill('resort_full')]);
   });
 
-  it('gives one winner when two clerks answer one request', async () => {
+  test('gives one winner when two clerks answer one request', async () => {
     const { resortId, operator, requestBooking } = await createBookingScenario(server);
     const clerk = await server.createMember();
     await server.db.insertInto('resortOperators').values({ resortId, userId: clerk.id }).execute();
@@ -151,7 +151,7 @@ describe.each([
     return createBookingScenario(server, { timeZone });
   }
 
-  it('opens check-in', async () => {
+  test('opens check-in', async () => {
     const { operator, createConfirmedBooking } = await createScenarioBeforeMidnight();
     const { id } = await createConfirmedBooking({ startDate: newDay });
     await expect(performAction(operator, 'check_in', id)).rejects.toMatchObject({
@@ -163,7 +163,7 @@ describe.each([
     expect((await performAction(operator, 'check_in', id)).state).toBe('checked_in');
   });
 
-  it("ends the guest's right to cancel", async () => {
+  test("ends the guest's right to cancel", async () => {
     const { diver, requestBooking } = await createScenarioBeforeMidnight();
     const first = await requestBooking({ startDate: newDay });
     const second = await requestBooking({ startDate: newDay });
@@ -176,7 +176,7 @@ describe.each([
     });
   });
 
-  it('closes the old day for requests', async () => {
+  test('closes the old day for requests', async () => {
     const { requestBooking } = await createScenarioBeforeMidnight();
     expect((await requestBooking({ startDate: oldDay })).state).toBe('requested');
 
@@ -187,7 +187,7 @@ describe.each([
     });
   });
 
-  it('completes a booking that ended on the old day', async () => {
+  test('completes a booking that ended on the old day', async () => {
     const { diver, createConfirmedBooking } = await createScenarioBeforeMidnight();
     const { id } = await createConfirmedBooking({ startDate: oldDay });
     await server.runScheduledJob('settle_due_bookings');
@@ -201,7 +201,7 @@ describe.each([
 });
 
 describe('the settling job', () => {
-  it('expires a request once after a month of downtime, with two workers', async () => {
+  test('expires a request once after a month of downtime, with two workers', async () => {
     const { diver, requestBooking } = await createBookingScenario(server);
     const { id } = await requestBooking();
     server.clock.advanceBy(30 * DAY_MS);
@@ -239,7 +239,7 @@ describe('undoing a no-show', () => {
     return { ...scenario, id, code, undoNoShow: () => performAction(operator, 'undo_no_show', id) };
   }
 
-  it('confirms the booking again with its pass code', async () => {
+  test('confirms the booking again with its pass code', async () => {
     const { code, undoNoShow } = await createNoShowScenario();
 
     expect(await undoNoShow()).toMatchObject({
@@ -250,7 +250,7 @@ describe('undoing a no-show', () => {
     });
   });
 
-  it('enrolls the guest again', async () => {
+  test('enrolls the guest again', async () => {
     const { id, diver, undoNoShow } = await createNoShowScenario();
     expect((await getBooking(diver, id)).enrollmentId).toBeNull();
 
@@ -259,7 +259,7 @@ describe('undoing a no-show', () => {
     expect((await getBooking(diver, id)).enrollmentId).toEqual(expect.any(String));
   });
 
-  it('notifies the guest of a confirmation', async () => {
+  test('notifies the guest of a confirmation', async () => {
     const { id, diver, undoNoShow } = await createNoShowScenario();
     await server.db.deleteFrom('notifications').where('userId', '=', diver.id).execute();
 
@@ -269,14 +269,14 @@ describe('undoing a no-show', () => {
     expect(items).toMatchObject([{ kind: 'booking_confirmed', refId: id }]);
   });
 
-  it('is refused when another booking has taken the capacity', async () => {
+  test('is refused when another booking has taken the capacity', async () => {
     const { resortId, getDate, undoNoShow } = await createNoShowScenario();
     await insertBooking(server.db, { resortId, state: 'confirmed', startDate: getDate(1) });
 
     await expect(undoNoShow()).rejects.toMatchObject({ code: 'resort_full' });
   });
 
-  it('needs no capacity on a past day', async () => {
+  test('needs no capacity on a past day', async () => {
     const { resortId, getDate, undoNoShow } = await createNoShowScenario();
     await insertBooking(server.db, { resortId, state: 'completed', startDate: getDate(0) });
     server.clock.advanceBy(DAY_MS);
@@ -284,7 +284,7 @@ describe('undoing a no-show', () => {
     expect((await undoNoShow()).state).toBe('confirmed');
   });
 
-  it('gives one winner against a simultaneous confirmation of the last places', async () => {
+  test('gives one winner against a simultaneous confirmation of the last places', async () => {
     const { resortId, operator, getDate, undoNoShow } = await createNoShowScenario();
     const requestId = await insertBooking(server.db, { resortId, startDate: getDate(0) });
 
@@ -296,14 +296,14 @@ describe('undoing a no-show', () => {
     expect(outcomes).toEqual(['confirmed', 'resort_full']);
   });
 
-  it('allocates another pass code when a live booking has the old one', async () => {
+  test('allocates another pass code when a live booking has the old one', async () => {
     const { resortId, code, undoNoShow } = await createNoShowScenario();
     await insertBooking(server.db, { resortId, code });
 
     expect((await undoNoShow()).code).not.toBe(code);
   });
 
-  it('is required before the pass checks in', async () => {
+  test('is required before the pass checks in', async () => {
     const { resortId, operator, code, undoNoShow } = await createNoShowScenario();
     const checkInByCode = () =>
       operator.call(bookingEndpoints.checkInByCode, { params: { id: resortId }, body: { code } });
@@ -325,7 +325,7 @@ describe('the check-in stamp', () => {
     return { ...scenario, checkInNewBooking };
   }
 
-  it('is awarded once per resort', async () => {
+  test('is awarded once per resort', async () => {
     const { resortId, diver, checkInNewBooking } = await createCheckInScenario();
 
     await checkInNewBooking();
@@ -334,7 +334,7 @@ describe('the check-in stamp', () => {
     expect(await listStamps(diver)).toEqual([{ kind: 'resort_checkin', refId: resortId }]);
   });
 
-  it('is removed when the check-in that awarded it is undone', async () => {
+  test('is removed when the check-in that awarded it is undone', async () => {
     const { diver, operator, checkInNewBooking } = await createCheckInScenario();
 
     await performAction(operator, 'undo_check_in', await checkInNewBooking());
@@ -342,7 +342,7 @@ describe('the check-in stamp', () => {
     expect(await listStamps(diver)).toEqual([]);
   });
 
-  it.each([0, 1])(
+  test.each([0, 1])(
     'stays until both of two check-ins are undone, starting at index %i',
     async (index) => {
       const { diver, operator, checkInNewBooking } = await createCheckInScenario();
@@ -358,7 +358,7 @@ describe('the check-in stamp', () => {
 });
 
 describe('a change request', () => {
-  it('changes nothing until the resort accepts it', async () => {
+  test('changes nothing until the resort accepts it', async () => {
     const { diver, operator, getDate, createConfirmedBooking } =
       await createBookingScenario(server);
     const booking = await createConfirmedBooking();
@@ -375,7 +375,7 @@ describe('a change request', () => {
     });
   });
 
-  it('keeps the booking when the resort declines it', async () => {
+  test('keeps the booking when the resort declines it', async () => {
     const { diver, operator, createConfirmedBooking } = await createBookingScenario(server);
     const booking = await requestChange(diver, await createConfirmedBooking(), { divers: 4 });
 
@@ -386,7 +386,7 @@ describe('a change request', () => {
     });
   });
 
-  it("does not count the booking's own divers against the capacity", async () => {
+  test("does not count the booking's own divers against the capacity", async () => {
     const { diver, operator, createConfirmedBooking } = await createBookingScenario(server, {
       dailyCapacity: 4,
     });
@@ -397,7 +397,7 @@ describe('a change request', () => {
     expect((await performAction(operator, 'accept_change', booking.id)).divers).toBe(4);
   });
 
-  it('cannot be accepted after the capacity was taken', async () => {
+  test('cannot be accepted after the capacity was taken', async () => {
     const { diver, operator, createConfirmedBooking } = await createBookingScenario(server, {
       dailyCapacity: 4,
     });
@@ -409,7 +409,7 @@ describe('a change request', () => {
     });
   });
 
-  it('cannot be accepted after the guest replaced it', async () => {
+  test('cannot be accepted after the guest replaced it', async () => {
     const { diver, operator, createConfirmedBooking } = await createBookingScenario(server);
     const booking = await requestChange(diver, await createConfirmedBooking(), { divers: 2 });
     await requestChange(diver, booking, { divers: 9 });

@@ -3,11 +3,11 @@ import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { resortEndpoints } from '@sumbi/core/resorts/endpoints';
 import { trainingEndpoints } from '@sumbi/core/training/endpoints';
 import { diveEndpoints } from '@sumbi/core/dives/endpoints';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { createBookingScenario, performAction } from '@sumbi/test/support/bookingFixtures';
+import { insertResort } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { createBookingScenario, performAction } from '../../../../test/support/bookingFixtures';
-import { insertResort } from '../../../../test/support/placeFixtures';
+import { describe, expect, test } from 'vitest';
 import { anonymizeBookings, cancelFutureBookings } from './accountRemoval';
 import { canOperatorViewLicense } from './sharedLicenses';
 
@@ -38,7 +38,7 @@ async function createSharedBooking() {
 }
 
 describe('requesting a booking', () => {
-  it('stores one booking and one notification for a double tap and a retry', async () => {
+  test('stores one booking and one notification for a double tap and a retry', async () => {
     const { diver, operator, requestBooking } = await createBookingScenario(server);
     const id = randomUUID();
 
@@ -55,14 +55,14 @@ describe('requesting a booking', () => {
     expect(notifications).toEqual([{ kind: 'booking_requested' }]);
   });
 
-  it("refuses the id of another member's booking", async () => {
+  test("refuses the id of another member's booking", async () => {
     const { id } = await (await createBookingScenario(server)).requestBooking();
     const other = await createBookingScenario(server);
 
     await expect(other.requestBooking({ id })).rejects.toMatchObject({ code: 'id_taken' });
   });
 
-  it.each([
+  test.each([
     ['endDate', { startDate: '2099-01-02', endDate: '2099-01-01' }],
     ['endDate', { startDate: '2099-01-01', endDate: '2099-04-01' }],
     ['divers', { divers: 0 }],
@@ -77,7 +77,7 @@ describe('requesting a booking', () => {
     });
   });
 
-  it('refuses a resort without an operator', async () => {
+  test('refuses a resort without an operator', async () => {
     const { requestBooking } = await createBookingScenario(server);
     const resortId = await insertResort(server.db, []);
 
@@ -86,7 +86,7 @@ describe('requesting a booking', () => {
     });
   });
 
-  it('refuses a stay that spans a closed day', async () => {
+  test('refuses a stay that spans a closed day', async () => {
     const { resortId, operator, getDate, requestBooking } = await createBookingScenario(server);
     await operator.call(resortEndpoints.addClosedDay, {
       params: { id: resortId, date: getDate(2) },
@@ -97,7 +97,7 @@ describe('requesting a booking', () => {
     });
   });
 
-  it("refuses to share another member's license", async () => {
+  test("refuses to share another member's license", async () => {
     const { operator, requestBooking } = await createBookingScenario(server);
     const license = await operator.call(trainingEndpoints.putLicense, {
       params: { id: randomUUID() },
@@ -109,7 +109,7 @@ describe('requesting a booking', () => {
     });
   });
 
-  it('subtracts confirmed divers from the availability, but not requested ones', async () => {
+  test('subtracts confirmed divers from the availability, but not requested ones', async () => {
     const scenario = await createBookingScenario(server, { dailyCapacity: 10 });
     const { startDate } = await scenario.createConfirmedBooking({ divers: 4 });
     await scenario.requestBooking({ divers: 3 });
@@ -122,7 +122,7 @@ describe('requesting a booking', () => {
     expect(days).toContainEqual({ date: startDate, isClosed: false, remainingCapacity: 6 });
   });
 
-  it('pages bookings that share a start date without repeats', async () => {
+  test('pages bookings that share a start date without repeats', async () => {
     const { diver, requestBooking } = await createBookingScenario(server);
     const bookings = await Promise.all([requestBooking(), requestBooking(), requestBooking()]);
     const query = { state: 'live', limit: 2 } as const;
@@ -149,7 +149,7 @@ describe('a course booking', () => {
     return { ...scenario, id, params, listEnrollments };
   }
 
-  it('keeps the price that the course had when it was booked', async () => {
+  test('keeps the price that the course had when it was booked', async () => {
     const { id, params, diver, operator } = await createCourseBooking();
 
     await operator.call(resortEndpoints.putCourse, {
@@ -162,7 +162,7 @@ describe('a course booking', () => {
     );
   });
 
-  it('enrolls the member when it is confirmed', async () => {
+  test('enrolls the member when it is confirmed', async () => {
     const { params, listEnrollments } = await createCourseBooking();
 
     expect(await listEnrollments()).toMatchObject([
@@ -170,7 +170,7 @@ describe('a course booking', () => {
     ]);
   });
 
-  it('withdraws the enrollment when it is cancelled', async () => {
+  test('withdraws the enrollment when it is cancelled', async () => {
     const { id, diver, listEnrollments } = await createCourseBooking();
 
     await performAction(diver, 'cancel', id);
@@ -182,7 +182,7 @@ describe('a course booking', () => {
 describe('shared details', () => {
   const NO_DETAILS = { emergencyContact: null, licenses: [], experience: null };
 
-  it('are visible to the operator while the booking is live', async () => {
+  test('are visible to the operator while the booking is live', async () => {
     const { getOperatorView, canViewLicense } = await createSharedBooking();
 
     expect(await getOperatorView()).toMatchObject({
@@ -193,7 +193,7 @@ describe('shared details', () => {
     expect(await canViewLicense()).toBe(true);
   });
 
-  it('count logged and earlier dives as experience', async () => {
+  test('count logged and earlier dives as experience', async () => {
     const { diver, getOperatorView } = await createSharedBooking();
     await server.db
       .updateTable('users')
@@ -213,7 +213,7 @@ describe('shared details', () => {
     });
   });
 
-  it('are withheld once the booking is no longer live', async () => {
+  test('are withheld once the booking is no longer live', async () => {
     const { id, diver, getOperatorView, canViewLicense } = await createSharedBooking();
 
     await performAction(diver, 'cancel', id);
@@ -222,7 +222,7 @@ describe('shared details', () => {
     expect(await canViewLicense()).toBe(false);
   });
 
-  it('are withheld after the guest stops sharing', async () => {
+  test('are withheld after the guest stops sharing', async () => {
     const { id, diver, getOperatorView } = await createSharedBooking();
 
     await diver.call(bookingEndpoints.updateBookingSharing, { params: { id }, body: {} });
@@ -230,7 +230,7 @@ describe('shared details', () => {
     expect(await getOperatorView()).toMatchObject(NO_DETAILS);
   });
 
-  it("are hidden from another resort's operator, with the whole booking", async () => {
+  test("are hidden from another resort's operator, with the whole booking", async () => {
     const { id, resortId } = await createSharedBooking();
     const { operator } = await createBookingScenario(server);
 
@@ -244,7 +244,7 @@ describe('shared details', () => {
 });
 
 describe('account deletion', () => {
-  it('cancels only the bookings that have not started', async () => {
+  test('cancels only the bookings that have not started', async () => {
     const { diver, getDate, createConfirmedBooking } = await createBookingScenario(server);
     await createConfirmedBooking({ startDate: getDate(0) });
     await createConfirmedBooking({ startDate: getDate(1) });
@@ -259,7 +259,7 @@ describe('account deletion', () => {
     expect(items.map(({ state }) => state)).toEqual(['cancelled', 'confirmed']);
   });
 
-  it('leaves the resort an anonymous record after the purge', async () => {
+  test('leaves the resort an anonymous record after the purge', async () => {
     const { id, diver, getOperatorView } = await createSharedBooking();
 
     await anonymizeBookings(server.db, diver.id);
@@ -287,7 +287,7 @@ describe('the calendar file', () => {
     return file.content.split(/\r\n|\r|\n/);
   }
 
-  it('holds an all-day event that includes the last day', async () => {
+  test('holds an all-day event that includes the last day', async () => {
     expect(await getCalendarLines('')).toEqual(
       expect.arrayContaining([
         'DTSTART;VALUE=DATE:20990227',
@@ -297,7 +297,7 @@ describe('the calendar file', () => {
     );
   });
 
-  it('keeps calendar syntax in a note as text', async () => {
+  test('keeps calendar syntax in a note as text', async () => {
     const lines = await getCalendarLines('Hi\r\nEND:VEVENT\rBEGIN:VEVENT\nBEGIN:VEVENT\nSUMMARY:x');
 
     expect(lines.filter((line) => line.startsWith('BEGIN:VEVENT'))).toHaveLength(1);

@@ -2,15 +2,15 @@ import { groupBoardBookings } from '@sumbi/core/bookings/desk';
 import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { buildPassQrText } from '@sumbi/core/bookings/pass';
 import { stampEndpoints } from '@sumbi/core/stamps/endpoints';
-import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import {
   createBookingScenario,
   insertBooking,
   performAction,
   type BookingScenario,
-} from '../../../../test/support/bookingFixtures';
+} from '@sumbi/test/support/bookingFixtures';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
 
 const server = await startSuiteServer();
 
@@ -31,7 +31,7 @@ async function createCheckedInBooking(scenario: BookingScenario) {
 }
 
 describe('the board', () => {
-  it("groups today's bookings and the requests for any date", async () => {
+  test("groups today's bookings and the requests for any date", async () => {
     const scenario = await createBookingScenario(server);
     const { resortId, getDate } = scenario;
     const [yesterday, today] = [getDate(-1), getDate(0)];
@@ -62,14 +62,14 @@ describe('the board', () => {
     );
   });
 
-  it("is closed to another resort's operator", async () => {
+  test("is closed to another resort's operator", async () => {
     const { resortId } = await createBookingScenario(server);
     const other = await createBookingScenario(server);
 
     await expect(getBoard({ ...other, resortId })).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('reports booked and requested divers for each day of the month', async () => {
+  test('reports booked and requested divers for each day of the month', async () => {
     const scenario = await createBookingScenario(server, { dailyCapacity: 10 });
     await scenario.createConfirmedBooking({
       startDate: '2099-01-30',
@@ -91,7 +91,7 @@ describe('the board', () => {
     ]);
   });
 
-  it.each(['mina', 'ｳﾐ', '하늘'])('finds a future guest or companion by %s', async (q) => {
+  test.each(['mina', 'ｳﾐ', '하늘'])('finds a future guest or companion by %s', async (q) => {
     const { resortId, operator, requestBooking } = await createBookingScenario(server);
     const party = ['佐藤うみ', '김하늘'].map((name) => ({ name, certLevel: null, rentals: {} }));
     const { id } = await requestBooking({ party, divers: 2 });
@@ -107,7 +107,7 @@ describe('the board', () => {
 });
 
 describe('check-in by code', () => {
-  it('accepts the text of the QR code', async () => {
+  test('accepts the text of the QR code', async () => {
     const scenario = await createBookingScenario(server);
     const { id, code } = await scenario.createConfirmedBooking({ startDate: scenario.getDate(0) });
 
@@ -117,7 +117,7 @@ describe('check-in by code', () => {
     });
   });
 
-  it('refuses a pass that was already used', async () => {
+  test('refuses a pass that was already used', async () => {
     const scenario = await createBookingScenario(server);
     const { code } = await createCheckedInBooking(scenario);
 
@@ -126,7 +126,7 @@ describe('check-in by code', () => {
     });
   });
 
-  it("refuses another resort's pass", async () => {
+  test("refuses another resort's pass", async () => {
     const scenario = await createBookingScenario(server);
     const { code } = await scenario.createConfirmedBooking({ startDate: scenario.getDate(0) });
 
@@ -144,7 +144,7 @@ describe('a walk-in', () => {
     });
   }
 
-  it('is checked in once when the request is repeated', async () => {
+  test('is checked in once when the request is repeated', async () => {
     const scenario = await createBookingScenario(server, { dailyCapacity: 2 });
     const id = randomUUID();
 
@@ -155,7 +155,7 @@ describe('a walk-in', () => {
     ]);
   });
 
-  it('is refused beyond the capacity', async () => {
+  test('is refused beyond the capacity', async () => {
     const scenario = await createBookingScenario(server, { dailyCapacity: 2 });
     await createCheckedInBooking(scenario);
 
@@ -173,7 +173,7 @@ describe('a weather cancellation', () => {
     });
   }
 
-  it('cancels confirmed bookings and declines requests', async () => {
+  test('cancels confirmed bookings and declines requests', async () => {
     const scenario = await createBookingScenario(server);
     const confirmed = await scenario.createConfirmedBooking({ startDate: scenario.getDate(0) });
     const requested = await scenario.requestBooking();
@@ -188,7 +188,7 @@ describe('a weather cancellation', () => {
     ]);
   });
 
-  it('cancels a booking that was checked in today', async () => {
+  test('cancels a booking that was checked in today', async () => {
     const scenario = await createBookingScenario(server);
     const { id } = await createCheckedInBooking(scenario);
     await cancelForWeather(scenario, [id]);
@@ -201,7 +201,7 @@ describe('a weather cancellation', () => {
     });
   });
 
-  it('revokes the stamp of a cancelled check-in', async () => {
+  test('revokes the stamp of a cancelled check-in', async () => {
     const scenario = await createBookingScenario(server);
     const { id } = await createCheckedInBooking(scenario);
     await cancelForWeather(scenario, [id]);
@@ -209,7 +209,7 @@ describe('a weather cancellation', () => {
     expect(items).toEqual([]);
   });
 
-  it('skips a booking that was checked in on an earlier day', async () => {
+  test('skips a booking that was checked in on an earlier day', async () => {
     const scenario = await createBookingScenario(server);
     const id = await insertBooking(server.db, {
       resortId: scenario.resortId,
@@ -221,7 +221,7 @@ describe('a weather cancellation', () => {
     expect(await cancelForWeather(scenario, [id])).toEqual({ cancelledIds: [], skippedIds: [id] });
   });
 
-  it("skips another resort's booking", async () => {
+  test("skips another resort's booking", async () => {
     const scenario = await createBookingScenario(server);
     const { id } = await (await createBookingScenario(server)).createConfirmedBooking();
     expect(await cancelForWeather(scenario, [id])).toEqual({ cancelledIds: [], skippedIds: [id] });
@@ -245,7 +245,7 @@ describe('a boat dive', () => {
     });
   }
 
-  it('is offered once to each checked-in member, marked with the resort', async () => {
+  test('is offered once to each checked-in member, marked with the resort', async () => {
     const scenario = await createBookingScenario(server);
     const { resortId, diver, getDate } = scenario;
     const absentMember = await server.createMember();
@@ -280,7 +280,7 @@ describe('a boat dive', () => {
     ]);
   });
 
-  it('is refused when no selected booking is checked in', async () => {
+  test('is refused when no selected booking is checked in', async () => {
     const scenario = await createBookingScenario(server);
     await createCheckedInBooking(scenario);
     const expected = await scenario.createConfirmedBooking({ startDate: scenario.getDate(0) });

@@ -2,12 +2,13 @@ import { getOfferedFields } from '@sumbi/core/diveOffers/diveOffer';
 import { diveOfferEndpoints } from '@sumbi/core/diveOffers/endpoints';
 import { diveEndpoints } from '@sumbi/core/dives/endpoints';
 import { addDays, getDateAtOffset } from '@sumbi/core/time/calendar';
+import { pushNewDives } from '@sumbi/dev/server/pushDives';
 import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import { putTestDive } from '@sumbi/test/support/diveFixtures';
+import { insertBlock, markAwaitingDeletion } from '@sumbi/test/support/memberFixtures';
 import { insertSite } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { pushNewDives } from '../../../../dev/server/pushDives';
 import { MAX_OPEN_OFFERS_PER_BUDDY } from './buddyOffers';
 import { offerDive } from './offerDive';
 
@@ -45,10 +46,7 @@ function importTaggedDives(diveCount, daysAgo) {
 }
 
 function blockSender() {
-  return server.db
-    .insertInto('blocks')
-    .values({ blockerId: buddy.id, blockedId: sender.id })
-    .execute();
+  return insertBlock(server.db, buddy, sender);
 }
 
 describe('tagging a member', () => {
@@ -106,15 +104,7 @@ test.each([
     (_dive, { id }) => buddy.call(diveOfferEndpoints.dismissDiveOffer, { params: { id } }),
   ],
   ['accepting', (_dive, offer) => putTestDive(buddy, { ...getOfferedFields(offer), id: offer.id })],
-  [
-    'a deletion request',
-    () =>
-      server.db
-        .updateTable('users')
-        .set({ deletedRequestedAt: new Date() })
-        .where('id', '=', sender.id)
-        .execute(),
-  ],
+  ['a deletion request', () => markAwaitingDeletion(server.db, sender)],
 ])('%s closes the offer', async (_name, closeOffer) => {
   const dive = await putTaggedDive();
   const [offer] = await listOffers();

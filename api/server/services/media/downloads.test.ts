@@ -1,15 +1,12 @@
 import { mediaEndpoints } from '@sumbi/core/media/endpoints';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { downloadMedia, uploadTestClip, uploadTestImage } from '@sumbi/test/support/mediaFixtures';
+import { insertBlock, markAwaitingDeletion } from '@sumbi/test/support/memberFixtures';
+import { createTestPost } from '@sumbi/test/support/postFixtures';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import {
-  downloadMedia,
-  uploadTestClip,
-  uploadTestImage,
-} from '../../../../test/support/mediaFixtures';
-import { createTestPost } from '../../../../test/support/postFixtures';
 import { setContentStatus } from '../posts/visibility';
 import { attachMedia } from './attachments';
 
@@ -19,10 +16,7 @@ const owner = await server.createMember();
 const otherMember = await server.createMember();
 const blockedMember = await server.createMember();
 const moderator = await server.createMember({ isModerator: true });
-await server.db
-  .insertInto('blocks')
-  .values({ blockerId: owner.id, blockedId: blockedMember.id })
-  .execute();
+await insertBlock(server.db, owner, blockedMember);
 
 async function postMedia(upload = uploadTestImage) {
   const { key } = await upload(owner);
@@ -76,11 +70,7 @@ describe('permissions', () => {
     const member = await server.createMember();
     const key = await attachImage('avatar', member, member.id);
     expect(await listAllowedRoles(key)).toContain('guest');
-    await server.db
-      .updateTable('users')
-      .set({ deletedRequestedAt: new Date() })
-      .where('id', '=', member.id)
-      .execute();
+    await markAwaitingDeletion(server.db, member);
     expect(await listAllowedRoles(key)).toEqual([]);
   });
 });

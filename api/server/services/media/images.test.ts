@@ -1,9 +1,9 @@
+import { createTestImage } from '@sumbi/test/support/mediaFixtures';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { createTestImage } from '../../../../test/support/mediaFixtures';
 import { normalizeImage } from './images';
 
 const directory = await mkdtemp(join(tmpdir(), 'sumbi-images-'));

@@ -2,21 +2,21 @@ import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { mediaEndpoints } from '@sumbi/core/media/endpoints';
 import { MAX_FILE_BYTES } from '@sumbi/core/media/limits';
 import { HOUR_MS } from '@sumbi/core/time/calendar';
-import { EventEmitter, once } from 'node:events';
-import { readdir } from 'node:fs/promises';
-import { PassThrough } from 'node:stream';
-import sharp from 'sharp';
-import { describe, expect, test, vi } from 'vitest';
-import { uploadMediaFile } from '../../../../dev/server/uploadMedia';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
+import { uploadMediaFile } from '@sumbi/dev/server/uploadMedia';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import {
   createTestImage,
   downloadMedia,
   uploadTestClip,
   uploadTestImage,
-} from '../../../../test/support/mediaFixtures';
-import { insertResort } from '../../../../test/support/placeFixtures';
-import { createTestPost } from '../../../../test/support/postFixtures';
+} from '@sumbi/test/support/mediaFixtures';
+import { insertResort } from '@sumbi/test/support/placeFixtures';
+import { createTestPost } from '@sumbi/test/support/postFixtures';
+import { EventEmitter, once } from 'node:events';
+import { readdir } from 'node:fs/promises';
+import { PassThrough } from 'node:stream';
+import sharp from 'sharp';
+import { describe, expect, test, vi } from 'vitest';
 import { attachMedia } from './attachments';
 import { deleteMemberMedia, UNATTACHED_RETENTION_MS } from './deleteMedia';
 import { writeLockedMedia } from './mediaRows';

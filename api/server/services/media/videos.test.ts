@@ -1,17 +1,17 @@
-import { BufferSource, Input, MP4 } from 'mediabunny';
-import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
-import { afterEach, describe, expect, test, vi } from 'vitest';
-import { isProgramInstalled } from '../../../../dev/server/programs';
-import { uploadMediaFile } from '../../../../dev/server/uploadMedia';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
+import { isProgramInstalled } from '@sumbi/dev/server/programs';
+import { uploadMediaFile } from '@sumbi/dev/server/uploadMedia';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import {
   createTestImage,
   downloadMedia,
   getTestClipPath,
   uploadTestClip,
-} from '../../../../test/support/mediaFixtures';
-import { createTestPost } from '../../../../test/support/postFixtures';
+} from '@sumbi/test/support/mediaFixtures';
+import { createTestPost } from '@sumbi/test/support/postFixtures';
+import { BufferSource, Input, MP4 } from 'mediabunny';
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createRendition } from './renditions';
 
 const server = await startSuiteServer();

@@ -1,8 +1,9 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { memberEndpoints } from '@sumbi/core/members/endpoints';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { markAwaitingDeletion } from '@sumbi/test/support/memberFixtures';
+import { createTestPost } from '@sumbi/test/support/postFixtures';
 import { describe, expect, test } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { createTestPost } from '../../../../test/support/postFixtures';
 
 const server = await startSuiteServer();
 const NOT_FOUND = { code: 'not_found' };
@@ -19,14 +20,6 @@ const getProfile = (viewer, { handle }) =>
 async function searchHandles(viewer, q) {
   const page = await viewer.call(memberEndpoints.searchMembers, { query: { q } });
   return page.items.map((member) => member.handle);
-}
-
-function requestDeletion({ id }) {
-  return server.db
-    .updateTable('users')
-    .set({ deletedRequestedAt: new Date() })
-    .where('id', '=', id)
-    .execute();
 }
 
 describe('profiles', () => {
@@ -48,7 +41,7 @@ describe('profiles', () => {
   test('a member who awaits deletion has no profile and is not counted', async () => {
     const [member, follower] = await createMembers(2);
     await followMember(follower, member);
-    await requestDeletion(follower);
+    await markAwaitingDeletion(server.db, follower);
 
     await expect(getProfile(server.guest, follower)).rejects.toMatchObject(NOT_FOUND);
     expect((await getProfile(server.guest, member)).followerCount).toBe(0);

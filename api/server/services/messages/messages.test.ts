@@ -1,13 +1,13 @@
 import { memberEndpoints } from '@sumbi/core/members/endpoints';
 import { messageEndpoints } from '@sumbi/core/messages/endpoints';
 import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { insertBooking } from '@sumbi/test/support/bookingFixtures';
+import { uploadTestImage } from '@sumbi/test/support/mediaFixtures';
+import { openTestThread, sendTestMessage } from '@sumbi/test/support/messageFixtures';
+import { insertResort } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { insertBooking } from '../../../../test/support/bookingFixtures';
-import { uploadTestImage } from '../../../../test/support/mediaFixtures';
-import { openTestThread, sendTestMessage } from '../../../../test/support/messageFixtures';
-import { insertResort } from '../../../../test/support/placeFixtures';
 
 const server = await startSuiteServer();
 const NOT_FOUND = { code: 'not_found' };

@@ -3,15 +3,11 @@ import { messageEndpoints } from '@sumbi/core/messages/endpoints';
 import { moderationEndpoints } from '@sumbi/core/moderation/endpoints';
 import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { uploadTestImage } from '@sumbi/test/support/mediaFixtures';
+import { openTestThread, reportAsSpam, sendTestMessage } from '@sumbi/test/support/messageFixtures';
+import { createTestComment, createTestPost } from '@sumbi/test/support/postFixtures';
 import { describe, expect, test } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { uploadTestImage } from '../../../../test/support/mediaFixtures';
-import {
-  openTestThread,
-  reportAsSpam,
-  sendTestMessage,
-} from '../../../../test/support/messageFixtures';
-import { createTestComment, createTestPost } from '../../../../test/support/postFixtures';
 
 const server = await startSuiteServer();
 const moderator = await server.createMember({ isModerator: true });

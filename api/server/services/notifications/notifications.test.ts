@@ -4,12 +4,12 @@ import { messageEndpoints } from '@sumbi/core/messages/endpoints';
 import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { DAY_MS } from '@sumbi/core/time/calendar';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { insertBooking } from '@sumbi/test/support/bookingFixtures';
+import { openTestThread, sendTestMessage } from '@sumbi/test/support/messageFixtures';
+import { insertResort } from '@sumbi/test/support/placeFixtures';
+import { createTestPost } from '@sumbi/test/support/postFixtures';
 import { expect, test } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { insertBooking } from '../../../../test/support/bookingFixtures';
-import { openTestThread, sendTestMessage } from '../../../../test/support/messageFixtures';
-import { insertResort } from '../../../../test/support/placeFixtures';
-import { createTestPost } from '../../../../test/support/postFixtures';
 
 const server = await startSuiteServer();
 

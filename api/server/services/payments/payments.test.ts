@@ -1,11 +1,11 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { paymentEndpoints } from '@sumbi/core/payments/endpoints';
 import { DAY_MS, SECOND_MS } from '@sumbi/core/time/calendar';
+import { submitLocalReceipt } from '@sumbi/dev/server/localPurchases';
+import { localReceiptVerifier } from '@sumbi/dev/server/localReceiptVerifier';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { submitLocalReceipt } from '../../../../dev/server/localPurchases';
-import { localReceiptVerifier } from '../../../../dev/server/localReceiptVerifier';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
 import { submitReceipt } from './payments';
 
 /** The orders whose state changed in the store after their receipt was issued. */

@@ -1,7 +1,8 @@
 import { placeEndpoints } from '@sumbi/core/places/endpoints';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { markAwaitingDeletion } from '@sumbi/test/support/memberFixtures';
+import { insertResort, insertSite } from '@sumbi/test/support/placeFixtures';
 import { expect, test } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { insertResort, insertSite } from '../../../../test/support/placeFixtures';
 import { STARTER_SITES } from '../../../content/sites/allSites';
 import { encodeCursor } from '../../lib/paging';
 import { CHANGES_PER_PAGE } from './placeChanges';
@@ -72,13 +73,7 @@ test('a resort becomes bookable when it gains an operator', async () => {
 test('a resort stops being bookable when its only operator asks for deletion', async () => {
   const operator = await server.createMember();
   const id = await insertResort(db, [operator.id]);
-  const page = await pullChangesAfter(() =>
-    db
-      .updateTable('users')
-      .set({ deletedRequestedAt: new Date() })
-      .where('id', '=', operator.id)
-      .execute(),
-  );
+  const page = await pullChangesAfter(() => markAwaitingDeletion(db, operator));
   expect(page.items).toMatchObject([{ id, isBookable: false }]);
 });
 

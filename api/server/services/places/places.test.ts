@@ -1,12 +1,12 @@
 import { placeEndpoints } from '@sumbi/core/places/endpoints';
 import { siteFieldsSchema } from '@sumbi/core/places/site';
 import { timeZoneSchema } from '@sumbi/core/time/timeZone';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { putTestDive } from '@sumbi/test/support/diveFixtures';
+import { insertResort, insertSite } from '@sumbi/test/support/placeFixtures';
+import { createTestPost } from '@sumbi/test/support/postFixtures';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { putTestDive } from '../../../../test/support/diveFixtures';
-import { insertResort, insertSite } from '../../../../test/support/placeFixtures';
-import { createTestPost } from '../../../../test/support/postFixtures';
 import { STARTER_SITES } from '../../../content/sites/allSites';
 import { setContentStatus } from '../posts/visibility';
 import { getStarterSiteId, loadStarterSites } from './starterSites';

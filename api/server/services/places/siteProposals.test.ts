@@ -1,9 +1,9 @@
 import { placeEndpoints } from '@sumbi/core/places/endpoints';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { putTestDive } from '@sumbi/test/support/diveFixtures';
+import { insertSite } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { putTestDive } from '../../../../test/support/diveFixtures';
-import { insertSite } from '../../../../test/support/placeFixtures';
 import { getStarterSiteId } from './starterSites';
 
 const server = await startSuiteServer();

@@ -1,5 +1,6 @@
 import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { insertBlock } from '@sumbi/test/support/memberFixtures';
 import { createTestComment, createTestPost } from '@sumbi/test/support/postFixtures';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -19,10 +20,6 @@ function createMembers(memberCount) {
 
 function getPost(caller = server.guest) {
   return caller.call(postEndpoints.getPost, { params: post });
-}
-
-function insertBlock(blocker, blocked) {
-  return db.insertInto('blocks').values({ blockerId: blocker.id, blockedId: blocked.id }).execute();
 }
 
 async function listNotificationKinds(member) {
@@ -116,13 +113,13 @@ describe('comments', () => {
   });
 
   test('a blocked member cannot comment', async () => {
-    await insertBlock(author, reader);
+    await insertBlock(db, author, reader);
     await expect(createTestComment(reader, post.id)).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test("a blocked member's comment is hidden from the blocker", async () => {
     await createTestComment(reader, post.id);
-    await insertBlock(bystander, reader);
+    await insertBlock(db, bystander, reader);
     expect(await listCommentTexts(bystander)).toEqual([]);
   });
 
@@ -174,7 +171,7 @@ describe('mentions', () => {
   });
 
   test('a member who cannot open the post is not notified', async () => {
-    await insertBlock(author, bystander);
+    await insertBlock(db, author, bystander);
     await createTestComment(reader, post.id, { text: `Look, @${bystander.handle}` });
     expect(await listNotificationKinds(bystander)).toEqual([]);
   });

@@ -2,6 +2,7 @@ import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import { SECOND_MS } from '@sumbi/core/time/calendar';
 import { startSuiteServer } from '@sumbi/test/support/apiSuite';
 import { uploadTestImage } from '@sumbi/test/support/mediaFixtures';
+import { insertBlock, markAwaitingDeletion } from '@sumbi/test/support/memberFixtures';
 import { insertSite } from '@sumbi/test/support/placeFixtures';
 import { createTestPost, listPostIds } from '@sumbi/test/support/postFixtures';
 import { randomUUID } from 'node:crypto';
@@ -177,8 +178,6 @@ describe('visibility', () => {
     return ALL_READS.filter((read) => results[read]);
   }
 
-  const insertBlock = (blocker, blocked) =>
-    db.insertInto('blocks').values({ blockerId: blocker.id, blockedId: blocked.id }).execute();
   const hidePost = ({ post }) => setContentStatus(db, { type: 'post', id: post.id }, 'hidden');
 
   test('every read shows an active post', async () => {
@@ -187,17 +186,9 @@ describe('visibility', () => {
 
   test.each([
     ['it is hidden', hidePost],
-    ['the reader blocks its author', ({ author, reader }) => insertBlock(reader, author)],
-    ['its author blocks the reader', ({ author, reader }) => insertBlock(author, reader)],
-    [
-      'its author awaits deletion',
-      ({ author }) =>
-        db
-          .updateTable('users')
-          .set({ deletedRequestedAt: new Date() })
-          .where('id', '=', author.id)
-          .execute(),
-    ],
+    ['the reader blocks its author', ({ author, reader }) => insertBlock(db, reader, author)],
+    ['its author blocks the reader', ({ author, reader }) => insertBlock(db, author, reader)],
+    ['its author awaits deletion', ({ author }) => markAwaitingDeletion(db, author)],
   ])('no read shows a post when %s', async (_cause, withdrawPost) => {
     const scenario = await createScenario();
     await withdrawPost(scenario);

@@ -1,17 +1,17 @@
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
 import { MINUTE_MS } from '@sumbi/core/time/calendar';
-import { strFromU8, unzipSync } from 'fflate';
-import { beforeAll, describe, expect, test } from 'vitest';
 import {
   createPasswordMember,
   deliverAccountMail,
   TEST_PASSWORD,
-} from '../../../../test/support/accountFixtures';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { createBookingScenario } from '../../../../test/support/bookingFixtures';
-import { createActiveMember } from '../../../../test/support/memberActivity';
-import { insertResort } from '../../../../test/support/placeFixtures';
-import { createTestPost } from '../../../../test/support/postFixtures';
+} from '@sumbi/test/support/accountFixtures';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { createBookingScenario } from '@sumbi/test/support/bookingFixtures';
+import { createActiveMember } from '@sumbi/test/support/memberActivity';
+import { insertResort } from '@sumbi/test/support/placeFixtures';
+import { createTestPost } from '@sumbi/test/support/postFixtures';
+import { strFromU8, unzipSync } from 'fflate';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { ROWS_PER_BATCH } from './dataArchive';
 
 const server = await startSuiteServer();

@@ -1,11 +1,11 @@
 import { allEndpoints } from '@sumbi/core/contract/allEndpoints';
 import { DAY_MS } from '@sumbi/core/time/calendar';
+import { createPasswordMember, TEST_PASSWORD } from '@sumbi/test/support/accountFixtures';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { uploadTestImage } from '@sumbi/test/support/mediaFixtures';
+import { createActiveMember } from '@sumbi/test/support/memberActivity';
 import { readdir } from 'node:fs/promises';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { createPasswordMember, TEST_PASSWORD } from '../../../../test/support/accountFixtures';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { uploadTestImage } from '../../../../test/support/mediaFixtures';
-import { createActiveMember } from '../../../../test/support/memberActivity';
 
 const server = await startSuiteServer();
 const { pool } = server.context;

@@ -1,12 +1,12 @@
 import { placeEndpoints } from '@sumbi/core/places/endpoints';
 import { resortEndpoints } from '@sumbi/core/resorts/endpoints';
+import type { MemberCaller } from '@sumbi/dev/server/apiCaller';
+import { startSuiteServer } from '@sumbi/test/support/apiSuite';
+import { createBookingScenario, performAction } from '@sumbi/test/support/bookingFixtures';
+import { uploadTestImage } from '@sumbi/test/support/mediaFixtures';
+import { insertResort } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
-import type { MemberCaller } from '../../../../dev/server/apiCaller';
-import { startSuiteServer } from '../../../../test/support/apiSuite';
-import { createBookingScenario, performAction } from '../../../../test/support/bookingFixtures';
-import { uploadTestImage } from '../../../../test/support/mediaFixtures';
-import { insertResort } from '../../../../test/support/placeFixtures';
+import { describe, expect, test } from 'vitest';
 
 const server = await startSuiteServer();
 const moderator = await server.createMember({ isModerator: true });
@@ -18,7 +18,7 @@ function getPublicResort(id: string) {
 }
 
 describe('editing a resort', () => {
-  it('changes only the given fields of the public page', async () => {
+  test('changes only the given fields of the public page', async () => {
     const { resortId, operator } = await createBookingScenario(server, {
       description: 'Since 1998',
     });
@@ -37,7 +37,7 @@ describe('editing a resort', () => {
     });
   });
 
-  it.each([
+  test.each([
     { website: 'javascript:alert(1)' },
     { timeZone: 'Asia/Atlantis' },
     { dailyCapacity: 0 },
@@ -49,7 +49,7 @@ describe('editing a resort', () => {
     ).rejects.toMatchObject({ code: 'invalid_input' });
   });
 
-  it('refuses a member who is not its operator', async () => {
+  test('refuses a member who is not its operator', async () => {
     const { resortId, diver } = await createBookingScenario(server);
 
     await expect(
@@ -60,7 +60,7 @@ describe('editing a resort', () => {
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it("cannot overwrite another resort's course", async () => {
+  test("cannot overwrite another resort's course", async () => {
     const owner = await createBookingScenario(server);
     const other = await createBookingScenario(server);
     const courseId = randomUUID();
@@ -77,7 +77,7 @@ describe('editing a resort', () => {
     ).rejects.toMatchObject({ code: 'id_taken' });
   });
 
-  it('stops bookings of an archived course', async () => {
+  test('stops bookings of an archived course', async () => {
     const { resortId, operator, requestBooking } = await createBookingScenario(server);
     const params = { id: resortId, courseId: randomUUID() };
     await operator.call(resortEndpoints.putCourse, { params, body: COURSE });
@@ -89,7 +89,7 @@ describe('editing a resort', () => {
     });
   });
 
-  it('takes bookings again on a reopened day', async () => {
+  test('takes bookings again on a reopened day', async () => {
     const { resortId, operator, getDate, requestBooking } = await createBookingScenario(server);
     const params = { id: resortId, date: getDate(1) };
     await operator.call(resortEndpoints.addClosedDay, { params });
@@ -101,7 +101,7 @@ describe('editing a resort', () => {
 });
 
 describe('staff', () => {
-  it('can act on bookings only until they are removed', async () => {
+  test('can act on bookings only until they are removed', async () => {
     const { resortId, operator, requestBooking } = await createBookingScenario(server);
     const clerk = await server.createMember();
     const params = { id: resortId, userId: clerk.id };
@@ -114,7 +114,7 @@ describe('staff', () => {
     await expect(performAction(clerk, 'cancel', id)).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  it('always includes one operator', async () => {
+  test('always includes one operator', async () => {
     const { resortId, operator } = await createBookingScenario(server);
 
     await expect(
@@ -139,7 +139,7 @@ describe('an application', () => {
     });
   }
 
-  it('creates a bookable resort in its time zone when a listing is approved', async () => {
+  test('creates a bookable resort in its time zone when a listing is approved', async () => {
     const applicant = await server.createMember();
     const { id } = await applicant.call(resortEndpoints.createResortApplication, {
       body: {
@@ -158,7 +158,7 @@ describe('an application', () => {
     });
   });
 
-  it('is queued once when the request is repeated', async () => {
+  test('is queued once when the request is repeated', async () => {
     const applicant = await server.createMember();
     const resortId = await insertResort(server.db, []);
     const id = randomUUID();
@@ -174,7 +174,7 @@ describe('an application', () => {
     ]);
   });
 
-  it('cannot be approved after another claim won the resort', async () => {
+  test('cannot be approved after another claim won the resort', async () => {
     const resortId = await insertResort(server.db, []);
     const first = await claimResort(await server.createMember(), resortId);
     const second = await claimResort(await server.createMember(), resortId);
@@ -185,7 +185,7 @@ describe('an application', () => {
     });
   });
 
-  it('shows the applicant why it was rejected', async () => {
+  test('shows the applicant why it was rejected', async () => {
     const applicant = await server.createMember();
     const { id } = await claimResort(applicant, await insertResort(server.db, []));
 

@@ -1,11 +1,11 @@
 import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
-import { readFileSync } from 'node:fs';
-import { describe, expect, test } from 'vitest';
 import {
   getLogFixturePath,
   readLogContent,
   readLogFixture,
-} from '../../../../test/support/logFileFixtures';
+} from '@sumbi/test/support/logFileFixtures';
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
 import { reassignColumn } from './columnFields';
 
 const SHEET = readLogFixture('sheet.csv');

@@ -1,5 +1,5 @@
+import { createFitFile, readLogContent } from '@sumbi/test/support/logFileFixtures';
 import { expect, test } from 'vitest';
-import { createFitFile, readLogContent } from '../../../../test/support/logFileFixtures';
 
 test("reads the session's summary, in local time", async () => {
   const { dives } = await readLogContent(createFitFile());

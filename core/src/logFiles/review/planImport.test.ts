@@ -1,6 +1,6 @@
+import { createExportedLog } from '@sumbi/dev/tools/createExportedLog';
+import { readLogContent, readLogFixture } from '@sumbi/test/support/logFileFixtures';
 import { describe, expect, test } from 'vitest';
-import { createExportedLog } from '../../../../dev/tools/createExportedLog';
-import { readLogContent, readLogFixture } from '../../../../test/support/logFileFixtures';
 import { diveFieldsSchema } from '../../dives/dive';
 import { writeBackup, writeCsv, writeUddf } from '../formats';
 import { checkDive } from './checkDive';

@@ -1,7 +1,7 @@
+import { createExportedLog } from '@sumbi/dev/tools/createExportedLog';
+import { readLogContent, readLogFixture } from '@sumbi/test/support/logFileFixtures';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
-import { createExportedLog } from '../../../../dev/tools/createExportedLog';
-import { readLogContent, readLogFixture } from '../../../../test/support/logFileFixtures';
 import { writeBackup } from '../backup';
 import { writeCsv } from './writeCsv';
 import { writePrintHtml } from './writePrintHtml';

@@ -1,5 +1,5 @@
+import { readLogContent, readLogFixture } from '@sumbi/test/support/logFileFixtures';
 import { describe, expect, test } from 'vitest';
-import { readLogContent, readLogFixture } from '../../../../test/support/logFileFixtures';
 
 const SUBSURFACE_LOG = readLogFixture('jeju.ssrf');
 const UDDF_LOG = readLogFixture('palau.uddf');

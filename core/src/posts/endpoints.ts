@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { handleSchema } from '../accounts/profile';
 import { defineEndpoint } from '../contract/endpoint';
 import {
   createTextSchema,
@@ -19,6 +20,7 @@ const searchTextSchema = createTextSchema(MAX_SEARCH_LENGTH);
 const postFilterSchema = z
   .object({
     authorId: idSchema,
+    authorHandle: handleSchema,
     siteId: idSchema,
     resortId: idSchema,
     type: postTypeSchema,

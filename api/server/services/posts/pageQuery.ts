@@ -32,6 +32,8 @@ function buildConditions(filter: PostFilter): Sql {
   const conditions = [
     buildPostVisibility('post', VIEWER_ID),
     filter.authorId && sql`post.author_id = ${createPlaceholder('authorId')}`,
+    filter.authorHandle &&
+      sql`post.author_id = (SELECT id FROM users WHERE handle = ${createPlaceholder('authorHandle')})`,
     filter.siteId && sql`post.site_id = ${createPlaceholder('siteId')}`,
     filter.resortId && sql`post.resort_id = ${createPlaceholder('resortId')}`,
     filter.type && sql`post.type = ${createPlaceholder('type')}`,

@@ -51,6 +51,16 @@ describe('paging', () => {
     expect(listedIds).toEqual(expectedIds);
   });
 
+  test('lists the posts of one handle', async () => {
+    const author = await server.createMember();
+    const post = await createTestPost(author);
+    await createTestPost(await server.createMember());
+    const query = { authorHandle: author.handle };
+    expect((await guest.call(postEndpoints.listPosts, { query })).items).toMatchObject([
+      { id: post.id },
+    ]);
+  });
+
   test.each([3, 60])('lists exactly the posts of %i followees', async (followeeCount) => {
     const follower = await server.createMember();
     const users = await db

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
 import { hasErrorCode } from '../../services/api/apiClient';
 import type { CommentInputHandle } from './comments/CommentInput';
+import { useComments } from './comments/commentQueries';
 import { PostCard } from './PostCard';
 import { PostComments } from './PostComments';
 import { usePost } from './postQueries';
@@ -18,6 +19,8 @@ interface PostDetailProps {
 export function PostDetail({ postId, onRemoved }: PostDetailProps): ReactElement {
   const { t } = useTranslation('feed');
   const query = usePost(postId);
+  // Loads in parallel with the post.
+  useComments(postId);
   const input = useRef<CommentInputHandle>(null);
   // A mistyped link has an id that fails validation.
   if (hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_input')) {

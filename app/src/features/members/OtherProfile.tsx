@@ -27,7 +27,7 @@ export function OtherProfile({ profile }: { profile: MemberProfile }): ReactElem
     );
   }
   return (
-    <ProfileLayout memberId={profile.id}>
+    <ProfileLayout author={{ authorHandle: profile.handle }}>
       <IdentityCard member={profile}>
         <ProfileActions profile={profile} />
       </IdentityCard>

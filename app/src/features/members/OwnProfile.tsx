@@ -18,7 +18,7 @@ export function OwnProfile({ user }: { user: User }): ReactElement {
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return (
     <ProfileLayout
-      memberId={user.id}
+      author={{ authorId: user.id }}
       emptyPrompt={{
         hint: t('profile.firstPostHint'),
         action: { label: t('profile.writePost'), onPress: () => router.push(routes.compose()) },

@@ -1,3 +1,4 @@
+import type { PostFilter } from '@sumbi/core/posts/endpoints';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ const TABS = ['media', 'posts'] as const;
 type ProfileTab = (typeof TABS)[number];
 
 interface ProfileLayoutProps {
-  memberId: string;
+  author: Pick<PostFilter, 'authorId' | 'authorHandle'>;
   /** The hint and action shown while the member has no posts. */
   emptyPrompt?: Pick<EmptyStateProps, 'hint' | 'action'>;
   /** The cards that describe the member. */
@@ -20,11 +21,7 @@ interface ProfileLayoutProps {
 }
 
 /** A member's cards above their posts, or beside them on a wide window. */
-export function ProfileLayout({
-  memberId,
-  emptyPrompt,
-  children,
-}: ProfileLayoutProps): ReactElement {
+export function ProfileLayout({ author, emptyPrompt, children }: ProfileLayoutProps): ReactElement {
   const { t } = useTranslation('members');
   const { isSplit } = useWindowLayout();
   const [tab, setTab] = useState<ProfileTab>('media');
@@ -48,7 +45,7 @@ export function ProfileLayout({
       <View className="flex-1">
         {tab === 'media' ? (
           <PostMediaGrid
-            filter={{ authorId: memberId }}
+            filter={author}
             header={header}
             emptyState={{
               icon: 'image-multiple-outline',
@@ -58,7 +55,7 @@ export function ProfileLayout({
           />
         ) : (
           <PostList
-            filter={{ authorId: memberId }}
+            filter={author}
             header={header}
             emptyState={{ icon: 'text-box-outline', title: t('profile.noPosts'), ...emptyPrompt }}
           />

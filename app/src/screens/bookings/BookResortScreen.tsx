@@ -7,6 +7,7 @@ import { MemberOnly } from '../../components/MemberOnly';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
 import { routes } from '../../config/routes';
+import { useAvailability } from '../../features/bookings/bookingQueries';
 import { BookingForm } from '../../features/bookings/form/BookingForm';
 import { useBookingTexts } from '../../features/bookings/useBookingTexts';
 import { useResortDetail } from '../../features/places/placeQueries';
@@ -17,6 +18,8 @@ export default function BookResortScreen(): ReactElement {
   const { getResortName } = useBookingTexts();
   const { id, courseId } = useLocalSearchParams<{ id: string; courseId?: string }>();
   const resortQuery = useResortDetail(id);
+  // The calendar's first month loads in parallel with the resort.
+  useAvailability(id, undefined);
 
   function renderForm(resort: Resort): ReactElement {
     if (!resort.isBookable) {

@@ -8,6 +8,7 @@ import { MemberOnly } from '../../components/MemberOnly';
 import { QueryContent } from '../../components/states/QueryContent';
 import { routes } from '../../config/routes';
 import { useBookingTexts } from '../../features/bookings/useBookingTexts';
+import { useOccupancy } from '../../features/desk/deskQueries';
 import { ClosedDaysCard } from '../../features/resorts/ClosedDaysCard';
 import { CoursesCard } from '../../features/resorts/CoursesCard';
 import { ResortLinksCard } from '../../features/resorts/ResortLinksCard';
@@ -26,6 +27,12 @@ function renderSettings(resort: ResortSettings): ReactElement {
   );
 }
 
+function ResortSettingsContent({ id }: { id: string }): ReactElement {
+  // The calendar's first month loads in parallel with the settings.
+  useOccupancy(id, undefined);
+  return <QueryContent query={useResortSettings(id)}>{renderSettings}</QueryContent>;
+}
+
 export default function ManageResortScreen(): ReactElement {
   const { t } = useTranslation('resorts');
   const { getResortName } = useBookingTexts();
@@ -37,9 +44,7 @@ export default function ManageResortScreen(): ReactElement {
       subtitle={settingsQuery.data && getResortName(settingsQuery.data)}
       onBack={() => goBack(routes.resortDesk(id))}
     >
-      <MemberOnly>
-        {() => <QueryContent query={settingsQuery}>{renderSettings}</QueryContent>}
-      </MemberOnly>
+      <MemberOnly>{() => <ResortSettingsContent id={id} />}</MemberOnly>
     </Screen>
   );
 }

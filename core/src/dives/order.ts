@@ -29,6 +29,17 @@ export function getStartInstant({
   return Date.parse(`${date}T${entryTime}:00Z`) - utcOffsetMin * MINUTE_MS;
 }
 
+function hasStartInstant({ fields }: OrderableDive): boolean {
+  return fields.entryTime !== null && fields.utcOffsetMin !== null;
+}
+
+function compareInstant(left: OrderableDive, right: OrderableDive): number {
+  // Equal offsets give the order of the wall times, without the cost of parsing the dates.
+  if (left.fields.utcOffsetMin === right.fields.utcOffsetMin) return compareWallTime(left, right);
+  const differenceMs = getStartInstant(left.fields)! - getStartInstant(right.fields)!;
+  return differenceMs || compareWallTime(left, right);
+}
+
 /**
  * Returns the dives oldest first. Wall time decides, because it is all that a dive without an
  * offset has. The dives with a known instant are then reordered among their own indexes, which
@@ -36,17 +47,7 @@ export function getStartInstant({
  */
 export function sortDives<Dive extends OrderableDive>(dives: Iterable<Dive>): Dive[] {
   const sorted = [...dives].sort(compareWallTime);
-  const timedIndexes: number[] = [];
-  const timedDives: { dive: Dive; instant: number; index: number }[] = [];
-  sorted.forEach((dive, index) => {
-    const instant = getStartInstant(dive.fields);
-    if (instant === null) return;
-    timedIndexes.push(index);
-    timedDives.push({ dive, instant, index });
-  });
-  timedDives.sort((left, right) => left.instant - right.instant || left.index - right.index);
-  timedDives.forEach(({ dive }, rank) => {
-    sorted[timedIndexes[rank]!] = dive;
-  });
-  return sorted;
+  const timedDives = sorted.filter(hasStartInstant).sort(compareInstant);
+  let timedIndex = 0;
+  return sorted.map((dive) => (hasStartInstant(dive) ? timedDives[timedIndex++]! : dive));
 }

@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeFieldReason, describeIssue } from '../lib/errorMessages';
+import { showErrorToast } from '../services/toast';
 
 /** A form validated by the same schema as the server, with errors in the user's language. */
 export function useSchemaForm<Input extends FieldValues, Output>(
@@ -32,6 +33,11 @@ export function useSchemaForm<Input extends FieldValues, Output>(
       return { values: {}, errors };
     },
   });
+}
+
+/** For `handleSubmit` of a long form, whose invalid field may be scrolled out of view. */
+export function reportInvalidInput(): void {
+  showErrorToast(new ApiError('invalid_input'));
 }
 
 /** Shows the field errors of a server refusal beside their fields. */

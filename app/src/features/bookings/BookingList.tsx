@@ -1,15 +1,13 @@
 import type { BookingFilter } from '@sumbi/core/bookings/endpoints';
 import { BOOKING_STATES } from '@sumbi/core/bookings/stateMachine';
-import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { PagedList } from '../../components/layout/PagedList';
-import { Pill } from '../../components/Pill';
+import { PillFilter } from '../../components/PillFilter';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { routes } from '../../config/routes';
 import type { SplitSelection } from '../../hooks/useSplitSelection';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { joinFacts } from '../../lib/joinFacts';
 import { openTab } from '../../lib/navigation';
 import { BookingCard } from './BookingCard';
@@ -39,8 +37,6 @@ export function BookingList({
   const { t } = useTranslation('bookings');
   const [filter, setFilter] = useState<BookingFilter>('live');
   const query = useBookings(filter, resortId);
-  // A mouse cannot swipe a row of pills sideways.
-  const wrapsFilters = useWindowLayout().hasRail;
   const isIncoming = resortId !== undefined;
 
   function getEmptyState(): EmptyStateProps {
@@ -70,36 +66,22 @@ export function BookingList({
     };
   }
 
-  const filterPills = (
-    <View
-      role="radiogroup"
-      aria-label={t('list.filter')}
-      className={clsx('flex-row gap-x-2', wrapsFilters ? 'flex-wrap' : 'px-4')}
-    >
-      {(isIncoming ? INCOMING_FILTERS : OWN_FILTERS).map((option) => (
-        <Pill
-          key={option}
-          role="radio"
-          label={joinFacts([t(`states.${option}`), option === 'awaiting' && awaitingCountText])}
-          selected={option === filter}
-          onPress={() => setFilter(option)}
-        />
-      ))}
-    </View>
-  );
+  const filterOptions = (isIncoming ? INCOMING_FILTERS : OWN_FILTERS).map((value) => ({
+    value,
+    label: joinFacts([t(`states.${value}`), value === 'awaiting' && awaitingCountText]),
+  }));
   return (
     <PagedList
       query={query}
       header={
         <View className="gap-2">
           {header}
-          {wrapsFilters ? (
-            filterPills
-          ) : (
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mb-1">
-              {filterPills}
-            </ScrollView>
-          )}
+          <PillFilter
+            label={t('list.filter')}
+            options={filterOptions}
+            value={filter}
+            onChange={setFilter}
+          />
         </View>
       }
       emptyState={getEmptyState()}

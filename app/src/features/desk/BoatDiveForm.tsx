@@ -23,10 +23,10 @@ import { routes } from '../../config/routes';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { reportInvalidInput, useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../lib/navigation';
 import { callApi } from '../../services/api/api';
-import { showErrorToast, showToast } from '../../services/toast';
+import { showToast } from '../../services/toast';
 import { usePreference } from '../../stores/preferenceStore';
 import { refreshBookings } from '../bookings/bookingQueries';
 import { FormUnitsContext, getKeyboardType, useUnitLabel } from '../logbook/editor/formUnits';
@@ -92,7 +92,7 @@ function SiteFields(): ReactElement {
 }
 
 export function BoatDiveForm({ board }: { board: Board }): ReactElement {
-  const { t } = useTranslation(['desk', 'logbook', 'common']);
+  const { t } = useTranslation(['desk', 'logbook']);
   const { resortId, date } = board;
   const units = usePreference('units');
   const isOnline = useIsOnline();
@@ -121,11 +121,7 @@ export function BoatDiveForm({ board }: { board: Board }): ReactElement {
     },
     onSettled: refreshBookings,
   });
-  const submitForm = form.handleSubmit(
-    (values) => creation.mutate(values),
-    // The invalid field may be scrolled out of view.
-    () => showErrorToast(t('common:errors.invalid_input')),
-  );
+  const submitForm = form.handleSubmit((values) => creation.mutate(values), reportInvalidInput);
   const submitButton = (
     <Button
       label={t('boatDive.submit')}

@@ -12,7 +12,7 @@ import { LoadingState } from '../../components/states/LoadingState';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Text } from '../../components/Text';
 import { CATEGORY_ICONS } from './categoryIcons';
-import { useGuides, useToggleBookmark } from './useGuides';
+import { useGuides, useToggleBookmark } from './guideQueries';
 
 const GuideMarkdown = lazy(() => import('./GuideMarkdown'));
 

@@ -1,4 +1,3 @@
-import type { MapSize } from '@sumbi/core/places/camera';
 import {
   buildMarkers,
   getExpansionCamera,
@@ -7,8 +6,7 @@ import {
 } from '@sumbi/core/places/clustering';
 import type { MapItem } from '@sumbi/core/places/mapItems';
 import type { QuadtreeNode } from '@sumbi/core/places/quadtree';
-import { useMemo, useState, type ReactElement } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { useUserPositionStore } from '../places/userPosition';
 import { MapCanvas } from './canvas/MapCanvas';
 import type { MapCanvasProps } from './canvas/mapCanvasProps';
@@ -20,16 +18,6 @@ interface ClusteredMapProps extends Pick<
   index: QuadtreeNode<MapItem>;
   /** Gets the item of a pin, or all items of a cluster that zooming cannot separate. */
   onSelect(items: MapItem[]): void;
-}
-
-/** Returns the size of the view that gets the handler. It keeps its value while the view is hidden. */
-export function useMapSize(): [MapSize | null, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState<MapSize | null>(null);
-  function measureSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0 && layout.height > 0)
-      setSize({ width: layout.width, height: layout.height });
-  }
-  return [size, measureSize];
 }
 
 /** The map with clustered pins, on phones and on the web. It fills its parent. */

@@ -3,6 +3,7 @@ import { DIFFICULTIES, PLACE_KINDS } from '@sumbi/core/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/Pill';
+import { toggleItem } from '../../lib/toggleItem';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { PLACE_KIND_STYLES } from '../places/placeKinds';
 
@@ -23,12 +24,10 @@ export function FilterPills({ filter, onChange }: FilterPillsProps): ReactElemen
     value: PlaceFilter[Field][number],
   ): { role: 'checkbox'; selected: boolean; onPress(): void } {
     const values: string[] = filter[field];
-    const selected = values.includes(value);
-    const toggledValues = selected ? values.filter((other) => other !== value) : [...values, value];
     return {
       role: 'checkbox',
-      selected,
-      onPress: () => onChange({ ...filter, [field]: toggledValues }),
+      selected: values.includes(value),
+      onPress: () => onChange({ ...filter, [field]: toggleItem(values, value) }),
     };
   }
 

@@ -9,13 +9,14 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { PLACE_ZOOM, setMapCamera } from './cameraStore';
 import { isMapAvailable } from './canvas/mapAvailability';
-import { ClusteredMap, useMapSize } from './ClusteredMap';
+import { ClusteredMap } from './ClusteredMap';
 import { ListOverlay, ListToggleBar } from './ListOverlay';
 import { ListPane } from './ListPane';
 import { MapButton, MapControls } from './MapControls';
 import { MapLegend } from './MapLegend';
 import { SelectionSheet } from './SelectionSheet';
 import { useMapExplorer } from './useMapExplorer';
+import { useMapSize } from './useMapSize';
 
 /** The map with its filters and its list, which is beside it on a wide window and over it otherwise. */
 export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement {

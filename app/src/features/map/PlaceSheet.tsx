@@ -11,8 +11,8 @@ import { PlaceIdentity } from '../places/detail/PlaceIdentity';
 import { ServiceBadges } from '../places/detail/ServiceBadges';
 import { SiteFactBadges, SiteStatusBadge } from '../places/detail/SiteBadges';
 import { WishListButton } from '../places/detail/WishListButton';
-import { openPlace } from '../places/placeKinds';
 import { useResortDetail, useSite } from '../places/placeQueries';
+import { openPlace } from '../places/placeRoutes';
 import { useUserPositionStore } from '../places/userPosition';
 
 const MAX_PREVIEW_SERVICES = 4;

@@ -12,9 +12,10 @@ import { Text } from '../../components/Text';
 import { formatPosition } from '../places/formatPosition';
 import { getCameraAt, useMapCamera } from './cameraStore';
 import { isMapAvailable } from './canvas/mapAvailability';
-import { ClusteredMap, useMapSize } from './ClusteredMap';
+import { ClusteredMap } from './ClusteredMap';
 import { MapControls } from './MapControls';
 import { useMapIndex } from './useMapIndex';
+import { useMapSize } from './useMapSize';
 
 const ADJUSTMENT_ZOOM = 13;
 

@@ -8,21 +8,20 @@ import { getPlaceName } from '@sumbi/core/places/placeName';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { routes } from '../../config/routes';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
+import { reportInvalidInput } from '../../hooks/useSchemaForm';
 import { getDeviceDate } from '../../lib/deviceDate';
 import { goBack } from '../../lib/navigation';
 import { playSuccessHaptic } from '../../services/haptics';
 import { DivePickerSheet } from '../logbook/DivePickerSheet';
 import { PhotoField } from '../media/PhotoField';
+import { PhotoFormContent } from '../media/PhotoFormContent';
 import { PlacePickerSheet } from '../places/PlacePickerSheet';
 import { usePlace } from '../places/placeStore';
 import { getDiveContext, parseDraft, type ObservationDraft } from './observationDraft';
@@ -39,7 +38,6 @@ export function ObservationForm({
 }): ReactElement {
   const { t } = useTranslation(['marineLife', 'common']);
   const locale = useLocale();
-  const isOnline = useIsOnline();
   const [isPhotoPending, setIsPhotoPending] = useState(false);
   const [draft, setDraft] = useState(initialDraft);
   const [isEdited, setIsEdited] = useState(false);
@@ -47,7 +45,7 @@ export function ObservationForm({
   const [openPicker, setOpenPicker] = useState<'dive' | 'site' | 'species' | null>(null);
   const site = usePlace(draft.siteId);
   const diveLabel = useDiveLabel(draft.diveLogId);
-  const releaseGuard = useDiscardGuard(isEdited);
+  const releaseGuard = useDiscardGuard(isEdited || isPhotoPending);
   const save = useSaveObservation(id);
   const parsed = parseDraft(draft);
   const errors = showsErrors && parsed.error ? collectFieldErrors(parsed.error) : {};
@@ -64,7 +62,8 @@ export function ObservationForm({
   }
 
   function submitForm(): void {
-    if (!parsed.success) return setShowsErrors(true);
+    setShowsErrors(true);
+    if (!parsed.success) return reportInvalidInput();
     save.mutate(parsed.data, {
       onSuccess: () => {
         playSuccessHaptic();
@@ -75,16 +74,7 @@ export function ObservationForm({
   }
 
   return (
-    <ScrollContent
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          disabled={!isOnline || isPhotoPending}
-          loading={save.isPending}
-          onPress={submitForm}
-        />
-      }
-    >
+    <PhotoFormContent isPhotoPending={isPhotoPending} isSaving={save.isPending} onSave={submitForm}>
       <Card>
         <PhotoField
           onPendingChange={setIsPhotoPending}
@@ -161,6 +151,6 @@ export function ObservationForm({
         onClose={closePicker}
         onSelect={applyChoice}
       />
-    </ScrollContent>
+    </PhotoFormContent>
   );
 }

@@ -2,10 +2,9 @@ import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import type { ReportCaseState } from '@sumbi/core/moderation/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PagedList } from '../../components/layout/PagedList';
 import { ImageViewer } from '../../components/media/ImageViewer';
-import { Pill } from '../../components/Pill';
+import { PillFilter } from '../../components/PillFilter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDecideReportCase, useReportCases } from './moderationQueries';
 import { ReportCaseCard } from './ReportCaseCard';
@@ -23,17 +22,12 @@ export function ReportQueue(): ReactElement {
       <PagedList
         query={useReportCases(caseState)}
         header={
-          <View role="radiogroup" aria-label={t('tabs.reports')} className="-mb-1.5 flex-row gap-2">
-            {CASE_STATES.map((state) => (
-              <Pill
-                key={state}
-                role="radio"
-                label={t(`cases.${state}.filter`)}
-                selected={state === caseState}
-                onPress={() => setCaseState(state)}
-              />
-            ))}
-          </View>
+          <PillFilter
+            label={t('tabs.reports')}
+            options={CASE_STATES.map((value) => ({ value, label: t(`cases.${value}.filter`) }))}
+            value={caseState}
+            onChange={setCaseState}
+          />
         }
         getKey={(reportCase) => reportCase.id}
         renderItem={(reportCase) => (

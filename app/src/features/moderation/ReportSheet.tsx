@@ -11,8 +11,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/fields/FormTextField';
+import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet';
 import { PillGroup } from '../../components/PillGroup';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -22,8 +22,9 @@ import { showToast } from '../../services/toast';
 function ReportForm({ target, onSent }: { target: ReportTarget; onSent(): void }): ReactElement {
   const { t } = useTranslation('moderation');
   const isOnline = useIsOnline();
-  const { control, handleSubmit } = useSchemaForm(reportDetailsSchema, { note: '' });
+  const { control, formState, handleSubmit } = useSchemaForm(reportDetailsSchema, { note: '' });
   const { value: reason, onChange: setReason } = useController({ control, name: 'reason' }).field;
+  useSheetDiscardGuard(formState.dirtyFields.note === true);
   const { mutate: sendReport, isPending } = useMutation({
     mutationFn: (body: ReportInput) => callApi(moderationEndpoints.createReport, { body }),
     onSuccess: () => {
@@ -63,8 +64,8 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   const { t } = useTranslation('moderation');
   if (!target) return null;
   return (
-    <Sheet visible title={t(`report.titles.${target.type}`)} onClose={onClose}>
+    <FormSheet title={t(`report.titles.${target.type}`)} onClose={onClose}>
       <ReportForm target={target} onSent={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

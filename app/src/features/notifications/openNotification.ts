@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import { routes } from '../../config/routes';
 import { callApi } from '../../services/api/api';
 import { refreshQueries } from '../../services/refreshQueries';
+import { trainingRoutes } from '../training/trainingRoutes';
 import { notificationKeys } from './notificationKeys';
 
 export function getNotificationHref({ kind, refId, actor }: Notification): Href {
@@ -42,7 +43,7 @@ export function getNotificationHref({ kind, refId, actor }: Notification): Href 
     case 'booking_change_declined':
       return routes.booking(refId);
     case 'enrollment_updated':
-      return routes.training;
+      return trainingRoutes.courses;
     case 'license_verified':
       return routes.license(refId);
     case 'site_proposal_approved':

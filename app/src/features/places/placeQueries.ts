@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { callApi } from '../../services/api/api';
 import { hasErrorCode } from '../../services/api/apiClient';
-import { PERSISTED_QUERY } from '../../services/queryClient';
+import { PERSISTED_QUERY, queryClient } from '../../services/queryClient';
 import { usePrivateSites } from './placeStore';
 import { usePersonalRecord } from './sync/personalPlaces';
 import { refreshCatalogue } from './sync/syncTasks';
@@ -18,6 +18,11 @@ export const placeKeys = {
   proposals: ['places', 'proposals'],
   unverifiedSites: ['places', 'unverifiedSites'],
 };
+
+export function refreshPlaces(): Promise<void> {
+  void refreshCatalogue();
+  return queryClient.invalidateQueries({ queryKey: placeKeys.all });
+}
 
 /** Returns true while the device holds a version of the private site that the server lacks. */
 export function useIsSiteUnsynced(siteId: string): boolean {

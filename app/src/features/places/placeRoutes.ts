@@ -1,4 +1,6 @@
+import type { PlaceSummary } from '@sumbi/core/places/place';
 import { router, type Href } from 'expo-router';
+import { routes } from '../../config/routes';
 import { runAsMember } from '../../stores/signInIntentStore';
 
 /** Selects the posts of one place. */
@@ -10,6 +12,10 @@ export const placeRoutes = {
   /** Edits a private site, and proposes a correction of any other. */
   editSite: (id: string): Href => `/sites/${id}/edit`,
 } as const;
+
+export function openPlace({ kind, id }: Pick<PlaceSummary, 'kind' | 'id'>): void {
+  router.push(routes[kind](id));
+}
 
 export function openPlacePosts(tag: PlaceTag, view: PlacePostsView): void {
   router.push({ pathname: '/places/posts', params: { ...tag, view } });

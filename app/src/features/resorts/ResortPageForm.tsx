@@ -7,20 +7,22 @@ import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/fields/FormTextField';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Pill } from '../../components/Pill';
 import type { Option } from '../../components/PillGroup';
 import { Text } from '../../components/Text';
 import { routes } from '../../config/routes';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { applyServerFieldErrors, useSchemaForm } from '../../hooks/useSchemaForm';
+import {
+  applyServerFieldErrors,
+  reportInvalidInput,
+  useSchemaForm,
+} from '../../hooks/useSchemaForm';
 import { goBack } from '../../lib/navigation';
-import { showErrorToast, showToast } from '../../services/toast';
 import { toggleItem } from '../../lib/toggleItem';
+import { showToast } from '../../services/toast';
+import { PhotoFormContent } from '../media/PhotoFormContent';
 import { PositionField } from './PositionField';
 import { ResortPhotosCard } from './ResortPhotosCard';
 import { useUpdateResort } from './resortQueries';
@@ -86,12 +88,11 @@ function ChoicesCard({ name, options }: ChoicesCardProps): ReactElement {
 }
 
 export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactElement {
-  const { t } = useTranslation(['resorts', 'places', 'common']);
-  const isOnline = useIsOnline();
-  const [isUploading, setIsUploading] = useState(false);
+  const { t } = useTranslation(['resorts', 'places']);
+  const [isPhotoPending, setIsPhotoPending] = useState(false);
   const form = useSchemaForm(pageFormSchema, toPageValues(resort));
   const { control } = form;
-  const releaseGuard = useDiscardGuard(form.formState.isDirty || isUploading);
+  const releaseGuard = useDiscardGuard(form.formState.isDirty || isPhotoPending);
   const update = useUpdateResort(resort.id);
   const submitForm = form.handleSubmit(
     (values) =>
@@ -103,20 +104,14 @@ export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactEle
         },
         onError: (error) => applyServerFieldErrors(form, error),
       }),
-    // The invalid field may be scrolled out of view.
-    () => showErrorToast(t('common:errors.invalid_input')),
+    reportInvalidInput,
   );
   return (
     <FormProvider {...form}>
-      <ScrollContent
-        footer={
-          <Button
-            label={t('common:actions.save')}
-            disabled={!isOnline || isUploading}
-            loading={update.isPending}
-            onPress={submitForm}
-          />
-        }
+      <PhotoFormContent
+        isPhotoPending={isPhotoPending}
+        isSaving={update.isPending}
+        onSave={submitForm}
       >
         <Card>
           <FormTextField control={control} name="name" label={t('page.name')} />
@@ -128,7 +123,7 @@ export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactEle
             numberOfLines={7}
           />
         </Card>
-        <ResortPhotosCard onPendingChange={setIsUploading} />
+        <ResortPhotosCard onPendingChange={setIsPhotoPending} />
         <ChoicesCard
           name="services"
           options={RESORT_SERVICES.map((value) => ({
@@ -175,7 +170,7 @@ export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactEle
             />
           ))}
         </Card>
-      </ScrollContent>
+      </PhotoFormContent>
     </FormProvider>
   );
 }

@@ -12,17 +12,15 @@ import { callApi } from '../../services/api/api';
 import { queryClient } from '../../services/queryClient';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { refreshBookings } from '../bookings/bookingQueries';
-import { placeKeys } from '../places/placeQueries';
-import { refreshCatalogue } from '../places/sync/syncTasks';
+import { refreshPlaces } from '../places/placeQueries';
 
 const RESORTS_KEY = 'resorts';
 
 /** Refreshes everything that shows a resort: its settings, public page, map pin and calendars. */
 export async function refreshResorts(): Promise<void> {
-  void refreshCatalogue();
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: [RESORTS_KEY] }),
-    queryClient.invalidateQueries({ queryKey: placeKeys.all }),
+    refreshPlaces(),
     refreshBookings(),
   ]);
 }

@@ -8,7 +8,7 @@ import { PostList } from '../feed/PostList';
 import { useTags } from '../feed/postQueries';
 import { useMemberSearch } from '../members/memberQueries';
 import { MemberRow } from '../members/MemberRow';
-import { openPlace } from '../places/placeKinds';
+import { openPlace } from '../places/placeRoutes';
 import { PlaceRow } from '../places/PlaceRow';
 import { usePlaces } from '../places/placeStore';
 

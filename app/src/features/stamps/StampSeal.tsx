@@ -57,7 +57,11 @@ function Seal({ kind, refId, earnedAt }: StampSlot): ReactElement {
           {refId}
         </Text>
       ) : (
-        <Icon name={kind === 'site_visit' ? 'waves' : 'anchor'} size={26} color={stroke} />
+        <Icon
+          name={kind === 'site_visit' ? 'waves' : 'storefront-outline'}
+          size={26}
+          color={stroke}
+        />
       )}
     </View>
   );

@@ -9,7 +9,7 @@ import { queryClient } from '../../services/queryClient';
 import { showToast } from '../../services/toast';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { useActiveLogbookStore } from '../logbook/sync/activeLogbook';
-import { stampsQuery, useStamps } from './useStamps';
+import { stampsQuery, useStamps } from './stampQueries';
 
 function announceStamps(stamps: Stamp[]): void {
   if (stamps.length === 0) return;

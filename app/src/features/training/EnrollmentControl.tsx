@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillGroup } from '../../components/PillGroup';
 import { QueryContent } from '../../components/states/QueryContent';
-import { useEnrollment, useSetEnrollmentState } from './useEnrollments';
+import { useEnrollment, useSetEnrollmentState } from './enrollmentQueries';
 
 export function EnrollmentStatePills({ enrollment }: { enrollment: Enrollment }): ReactElement {
   const { t } = useTranslation('training');

@@ -4,29 +4,30 @@ import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FormTextField } from '../../components/fields/FormTextField';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { routes } from '../../config/routes';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { applyServerFieldErrors, useSchemaForm } from '../../hooks/useSchemaForm';
+import {
+  applyServerFieldErrors,
+  reportInvalidInput,
+  useSchemaForm,
+} from '../../hooks/useSchemaForm';
 import { getDeviceDate } from '../../lib/deviceDate';
 import { goBack } from '../../lib/navigation';
 import { playSuccessHaptic } from '../../services/haptics';
 import { PhotoField } from '../media/PhotoField';
-import { useSaveLicense } from './licenseMutations';
+import { PhotoFormContent } from '../media/PhotoFormContent';
+import { useSaveLicense } from './licenseQueries';
 
 const COMMON_AGENCIES = ['PADI', 'SSI', 'NAUI', 'SDI', 'CMAS'];
 
 /** `license` is a stored license to edit, or the values that a new one starts with. */
 export function LicenseForm({ license }: { license: Partial<License> }): ReactElement {
   const { t } = useTranslation(['training', 'common']);
-  const isOnline = useIsOnline();
   const [isPhotoPending, setIsPhotoPending] = useState(false);
   const [id] = useState(() => license.id ?? randomUUID());
   const [photo, setPhoto] = useState(license.photo ?? null);
@@ -35,32 +36,25 @@ export function LicenseForm({ license }: { license: Partial<License> }): ReactEl
   const { control } = form;
   const selectedAgency = useWatch({ control, name: 'agency' });
   const issueDate = useController({ control, name: 'issuedOn' });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const releaseGuard = useDiscardGuard(form.formState.isDirty || isPhotoPending);
   const save = useSaveLicense(id);
 
-  const submitForm = form.handleSubmit((input) =>
-    save.mutate(input, {
-      onError: (error) => applyServerFieldErrors(form, error),
-      onSuccess: () => {
-        playSuccessHaptic();
-        releaseGuard();
-        goBack(routes.training);
-      },
-    }),
+  const submitForm = form.handleSubmit(
+    (input) =>
+      save.mutate(input, {
+        onError: (error) => applyServerFieldErrors(form, error),
+        onSuccess: () => {
+          playSuccessHaptic();
+          releaseGuard();
+          goBack(routes.training);
+        },
+      }),
+    reportInvalidInput,
   );
 
   const dateError = issueDate.fieldState.error;
   return (
-    <ScrollContent
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          disabled={!isOnline || isPhotoPending}
-          loading={save.isPending}
-          onPress={submitForm}
-        />
-      }
-    >
+    <PhotoFormContent isPhotoPending={isPhotoPending} isSaving={save.isPending} onSave={submitForm}>
       {license.verified && <Notice tone="warning" message={t('licenses.editClearsCheck')} />}
       <Card>
         <FormTextField
@@ -119,6 +113,6 @@ export function LicenseForm({ license }: { license: Partial<License> }): ReactEl
         />
         <Notice tone="neutral" icon="lock-outline" message={t('licenses.privacy')} />
       </Card>
-    </ScrollContent>
+    </PhotoFormContent>
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { routes } from '../../config/routes';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { LicenseFace } from './LicenseFace';
-import { useLicenses } from './useLicenses';
+import { useLicenses } from './licenseQueries';
 
 export function LicenseList(): ReactElement {
   const { t } = useTranslation('training');

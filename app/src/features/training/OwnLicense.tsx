@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MemberOnly } from '../../components/MemberOnly';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
-import { useLicenses } from './useLicenses';
+import { useLicenses } from './licenseQueries';
 
 interface OwnLicenseProps {
   id: string;

@@ -7,7 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { LicenseDetails } from './LicenseDetails';
-import { useVerifyLicense } from './licenseMutations';
+import { useVerifyLicense } from './licenseQueries';
 
 interface SharedLicenseCardProps {
   license: License;

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useRealtime } from '../../hooks/useRealtime';
 import { cachePrivateImage } from '../../services/media/privateImages';
-import { useEnrollmentEvents } from './useEnrollments';
-import { refreshLicenses, useLicenses } from './useLicenses';
+import { useEnrollmentEvents } from './enrollmentQueries';
+import { refreshLicenses, useLicenses } from './licenseQueries';
 
 /** Keeps courses current, and licenses and their photos on the device before they are ever opened. */
 export function useTrainingSync(): void {

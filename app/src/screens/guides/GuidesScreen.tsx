@@ -8,8 +8,8 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { routes } from '../../config/routes';
 import { CategoryTabs } from '../../features/guides/CategoryTabs';
 import { GuideCard } from '../../features/guides/GuideCard';
+import { useGuides } from '../../features/guides/guideQueries';
 import { GuideReader } from '../../features/guides/GuideReader';
-import { useGuides } from '../../features/guides/useGuides';
 import { TabScreen } from '../../features/shell/TabScreen';
 import { useSplitSelection } from '../../hooks/useSplitSelection';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { ModerationHistory } from '../../features/moderation/ModerationHistory';
 import { markModerationStale } from '../../features/moderation/moderationQueries';
 import { ReportQueue } from '../../features/moderation/ReportQueue';
-import { SiteProposalQueue } from '../../features/places/SiteProposalQueue';
+import { SiteProposalQueue } from '../../features/places/moderation/SiteProposalQueue';
 import { ResortApplicationQueue } from '../../features/resorts/ResortApplicationQueue';
 
 const TAB_CONTENTS = {

@@ -11,7 +11,7 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { routes } from '../../config/routes';
 import { PostList } from '../../features/feed/PostList';
 import { GuideCard } from '../../features/guides/GuideCard';
-import { useGuides } from '../../features/guides/useGuides';
+import { useGuides } from '../../features/guides/guideQueries';
 import { openTab } from '../../lib/navigation';
 
 const TABS = ['posts', 'guides'] as const;

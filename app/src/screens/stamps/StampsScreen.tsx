@@ -4,7 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { MemberOnly } from '../../components/MemberOnly';
 import { QueryContent } from '../../components/states/QueryContent';
 import { StampGrid } from '../../features/stamps/StampGrid';
-import { useStamps } from '../../features/stamps/useStamps';
+import { useStamps } from '../../features/stamps/stampQueries';
 
 export default function StampsScreen(): ReactElement {
   const { t } = useTranslation(['stamps', 'common']);

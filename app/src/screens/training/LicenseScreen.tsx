@@ -7,9 +7,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { routes } from '../../config/routes';
 import { LicenseDetails } from '../../features/training/LicenseDetails';
-import { useDeleteLicense } from '../../features/training/licenseMutations';
+import { useDeleteLicense, useLicenses } from '../../features/training/licenseQueries';
 import { OwnLicense } from '../../features/training/OwnLicense';
-import { useLicenses } from '../../features/training/useLicenses';
+import { trainingRoutes } from '../../features/training/trainingRoutes';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { goBack } from '../../lib/navigation';
 
@@ -37,7 +37,7 @@ export default function LicenseScreen(): ReactElement {
         icon="pencil-outline"
         label={t('common:actions.edit')}
         disabled={!isOnline}
-        onPress={() => router.push(`/licenses/${id}/edit`)}
+        onPress={() => router.push(trainingRoutes.editLicense(id))}
       />
       <IconButton
         icon="trash-can-outline"

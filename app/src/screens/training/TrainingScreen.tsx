@@ -6,8 +6,9 @@ import { Screen } from '../../components/layout/Screen';
 import { TabBarRow } from '../../components/layout/TabBarRow';
 import { MemberOnly } from '../../components/MemberOnly';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { CourseList, StudentList } from '../../features/training/EnrollmentList';
+import { CourseList } from '../../features/training/CourseList';
 import { LicenseList } from '../../features/training/LicenseList';
+import { StudentList } from '../../features/training/StudentList';
 
 type TrainingTab = 'licenses' | 'courses' | 'students';
 

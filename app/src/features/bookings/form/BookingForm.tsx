@@ -12,7 +12,11 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Notice } from '../../../components/Notice';
 import { routes } from '../../../config/routes';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { applyServerFieldErrors, useSchemaForm } from '../../../hooks/useSchemaForm';
+import {
+  applyServerFieldErrors,
+  reportInvalidInput,
+  useSchemaForm,
+} from '../../../hooks/useSchemaForm';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { showErrorToast } from '../../../services/toast';
 import { refreshBookings } from '../bookingQueries';
@@ -30,7 +34,7 @@ interface BookingFormProps {
 }
 
 export function BookingForm({ userId, resort, initialCourseId }: BookingFormProps): ReactElement {
-  const { t } = useTranslation(['bookings', 'common']);
+  const { t } = useTranslation('bookings');
   const [id] = useState(() => randomUUID());
   const form = useSchemaForm(bookingFormSchema, {
     resortId: resort.id,
@@ -59,11 +63,7 @@ export function BookingForm({ userId, resort, initialCourseId }: BookingFormProp
     onError: (error) => applyServerFieldErrors(form, error),
     onSettled: refreshBookings,
   });
-  const submitForm = form.handleSubmit(
-    (input) => request.mutate(input),
-    // The invalid field may be scrolled out of view.
-    () => showErrorToast(t('common:errors.invalid_input')),
-  );
+  const submitForm = form.handleSubmit((input) => request.mutate(input), reportInvalidInput);
   return (
     <FormProvider {...form}>
       <ScrollContent

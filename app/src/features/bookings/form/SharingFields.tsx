@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { describeError } from '../../../lib/errorMessages';
 import { joinFacts } from '../../../lib/joinFacts';
 import { toggleItem } from '../../../lib/toggleItem';
-import { useLicenses } from '../../training/useLicenses';
+import { useLicenses } from '../../training/licenseQueries';
 
 interface SharingFieldsProps {
   /** Opens the license form. A sheet omits it, because it would cover that screen. */

@@ -5,7 +5,8 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { routes } from '../../../config/routes';
-import { MyDiveRow, useNumberedDives } from './MyDiveRow';
+import { MyDiveRow } from './MyDiveRow';
+import { useNumberedDives } from './useNumberedDives';
 
 const INITIAL_ROW_COUNT = 3;
 const ROWS_PER_PAGE = 10;

@@ -13,9 +13,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { joinFacts } from '../../../lib/joinFacts';
 import { useCurrentUser } from '../../../stores/sessionStore';
-import { openPlace } from '../placeKinds';
 import { useResortDetail } from '../placeQueries';
-import { openAsMember } from '../placeRoutes';
+import { openAsMember, openPlace } from '../placeRoutes';
 import { PlaceRow } from '../PlaceRow';
 import { DetailErrorNotice } from './DetailErrorNotice';
 import { LocationCard } from './LocationCard';
@@ -72,7 +71,7 @@ export function ResortDetailView({ place }: { place: PlaceSummary }): ReactEleme
           <View className="flex-row flex-wrap gap-2">
             <Button
               variant="secondary"
-              icon="desk"
+              icon="room-service-outline"
               label={t('resort.desk')}
               onPress={() => router.push(routes.resortDesk(place.id))}
               className="grow"

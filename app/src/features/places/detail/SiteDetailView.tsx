@@ -9,8 +9,8 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { openPlace } from '../placeKinds';
 import { useIsSiteUnsynced, useSite } from '../placeQueries';
+import { openPlace } from '../placeRoutes';
 import { ConditionsCard } from './ConditionsCard';
 import { DetailErrorNotice } from './DetailErrorNotice';
 import { LocationCard } from './LocationCard';
@@ -20,8 +20,9 @@ import { PlaceIdentity } from './PlaceIdentity';
 import { PostPhotosCard } from './PostPhotosCard';
 import { ReviewsCard } from './ReviewsCard';
 import { ServiceBadges } from './ServiceBadges';
-import { CatalogueSiteRows, PrivateSiteRows, VerificationPrompt } from './SiteActions';
+import { CatalogueSiteRows, PrivateSiteRows } from './SiteActionRows';
 import { SiteStatusBadge } from './SiteBadges';
+import { VerificationPrompt } from './VerificationPrompt';
 
 const MAX_CARD_SERVICES = 3;
 

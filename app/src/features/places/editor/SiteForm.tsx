@@ -17,7 +17,7 @@ import { Notice } from '../../../components/Notice';
 import { PillGroup } from '../../../components/PillGroup';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { reportInvalidInput, useSchemaForm } from '../../../hooks/useSchemaForm';
 import { usePreference } from '../../../stores/preferenceStore';
 import { PositionFields } from './PositionFields';
 
@@ -59,7 +59,7 @@ export function SiteForm({
       label={isCorrection ? t('proposal.send') : t('common:actions.save')}
       disabled={isCorrection && (!isOnline || !isDirty)}
       loading={isSaving}
-      onPress={form.handleSubmit((result) => onSubmit(result, allowLeaving))}
+      onPress={form.handleSubmit((result) => onSubmit(result, allowLeaving), reportInvalidInput)}
     />
   );
   return (

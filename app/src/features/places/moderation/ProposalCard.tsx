@@ -10,7 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { openPlace } from '../placeKinds';
+import { openPlace } from '../placeRoutes';
 import { PlaceRow } from '../PlaceRow';
 import { usePlaces } from '../placeStore';
 import { usePlaceText } from '../usePlaceText';

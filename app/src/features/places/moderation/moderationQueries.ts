@@ -5,17 +5,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery, type PagedQuery } from '../../../hooks/usePagedQuery';
 import { callApi } from '../../../services/api/api';
-import { queryClient } from '../../../services/queryClient';
 import { showToast } from '../../../services/toast';
-import { placeKeys } from '../placeQueries';
-import { refreshCatalogue } from '../sync/syncTasks';
+import { placeKeys, refreshPlaces } from '../placeQueries';
 
 type Decision = 'approved' | 'rejected';
-
-function refreshPlaces(): Promise<void> {
-  void refreshCatalogue();
-  return queryClient.invalidateQueries({ queryKey: placeKeys.all });
-}
 
 export function useSiteProposals(): PagedQuery<SiteProposal> {
   return usePagedQuery({

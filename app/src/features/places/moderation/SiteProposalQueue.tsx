@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { PagedList } from '../../components/layout/PagedList';
-import { Pill } from '../../components/Pill';
-import { useSiteProposals, useUnverifiedSites } from './moderation/moderationQueries';
-import { ProposalCard } from './moderation/ProposalCard';
-import { openPlace } from './placeKinds';
-import { PlaceRow } from './PlaceRow';
+import { Card } from '../../../components/Card';
+import { PagedList } from '../../../components/layout/PagedList';
+import { PillFilter } from '../../../components/PillFilter';
+import { openPlace } from '../placeRoutes';
+import { PlaceRow } from '../PlaceRow';
+import { useSiteProposals, useUnverifiedSites } from './moderationQueries';
+import { ProposalCard } from './ProposalCard';
 
 const QUEUE_LISTS = ['proposals', 'unverified'] as const;
 
@@ -53,17 +52,12 @@ export function SiteProposalQueue(): ReactElement {
   const { t } = useTranslation('places');
   const [selectedList, setSelectedList] = useState<(typeof QUEUE_LISTS)[number]>('proposals');
   const header = (
-    <View role="radiogroup" aria-label={t('kinds.site')} className="flex-row flex-wrap gap-x-2">
-      {QUEUE_LISTS.map((list) => (
-        <Pill
-          key={list}
-          role="radio"
-          label={t(`queue.lists.${list}`)}
-          selected={list === selectedList}
-          onPress={() => setSelectedList(list)}
-        />
-      ))}
-    </View>
+    <PillFilter
+      label={t('kinds.site')}
+      options={QUEUE_LISTS.map((value) => ({ value, label: t(`queue.lists.${value}`) }))}
+      value={selectedList}
+      onChange={setSelectedList}
+    />
   );
   return selectedList === 'proposals' ? (
     <ProposalList header={header} />

@@ -2,17 +2,13 @@ import type { Site } from '@sumbi/core/places/site';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/ConfirmHost';
 import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
 import { routes } from '../../../config/routes';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { goBack } from '../../../lib/navigation';
 import { showErrorToast } from '../../../services/toast';
-import { useCurrentUser } from '../../../stores/sessionStore';
 import { useProposeSite } from '../editor/useProposeSite';
-import { useVerifySite } from '../moderation/moderationQueries';
 import { useIsSiteUnsynced } from '../placeQueries';
 import { openAsMember, placeRoutes } from '../placeRoutes';
 import { editPersonalPlaces } from '../sync/syncTasks';
@@ -20,40 +16,6 @@ import { editPersonalPlaces } from '../sync/syncTasks';
 interface SiteRowsProps {
   site: Site;
   hasOpenProposal: boolean;
-}
-
-/** Warns that a catalogue site is unverified, and lets a moderator confirm it. */
-export function VerificationPrompt({ site }: { site: Site }): ReactElement | null {
-  const { t } = useTranslation('places');
-  const isModerator = useCurrentUser()?.roles.includes('moderator');
-  const isOnline = useIsOnline();
-  const verification = useVerifySite(site.id);
-  if (site.isPrivate || site.verifiedAt) return null;
-
-  async function confirmSite(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('site.verify'),
-      message: t('site.verifyMessage'),
-      confirmLabel: t('site.verifyConfirm'),
-    });
-    if (isConfirmed) verification.mutate();
-  }
-
-  return (
-    <>
-      <Text variant="caption">{t('site.unverifiedHint')}</Text>
-      {isModerator && (
-        <Button
-          variant="secondary"
-          icon="check-decagram-outline"
-          label={t('site.verify')}
-          disabled={!isOnline}
-          loading={verification.isPending}
-          onPress={confirmSite}
-        />
-      )}
-    </>
-  );
 }
 
 function OpenProposalRow(): ReactElement {

@@ -19,7 +19,13 @@ export interface SampleBooking extends Partial<BookingInput> {
   /** The first and last day, counted from the resort's today. */
   dayOffsets: [number, number];
   outcome:
-    'requested' | 'confirmed' | 'change_requested' | 'checked_in' | 'completed' | 'cancelled';
+    | 'requested'
+    | 'confirmed'
+    | 'change_requested'
+    | 'checked_in'
+    | 'completed'
+    | 'cancelled'
+    | 'no_show';
   takesCourse?: boolean;
 }
 
@@ -46,6 +52,7 @@ export const SAMPLE_BOOKINGS: SampleBooking[] = [
   { guest: 'freya', dayOffsets: [0, 3], divers: 2, outcome: 'checked_in' },
   { guest: ['aoi_dives', '中村あおい', 'rescue'], dayOffsets: [0, 0], divers: 2, outcome: 'checked_in' },
   { guest: 'kenta', dayOffsets: [-2, 0], divers: 2, outcome: 'checked_in', note: '翌朝のフライトなので最終日は1本だけ。' },
+  { guest: ['oskar_n', 'Oskar Nyberg', 'advanced'], dayOffsets: [0, 1], outcome: 'no_show' },
   { guest: 'haoran', dayOffsets: [3, 5], divers: 4, outcome: 'requested', note: '想安排一次夜潜。' },
   { guest: ['hannah_cole', 'Hannah Cole', 'open_water'], dayOffsets: [9, 10], divers: 2, outcome: 'change_requested' },
   { guest: 'doyun', dayOffsets: [7, 8], divers: 10, outcome: 'confirmed' },

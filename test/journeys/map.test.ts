@@ -40,6 +40,20 @@ test('a diver filters the map, opens a pin and logs a dive at the site', async (
     .toMatchObject([{ siteId: getStarterSiteId('blue-corner') }]);
 });
 
+test('the keyboard opens a preview, and Escape returns to its pin', async ({ openDevice }) => {
+  const page = await openDevice(BLANK_PATH);
+  await openMapAt(page, { lat: 7.2, lng: 134.3, zoom: 10 });
+  const pin = getPin(page, 'Ulong Channel, Dive site');
+  const preview = page.getByRole('dialog', { name: 'Ulong Channel' });
+
+  await pin.press('Enter');
+  await expect(preview).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(preview).toBeHidden();
+  await expect(pin).toBeFocused();
+});
+
 test('Locate me moves the map to the diver and lists the nearest site first', async ({
   openDevice,
 }) => {
@@ -125,6 +139,7 @@ test('a site added to the wish list appears under that filter', async ({ server,
   });
   await getButton(page, 'Add to wish list').click();
   await page.getByRole('button', { name: 'Show on map' }).click();
+  await expect(page.getByRole('dialog', { name: 'Cod Hole' })).toBeVisible();
   await page.getByRole('checkbox', { name: 'Wish list' }).click();
 
   await expect(page.getByRole('heading', { name: '1 place worldwide' })).toBeVisible();

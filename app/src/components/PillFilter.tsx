@@ -1,9 +1,7 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useWindowLayout } from '../hooks/useWindowLayout';
 import { Pill } from './Pill';
 import type { Option } from './PillGroup';
+import { PillRow } from './PillRow';
 
 interface PillFilterProps<Value> {
   /** Read by screen readers only. */
@@ -13,21 +11,15 @@ interface PillFilterProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** A single choice in the header of a padded list. On a phone it scrolls across the gutters. */
+/** A single choice in the header of a padded list. */
 export function PillFilter<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: PillFilterProps<Value>): ReactElement {
-  // A mouse cannot swipe a row of pills sideways.
-  const wraps = useWindowLayout().hasRail;
-  const pills = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={clsx('flex-row gap-x-2', wraps ? 'flex-wrap' : 'px-4')}
-    >
+  return (
+    <PillRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Pill
           key={option.value}
@@ -37,12 +29,6 @@ export function PillFilter<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
-  );
-  if (wraps) return pills;
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mb-1">
-      {pills}
-    </ScrollView>
+    </PillRow>
   );
 }

@@ -7,6 +7,8 @@ import { getPlaceName } from './placeName';
 
 const MAX_LABELS = 30;
 const LABEL_HEIGHT_DP = 16;
+/** Separates two names, also when their letters are wider than estimated. */
+const LABEL_GAP_DP = 12;
 const PIN_SIZE_DP = 40;
 const NARROW_CHARACTER_WIDTH_DP = 6.5;
 const MIN_PLACE_LABEL_ZOOM = 9;
@@ -108,7 +110,7 @@ export function layOutMapLabels(
     const labelBox = {
       x,
       y: y + label.offsetY,
-      width: estimateTextWidth(label.text),
+      width: estimateTextWidth(label.text) + LABEL_GAP_DP,
       height: LABEL_HEIGHT_DP,
     };
     if (occupiedBoxes.some((occupied) => areOverlapping(labelBox, occupied))) continue;

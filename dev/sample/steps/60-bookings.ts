@@ -2,8 +2,8 @@ import type { ServerContext } from '@sumbi/api/server/lib/context';
 import { performAction, requestChange } from '@sumbi/api/server/services/bookings/bookingActions';
 import { createBooking, createWalkIn } from '@sumbi/api/server/services/bookings/createBooking';
 import { settleDueBookings } from '@sumbi/api/server/services/bookings/settleDueBookings';
-import { createApplication } from '@sumbi/api/server/services/resorts/applications';
 import { selectResorts } from '@sumbi/api/server/services/places/resortQueries';
+import { createApplication } from '@sumbi/api/server/services/resorts/applications';
 import { addClosedDay } from '@sumbi/api/server/services/resorts/resortSettings';
 import { listLicenses } from '@sumbi/api/server/services/training/licenses';
 import { bookingInputSchema, getStay } from '@sumbi/core/bookings/booking';
@@ -78,6 +78,9 @@ async function replayBooking(sample: SampleContext, sampleBooking: SampleBooking
     await performAction(startContext, operatorId, { id, action: 'check_in', input: {} });
   }
   if (outcome === 'completed') await settleDueBookings(shiftClock(context, endOffset + 1));
+  if (outcome === 'no_show') {
+    await performAction(startContext, operatorId, { id, action: 'no_show', input: {} });
+  }
   if (outcome === 'cancelled') {
     const weather = { reason: 'weather', note: 'The harbour is closed by a swell warning.' };
     await performAction(startContext, operatorId, { id, action: 'cancel', input: weather });

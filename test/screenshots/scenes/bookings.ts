@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import type { Scene, Translate } from '../scene';
 
 const RESORT_PATH = `/resorts/${SAMPLE_RESORT_IDS.jeju}`;
+const EMPTY_RESORT_PATH = `/resorts/${SAMPLE_RESORT_IDS.moalboal}`;
 const BOOKING_PATH = `/bookings/${SAMPLE_BOOKING_IDS.confirmed}`;
 const FORM = { viewer: 'diver', path: `${RESORT_PATH}/book` } as const;
 const DESK = { viewer: 'operator', path: `${RESORT_PATH}/desk` } as const;
@@ -58,13 +59,16 @@ export default [
   },
   { name: 'requested', viewer: 'diver', path: `/bookings/${SAMPLE_BOOKING_IDS.requested}` },
   { name: 'completed', viewer: 'diver', path: `/bookings/${SAMPLE_BOOKING_IDS.completed}` },
+  { name: 'cancelled', viewer: 'diver', path: `/bookings/${SAMPLE_BOOKING_IDS.cancelled}` },
   { name: 'change', viewer: 'diver', path: `${BOOKING_PATH}/change` },
   { name: 'form', ...FORM, prepare: selectDatesAndCourse },
   { name: 'form-sharing', ...FORM, prepare: scrollToHeading('bookings:course.title') },
   { name: 'party-sheet', ...FORM, prepare: pressButtons('bookings:party.add') },
+  { name: 'form-not-bookable', viewer: 'guest', path: `/resorts/${SAMPLE_RESORT_IDS.bomok}/book` },
   { name: 'desk', ...DESK },
   { name: 'desk-lower', ...DESK, prepare: scrollToHeading('desk:sections.awaiting') },
-  { name: 'desk-empty', viewer: 'marco', path: `/resorts/${SAMPLE_RESORT_IDS.moalboal}/desk` },
+  { name: 'desk-no-show', ...DESK, prepare: scrollToHeading('desk:sections.cancelled') },
+  { name: 'desk-empty', viewer: 'marco', path: `${EMPTY_RESORT_PATH}/desk` },
   { name: 'desk-search', ...DESK, prepare: (page) => page.getByRole('searchbox').fill('an') },
   {
     name: 'decline-sheet',
@@ -80,9 +84,11 @@ export default [
   { name: 'month-sheet', ...DESK, prepare: pressButtons('desk:month.title') },
   { name: 'weather-sheet', ...DESK, prepare: pressButtons('desk:tools', 'desk:weather.title') },
   { name: 'boat-dive', viewer: 'operator', path: `${RESORT_PATH}/boat-dive` },
+  { name: 'boat-dive-empty', viewer: 'marco', path: `${EMPTY_RESORT_PATH}/boat-dive` },
   { name: 'manage', ...MANAGE },
   { name: 'manage-lower', ...MANAGE, prepare: scrollToHeading('resorts:courses.title') },
   { name: 'course-sheet', ...MANAGE, prepare: pressButtons('resorts:courses.add') },
   { name: 'edit-page', viewer: 'operator', path: `${RESORT_PATH}/edit` },
   { name: 'apply', viewer: 'haneul', path: '/resorts/apply' },
+  { name: 'claim', viewer: 'newcomer', path: `/resorts/apply?resortId=${SAMPLE_RESORT_IDS.bomok}` },
 ] satisfies Scene[];

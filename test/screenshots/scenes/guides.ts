@@ -4,6 +4,7 @@ export default [
   { name: 'list', viewer: 'guest', path: '/guides' },
   { name: 'reader', viewer: 'diver', path: '/guides?selected=buoyancy' },
   { name: 'fallback', viewer: 'guest', path: '/guides/useful-logbook' },
+  { name: 'not-found', viewer: 'guest', path: '/guides/no-such-guide' },
   { name: 'saved-empty', viewer: 'newcomer', path: '/saved' },
   {
     name: 'saved',

@@ -67,13 +67,13 @@ export default [
     prepare: (page) => page.getByRole('searchbox').fill('atlantis'),
   },
   {
-    name: 'map-site-sheet',
+    name: 'map-site-preview',
     viewer: 'diver',
     path: '/map',
     prepare: selectOnlyMatch('blue corner'),
   },
   {
-    name: 'map-resort-sheet',
+    name: 'map-resort-preview',
     viewer: 'diver',
     path: '/map',
     prepare: selectOnlyMatch('tangerine'),
@@ -108,6 +108,16 @@ export default [
     viewer: 'guest',
     path: `/places/posts?view=photos&siteId=${getStarterSiteId('munseom')}`,
   },
+  {
+    name: 'site-all-reviews',
+    viewer: 'guest',
+    path: `/places/posts?view=reviews&siteId=${getStarterSiteId('munseom')}`,
+  },
+  {
+    name: 'site-photos-empty',
+    viewer: 'guest',
+    path: `/places/posts?view=photos&siteId=${getStarterSiteId('biyangdo')}`,
+  },
   { name: 'site-new', viewer: 'newcomer', path: '/sites/new' },
   {
     name: 'site-position-picker',
@@ -124,10 +134,4 @@ export default [
     prepare: scrollToHeading('places:resort.courses'),
   },
   { name: 'resort-directory-entry', viewer: 'guest', path: `/resorts/${SAMPLE_RESORT_IDS.bomok}` },
-  {
-    name: 'site-proposals',
-    viewer: 'moderator',
-    path: '/moderation',
-    prepare: (page, t) => page.getByRole('tab', { name: t('moderation:tabs.sites') }).click(),
-  },
 ] satisfies Scene[];

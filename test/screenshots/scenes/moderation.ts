@@ -1,3 +1,4 @@
+import { moderationEndpoints } from '@sumbi/core/moderation/endpoints';
 import type { Scene } from '../scene';
 
 function createTabScene(tab: string): Scene {
@@ -11,6 +12,20 @@ function createTabScene(tab: string): Scene {
 
 export default [
   ...['reports', 'sites', 'resorts', 'history'].map(createTabScene),
+  {
+    name: 'reports-empty',
+    viewer: 'moderator',
+    path: '/moderation',
+    async prepare(page) {
+      // All moderators share one queue, which the sample content fills.
+      await page.route(
+        (url) => url.pathname.endsWith(moderationEndpoints.listReportCases.path),
+        (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
+      );
+      await page.reload();
+    },
+  },
+  { name: 'not-moderator', viewer: 'newcomer', path: '/moderation' },
   {
     name: 'report-sheet',
     viewer: 'diver',

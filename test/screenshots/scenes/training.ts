@@ -1,3 +1,4 @@
+import { trainingEndpoints } from '@sumbi/core/training/endpoints';
 import type { Scene } from '../scene';
 
 export default [
@@ -10,6 +11,15 @@ export default [
     prepare: (page) => page.getByRole('button', { name: 'Rescue Diver' }).click(),
   },
   { name: 'license-form', viewer: 'diver', path: '/licenses/new' },
+  {
+    name: 'license-edit',
+    viewer: 'diver',
+    async path({ members }) {
+      const { items } = await members.diver.call(trainingEndpoints.listLicenses, {});
+      return `/licenses/${items[0]?.id}/edit`;
+    },
+  },
+  { name: 'courses-empty', viewer: 'newcomer', path: '/training?tab=courses' },
   { name: 'courses', viewer: 'diver', path: '/training?tab=courses' },
   {
     name: 'students',

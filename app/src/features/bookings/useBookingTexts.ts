@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
 import { joinFacts } from '../../lib/joinFacts';
+import { formatRangeParts } from './formatRangeParts';
 
 export interface BookingTexts {
   getGuestName(booking: Booking): string;
@@ -29,17 +30,13 @@ export function useBookingTexts(): BookingTexts {
   const { formatDate } = useFormatters();
   const locale = useLocale();
 
-  function formatDateRangeParts({ startDate, endDate }: DateRange): string[] {
-    if (startDate === endDate) return [formatDate(startDate, 'weekday')];
-    // The language decides which end of a range within one year carries the year.
-    const shortStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'monthDay' : 'medium';
-    return locale === 'en'
-      ? [`${formatDate(startDate, shortStyle)} –`, formatDate(endDate)]
-      : [`${formatDate(startDate)} –`, formatDate(endDate, shortStyle)];
+  function formatDateRangeParts(range: DateRange): string[] {
+    const isOneDay = range.startDate === range.endDate;
+    return isOneDay ? [formatDate(range.startDate, 'weekday')] : formatRangeParts(range, locale);
   }
 
   function formatDateRange(range: DateRange): string {
-    return formatDateRangeParts(range).join(' ');
+    return formatDateRangeParts(range).join('');
   }
 
   return {

@@ -18,6 +18,7 @@ import { DateTimeField } from '../../components/fields/DateTimeField';
 import { FormNumberField } from '../../components/fields/FormNumberField';
 import { FormTextField } from '../../components/fields/FormTextField';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { EmptyState } from '../../components/states/EmptyState';
 import { Text } from '../../components/Text';
 import { routes } from '../../config/routes';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -122,6 +123,20 @@ export function BoatDiveForm({ board }: { board: Board }): ReactElement {
     onSettled: refreshBookings,
   });
   const submitForm = form.handleSubmit((values) => creation.mutate(values), reportInvalidInput);
+  if (bookings.length === 0) {
+    return (
+      <EmptyState
+        icon="ferry"
+        title={t('boatDive.noMembers')}
+        hint={t('boatDive.hint')}
+        action={{
+          label: t('boatDive.openDesk'),
+          onPress: () => goBack(routes.resortDesk(resortId)),
+        }}
+      />
+    );
+  }
+
   const submitButton = (
     <Button
       label={t('boatDive.submit')}

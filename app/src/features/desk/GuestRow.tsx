@@ -59,11 +59,7 @@ function GuestFacts({ booking, isExpanded }: GuestRowProps): ReactElement {
   ]);
   const extraFacts = booking.reason
     ? formatReason(booking.reason, booking.reasonNote)
-    : joinFacts([
-        course?.name,
-        renterCount > 0 && t('desk:rentalsFor', { divers: renterCount }),
-        note,
-      ]);
+    : joinFacts([course?.name, renterCount > 0 && t('desk:rentalsFor', { divers: renterCount })]);
   return (
     <View className="flex-1">
       <Text variant="strong" numberOfLines={2}>
@@ -71,8 +67,13 @@ function GuestFacts({ booking, isExpanded }: GuestRowProps): ReactElement {
       </Text>
       <Text variant="caption">{mainFacts}</Text>
       {extraFacts ? (
-        <Text variant="caption" color="title" numberOfLines={isExpanded ? 3 : 1}>
+        <Text variant="caption" color="title">
           {extraFacts}
+        </Text>
+      ) : null}
+      {note && !booking.reason ? (
+        <Text variant="caption" color="title" numberOfLines={2}>
+          {note}
         </Text>
       ) : null}
     </View>

@@ -50,9 +50,11 @@ export function GuestSection({
       <View className="flex-row items-center gap-2.5 px-4 py-3">
         <IconTile {...SECTION_STYLES[name]} size={32} />
         <SectionTitle title={t(`sections.${name}`)} className="flex-1" />
-        <Text variant="label" color="muted">
-          {t('bookings:diverCount', { count: countDivers(bookings) })}
-        </Text>
+        {bookings.length > 0 && (
+          <Text variant="label" color="muted">
+            {t('bookings:diverCount', { count: countDivers(bookings) })}
+          </Text>
+        )}
       </View>
       {hint ? (
         <Text variant="caption" className="px-4 pb-3">

@@ -7,6 +7,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { confirmDiscard } from '../../components/confirmDiscard';
 import { FormTextField } from '../../components/fields/FormTextField';
@@ -14,6 +15,7 @@ import { Sheet } from '../../components/Sheet';
 import { EmptyState } from '../../components/states/EmptyState';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { joinFacts } from '../../lib/joinFacts';
 import { callApi } from '../../services/api/api';
@@ -33,6 +35,7 @@ function listDefaultIds(bookings: Booking[], date: string): string[] {
 
 export function WeatherSheet({ board, onClose }: WeatherSheetProps): ReactElement {
   const { t } = useTranslation(['desk', 'bookings']);
+  const { formatDate } = useFormatters();
   const { resortId: id, date } = board;
   const bookings = listDayBookings(board).filter(findWeatherAction);
   const [closesDay, setClosesDay] = useState(false);
@@ -88,7 +91,10 @@ export function WeatherSheet({ board, onClose }: WeatherSheetProps): ReactElemen
   );
   return (
     <Sheet visible title={t('weather.title')} onClose={requestClose} footer={submitButton}>
-      <Text>{t('weather.hint')}</Text>
+      <View>
+        <Text variant="strong">{formatDate(date, 'weekday')}</Text>
+        <Text variant="caption">{t('weather.hint')}</Text>
+      </View>
       <FormTextField
         control={control}
         name="note"

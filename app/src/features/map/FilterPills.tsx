@@ -3,6 +3,7 @@ import { DIFFICULTIES, PLACE_KINDS } from '@sumbi/core/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/Pill';
+import { PillRow } from '../../components/PillRow';
 import { toggleItem } from '../../lib/toggleItem';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { PLACE_KIND_STYLES } from '../places/placeKinds';
@@ -14,7 +15,6 @@ interface FilterPillsProps {
   onChange(filter: PlaceFilter): void;
 }
 
-/** The pills of the map's filters, for a row that the parent lays out. */
 export function FilterPills({ filter, onChange }: FilterPillsProps): ReactElement {
   const { t } = useTranslation(['map', 'places']);
   const isMember = useCurrentUser() !== null;
@@ -32,7 +32,7 @@ export function FilterPills({ filter, onChange }: FilterPillsProps): ReactElemen
   }
 
   return (
-    <>
+    <PillRow>
       {PLACE_KINDS.map((kind) => (
         <Pill
           key={kind}
@@ -57,6 +57,6 @@ export function FilterPills({ filter, onChange }: FilterPillsProps): ReactElemen
             {...getToggleProps('lists', list)}
           />
         ))}
-    </>
+    </PillRow>
   );
 }

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SearchField } from '../../components/fields/SearchField';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -43,18 +43,10 @@ export function ListOverlay({
         label={t('nameFilter')}
         value={filter.query}
         onChange={changeQuery}
-        className="mx-3"
+        className="mx-4"
       />
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View className="flex-row gap-2 px-3 pt-1">
-            <FilterPills filter={filter} onChange={setFilter} />
-          </View>
-        </ScrollView>
+      <View pointerEvents="box-none" className="px-4 py-1">
+        <FilterPills filter={filter} onChange={setFilter} />
       </View>
       {isOpen && isFilterApplied && <MapItemList {...listProps} />}
     </View>

@@ -9,18 +9,18 @@ import { FilterPills } from './FilterPills';
 import { MapItemList, type MapItemListProps } from './MapItemList';
 import { SourceCredits } from './MapLegend';
 
+interface ListPaneProps extends MapItemListProps {
+  hasMap: boolean;
+  preview?: ReactElement;
+}
+
 /** The filters and the list as a column beside the map, or as the whole screen without one. */
-export function ListPane({
-  hasMap,
-  ...listProps
-}: MapItemListProps & { hasMap: boolean }): ReactElement {
+export function ListPane({ hasMap, preview, ...listProps }: ListPaneProps): ReactElement {
   const { t } = useTranslation(['map', 'places']);
   const { filter, setFilter } = listProps.explorer;
   const header = (
     <View className="gap-1 px-4">
-      <View className="flex-row flex-wrap gap-x-2">
-        <FilterPills filter={filter} onChange={setFilter} />
-      </View>
+      <FilterPills filter={filter} onChange={setFilter} />
       {!hasMap && (
         <>
           <Notice
@@ -44,6 +44,7 @@ export function ListPane({
         />
       </TabBarRow>
       <MapItemList {...listProps} header={header} />
+      {preview && <View className="shrink p-2">{preview}</View>}
     </View>
   );
 }

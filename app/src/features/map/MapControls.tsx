@@ -2,16 +2,15 @@ import { clampZoom, MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@sumbi/core/place
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../hooks/useTheme';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { locateUser, useUserPositionStore } from '../places/userPosition';
 import { getCameraAt } from './cameraStore';
 
 const GROUP_CLASSES = 'overflow-hidden rounded-2xl border border-border bg-card';
-/** In a lower window, a single column of buttons would reach the filters. */
-const MIN_STACKED_WINDOW_HEIGHT = 560;
 
 interface MapButtonProps {
   icon: IconName;
@@ -61,7 +60,7 @@ interface MapControlsProps {
 export function MapControls({ camera, onCameraChange, children }: MapControlsProps): ReactElement {
   const { t } = useTranslation('map');
   const isLocating = useUserPositionStore((state) => state.isLocating);
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_WINDOW_HEIGHT;
+  const { isShort } = useWindowLayout();
 
   function changeZoom(step: number): void {
     onCameraChange({ ...camera, zoom: clampZoom(camera.zoom + step) });
@@ -74,7 +73,7 @@ export function MapControls({ camera, onCameraChange, children }: MapControlsPro
   }
 
   return (
-    <View pointerEvents="box-none" className={clsx('items-end gap-2', !isStacked && 'flex-row')}>
+    <View pointerEvents="box-none" className={clsx('items-end gap-2', isShort && 'flex-row')}>
       <View className={GROUP_CLASSES}>
         <MapButton
           icon="plus"

@@ -24,6 +24,7 @@ import {
 import { usePlaceSync } from '../places/usePlaceSync';
 import { setMapCamera, useMapCamera } from './cameraStore';
 import { MapExplorerView } from './MapExplorerView';
+import { closePreview } from './preview/previewStore';
 
 jest.mock('react-native-maps', () => require('../../../../test/phone/mapsDouble'));
 jest.mock('expo-router', () => ({
@@ -78,6 +79,7 @@ function panToDateLine() {
 }
 
 beforeEach(() => {
+  closePreview();
   animateToRegion.mockClear();
   Constants.expoConfig.extra.hasAndroidMapKey = true;
   stubEndpoint(placeEndpoints.getPersonalPlaces, () => ({ privateSites: [], wishListIds: [] }));
@@ -89,11 +91,23 @@ beforeEach(() => {
   }));
 });
 
-test('a pin opens a sheet that leads to the site', async () => {
+test('a pin opens a preview that leads to the site', async () => {
   await renderMap();
   fireEvent.press(screen.getByLabelText('Home Reef, Dive site'));
   fireEvent.press(await screen.findByText('View details'));
   expect(router.push).toHaveBeenCalledWith(`/sites/${HOME_REEF.id}`);
+});
+
+test('another pin replaces an open preview', async () => {
+  await renderMap();
+  panToDateLine();
+  fireEvent.press(screen.getByLabelText('West Wall, Dive site'));
+  expect(await screen.findByText('West Wall')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByLabelText('East Lodge, Resort'));
+
+  expect(await screen.findByText('East Lodge')).toBeOnTheScreen();
+  expect(screen.queryByText('West Wall')).toBeNull();
 });
 
 test('a region across the 180th meridian shows the pins on both sides', async () => {
@@ -216,6 +230,7 @@ describe('a private site saved offline before the session expired', () => {
     };
     await act(() => editPersonalPlaces({ type: 'putSite', siteId: randomUUID(), fields }));
     expect(listPinNames()).toContain('Secret, Dive site');
+    fireEvent.press(screen.getByLabelText('Secret, Dive site'));
     await act(() => clearSession('expired'));
 
     act(() => onlineManager.setOnline(true));
@@ -234,6 +249,7 @@ describe('a private site saved offline before the session expired', () => {
   test('is neither shown to nor sent by another account', async () => {
     expect(await signInAfterOfflineSave(buildUser(), buildUser())).not.toHaveBeenCalled();
     expect(listPinNames()).toEqual(['Home Reef, Dive site']);
+    expect(screen.queryByText('Secret')).toBeNull();
   });
 });
 

@@ -2,45 +2,57 @@ import type { MapCamera } from '@sumbi/core/places/camera';
 import { getFocusCamera } from '@sumbi/core/places/clustering';
 import type { MapItem } from '@sumbi/core/places/mapItems';
 import { clsx } from 'clsx';
-import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { useCurrentUser } from '../../stores/sessionStore';
 import { PLACE_ZOOM, setMapCamera } from './cameraStore';
 import { isMapAvailable } from './canvas/mapAvailability';
 import { ClusteredMap } from './ClusteredMap';
 import { ListOverlay, ListToggleBar } from './ListOverlay';
 import { ListPane } from './ListPane';
-import { MapButton, MapControls } from './MapControls';
-import { MapLegend } from './MapLegend';
-import { SelectionSheet } from './SelectionSheet';
+import { MapOverlay } from './MapOverlay';
 import { useMapExplorer } from './useMapExplorer';
+import { useMapSelection } from './useMapSelection';
 import { useMapSize } from './useMapSize';
 
 /** The map with its filters and its list, which is beside it on a wide window and over it otherwise. */
 export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement {
-  const { t } = useTranslation('map');
-  const isMember = useCurrentUser() !== null;
   const hasMap = isMapAvailable();
-  const hasListPane = useWindowLayout().isSplit || !hasMap;
+  const { isSplit, isShort } = useWindowLayout();
+  const hasListPane = isSplit || !hasMap;
+  const isPreviewInPane = !hasMap || (isSplit && isShort);
   const [size, measureSize] = useMapSize();
   const explorer = useMapExplorer(camera, size);
   const { index } = explorer.listing;
-  const [selectedItems, setSelectedItems] = useState<MapItem[]>([]);
+  const { selectedItemId, selectItems, preview, sheet } = useMapSelection();
   const [isListOpen, setIsListOpen] = useState(false);
   const isMapCovered = isListOpen && !hasListPane;
+
+  // Beside the list, the map moves to the matches when typing pauses.
+  const debouncedIndex = useDebouncedValue(index);
+  const revealListing = useEffectEvent(explorer.revealListing);
+  useEffect(() => {
+    if (isSplit) revealListing();
+  }, [isSplit, debouncedIndex]);
 
   const selectListedItem = useCallback(
     (item: MapItem) => {
       Keyboard.dismiss();
       setIsListOpen(false);
-      setSelectedItems([item]);
+      selectItems([item]);
       if (hasMap)
         setMapCamera(getFocusCamera(item, index.items, Math.max(camera.zoom, PLACE_ZOOM)));
     },
-    [hasMap, index, camera.zoom],
+    [hasMap, index, camera.zoom, selectItems],
   );
+
+  /** Centres the pin, so that its preview does not cover it. */
+  function selectPinItems(items: MapItem[]): void {
+    const [item] = items;
+    selectItems(items);
+    if (item) setMapCamera({ ...camera, lat: item.lat, lng: item.lng });
+  }
 
   function toggleList(): void {
     setIsListOpen(!isListOpen);
@@ -50,7 +62,9 @@ export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement
   const listProps = { explorer, mapCenter: camera, onSelect: selectListedItem };
   return (
     <View className="flex-1 flex-row">
-      {hasListPane && <ListPane {...listProps} hasMap={hasMap} />}
+      {hasListPane && (
+        <ListPane {...listProps} hasMap={hasMap} preview={isPreviewInPane ? preview : undefined} />
+      )}
       {hasMap && (
         <View className="flex-1">
           <View
@@ -70,28 +84,16 @@ export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement
                   index={index}
                   camera={camera}
                   size={size}
-                  selectedItemId={selectedItems[0]?.id}
+                  selectedItemId={selectedItemId}
                   onCameraChange={setMapCamera}
-                  onSelect={setSelectedItems}
+                  onSelect={selectPinItems}
                 />
               )}
-              {/* On a phone, the map provider's logo and legal link must stay visible below. */}
-              <View
-                pointerEvents="box-none"
-                className="absolute inset-x-3 bottom-9 flex-row items-end justify-between gap-3 web:bottom-3"
-              >
-                <MapLegend showsDives={explorer.showsDives} />
-                <MapControls camera={camera} onCameraChange={setMapCamera}>
-                  {isMember && (
-                    <MapButton
-                      icon="diving-scuba"
-                      label={t('kinds.dives')}
-                      isOn={explorer.showsDives}
-                      onPress={explorer.toggleDives}
-                    />
-                  )}
-                </MapControls>
-              </View>
+              <MapOverlay
+                camera={camera}
+                explorer={explorer}
+                preview={isPreviewInPane ? undefined : preview}
+              />
             </View>
           </View>
           {!hasListPane && (
@@ -99,7 +101,7 @@ export function MapExplorerView({ camera }: { camera: MapCamera }): ReactElement
           )}
         </View>
       )}
-      <SelectionSheet items={selectedItems} onChange={setSelectedItems} />
+      {sheet}
     </View>
   );
 }

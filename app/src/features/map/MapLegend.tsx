@@ -25,7 +25,7 @@ export function MapLegend({ showsDives }: { showsDives: boolean }): ReactElement
   const { t } = useTranslation('map');
   const kinds = showsDives ? ([...PLACE_KINDS, 'dives'] as const) : PLACE_KINDS;
   return (
-    <View className="shrink gap-0.5 rounded-2xl border border-border bg-card px-2.5 py-1.5">
+    <View className="max-w-full gap-0.5 rounded-2xl border border-border bg-card px-2.5 py-1.5">
       <View className="flex-row flex-wrap gap-x-2.5">
         {kinds.map((kind) => (
           <View key={kind} className="flex-row items-center gap-1">

@@ -1,13 +1,9 @@
 import type { MapCamera } from '@sumbi/core/places/camera';
-import { getFocusCamera } from '@sumbi/core/places/clustering';
 import { DEFAULT_CAMERAS } from '@sumbi/core/places/defaultCamera';
 import type { Position } from '@sumbi/core/places/distance';
-import type { PlaceSummary } from '@sumbi/core/places/place';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { routes } from '../../config/routes';
 import { useLocale } from '../../hooks/useLocale';
-import { openTab } from '../../lib/navigation';
 import { createStoredValue } from '../../services/storage/storedValue';
 
 /** Shows about 50 km on a phone: a place and the coast around it. */
@@ -48,10 +44,4 @@ export function useMapCamera(): MapCamera | null {
 /** Returns a camera on `position` that is at least as close as PLACE_ZOOM and `currentZoom`. */
 export function getCameraAt({ lat, lng }: Position, currentZoom = 0): MapCamera {
   return { lat, lng, zoom: Math.max(currentZoom, PLACE_ZOOM) };
-}
-
-/** Opens the Map tab on `place`, close enough to tell it from the other `places`. */
-export function showOnMap(place: PlaceSummary, places: readonly PlaceSummary[]): void {
-  setMapCamera(getFocusCamera(place, places, PLACE_ZOOM));
-  openTab(routes.map);
 }

@@ -12,6 +12,7 @@ import { countItems, createQuadtree, type QuadtreeNode } from '@sumbi/core/place
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../services/toast';
+import { useActiveLogbook } from '../logbook/useLogbook';
 import { PLACE_ZOOM, setMapCamera } from './cameraStore';
 import { useDiveGroups, useMapIndex, type MapIndexState } from './useMapIndex';
 
@@ -40,6 +41,7 @@ export function useMapExplorer(camera: MapCamera, size: MapSize | null): MapExpl
   const [showsDives, setShowsDives] = useState(false);
   // Typing and pills respond first, and the pins follow.
   const appliedFilter = useDeferredValue(filter);
+  const logbook = useActiveLogbook();
   const diveGroups = useDiveGroups();
   const { index, isPending } = useMapIndex(appliedFilter, showsDives ? diveGroups : null);
 
@@ -67,9 +69,10 @@ export function useMapExplorer(camera: MapCamera, size: MapSize | null): MapExpl
   function toggleDives(): void {
     setShowsDives(!showsDives);
     if (showsDives) return;
-    // The layer turns on without dives too, because a new device may still be downloading them.
-    if (diveGroups.length === 0) showToast(t('noDives'));
-    else revealItems(createQuadtree(diveGroups));
+    // A new device may still be downloading its dives.
+    const isLogComplete = logbook?.sync.status.getState().hasSucceeded;
+    if (diveGroups.length > 0) revealItems(createQuadtree(diveGroups));
+    else if (isLogComplete) showToast(t('noDives'));
   }
 
   function revealListing(): void {

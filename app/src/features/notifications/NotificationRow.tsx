@@ -1,6 +1,9 @@
 import type { NotificationCategory } from '@sumbi/core/accounts/user';
 import type { Notification } from '@sumbi/core/notifications/endpoints';
-import { NOTIFICATION_KIND_CATEGORIES } from '@sumbi/core/notifications/kinds';
+import {
+  NOTIFICATION_KIND_CATEGORIES,
+  type NotificationKind,
+} from '@sumbi/core/notifications/kinds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +19,12 @@ import { openNotification } from './openNotification';
 
 const AVATAR_SIZE = 44;
 
-const CATEGORY_TILES: Record<NotificationCategory | 'system', { icon: IconName; tone: Tone }> = {
+interface Tile {
+  icon: IconName;
+  tone: Tone;
+}
+
+const CATEGORY_TILES: Record<NotificationCategory | 'system', Tile> = {
   likes: { icon: 'heart', tone: 'danger' },
   comments: { icon: 'comment', tone: 'accent' },
   follows: { icon: 'account-plus', tone: 'success' },
@@ -26,8 +34,18 @@ const CATEGORY_TILES: Record<NotificationCategory | 'system', { icon: IconName; 
   system: { icon: 'shield-check-outline', tone: 'accent' },
 };
 
+/** The kinds that their category's tile would misrepresent. */
+const KIND_TILES: Partial<Record<NotificationKind, Tile>> = {
+  booking_requested: { icon: 'calendar-clock-outline', tone: 'warning' },
+  booking_declined: { icon: 'calendar-remove-outline', tone: 'danger' },
+  booking_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
+  enrollment_updated: { icon: 'school-outline', tone: 'accent' },
+  license_verified: { icon: 'card-account-details-outline', tone: 'success' },
+};
+
 function NotificationIcon({ notification }: { notification: Notification }): ReactElement {
-  const tile = CATEGORY_TILES[NOTIFICATION_KIND_CATEGORIES[notification.kind] ?? 'system'];
+  const { kind } = notification;
+  const tile = KIND_TILES[kind] ?? CATEGORY_TILES[NOTIFICATION_KIND_CATEGORIES[kind] ?? 'system'];
   if (!notification.actor) return <IconTile {...tile} size={AVATAR_SIZE} />;
   return (
     <View>

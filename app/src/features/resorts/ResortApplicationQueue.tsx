@@ -48,7 +48,7 @@ function ApplicationCard({ application, onDecide }: ApplicationCardProps): React
         </Text>
         <View className="flex-row gap-2">
           <Button
-            variant="secondary"
+            variant="danger"
             label={t('queue.reject')}
             disabled={!isOnline}
             onPress={() => onDecide({ application, decision: 'rejected' })}

@@ -104,6 +104,7 @@ export const bookings = {
     noMatchHint: 'Choose another status above.',
     placeholderTitle: 'Choose a booking',
     placeholderHint: 'Its details and history open here.',
+    newBooking: 'New booking',
   },
   calendar: {
     previousMonth: 'Previous month',

@@ -74,7 +74,7 @@ export const desk = {
     open: 'Walk-in',
     title: 'Check in a walk-in',
     name: 'Guest’s name',
-    days: 'Days from today',
+    days: 'Days of diving',
     notePlaceholder: 'Phone, emergency contact…',
   },
   weather: {
@@ -102,6 +102,8 @@ export const desk = {
     conditionsHint: 'All optional. Each diver can change these in their own log.',
     guests: 'Members on the boat',
     submit: 'Offer to guests',
+    noMembers: 'No member has checked in',
+    openDesk: 'Open the front desk',
   },
   showAll: 'Show all {{total}}',
 };

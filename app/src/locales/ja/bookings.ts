@@ -92,7 +92,7 @@ export const bookings: Translation<typeof english> = {
   },
   list: {
     tabs: {
-      incoming: '受付した予約',
+      incoming: '受付一覧',
       own: '自分の予約',
     },
     filter: '予約の状態',
@@ -105,6 +105,7 @@ export const bookings: Translation<typeof english> = {
     noMatchHint: '上でほかの状態を選んでください。',
     placeholderTitle: '予約を選んでください',
     placeholderHint: '詳細と履歴がここに表示されます。',
+    newBooking: '新しい予約',
   },
   calendar: {
     previousMonth: '前の月',
@@ -128,7 +129,7 @@ export const bookings: Translation<typeof english> = {
   },
   party: {
     title: '参加者',
-    divers: 'ダイバーの人数',
+    divers: '人数',
     add: '名前とレンタルを追加',
     hint: '任意です。同行者のアカウントは不要です。',
     remove: '{{name}}を削除',

@@ -77,7 +77,7 @@ export const desk: Translation<typeof english> = {
     open: '当日受付',
     title: '当日ゲストのチェックイン',
     name: 'ゲストの名前',
-    days: '今日からの日数',
+    days: '利用日数',
     notePlaceholder: '電話番号、緊急連絡先など',
   },
   weather: {
@@ -102,6 +102,8 @@ export const desk: Translation<typeof english> = {
     conditionsHint: 'すべて任意です。各ダイバーが自分のログで変更できます。',
     guests: '乗船したメンバー',
     submit: 'ゲストに送る',
+    noMembers: 'チェックイン済みのメンバーがいません',
+    openDesk: 'フロントデスクを開く',
   },
   showAll: '{{total}}件すべて表示',
 };

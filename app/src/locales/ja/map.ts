@@ -2,7 +2,7 @@ import type { map as english } from '../en/map';
 import type { Translation } from '../translation';
 
 export const map: Translation<typeof english> = {
-  canvas: 'ポイントとリゾートの地図',
+  canvas: 'ポイントとリゾートのマップ',
   kinds: {
     site: 'ポイント',
     resort: 'リゾート',
@@ -20,16 +20,16 @@ export const map: Translation<typeof english> = {
   zoomIn: '拡大',
   zoomOut: '縮小',
   noDives: 'ポイントかGPS位置を付けてログを残すと、ここに表示されます。',
-  unavailable: 'このバージョンのアプリでは地図を表示できません。',
+  unavailable: 'このバージョンのアプリではマップを表示できません。',
   list: {
     inView_other: 'この範囲に{{total}}か所',
     matches_other: '世界で{{total}}か所',
     notLoaded: '場所はまだ読み込まれていません',
     fromMe: '現在地から',
-    fromCenter: '地図の中心から',
-    showMap: '地図を表示',
+    fromCenter: 'マップの中心から',
+    showMap: 'マップを表示',
     emptyTitle: '場所が見つかりません',
-    emptyHint: '地図を縮小するか動かしてみてください。',
+    emptyHint: 'マップを縮小するか動かしてみてください。',
     filteredHint: '別の名前にするか、条件を減らしてみてください。',
     clearFilters: '条件をクリア',
   },
@@ -41,7 +41,7 @@ export const map: Translation<typeof english> = {
   },
   positionPicker: {
     title: '位置を選ぶ',
-    hint: '地図を動かして印に合わせます。',
+    hint: 'マップを動かして印に合わせます。',
     confirm: 'この位置にする',
   },
 };

@@ -27,7 +27,7 @@ export const bookings: Translation<typeof english> = {
   validation: {
     end_before_start: '종료일은 시작일보다 빠를 수 없어요.',
     stay_too_long: '최대 90일까지 예약할 수 있어요.',
-    party_exceeds_divers: '다이버 수보다 일행이 많아요.',
+    party_exceeds_divers: '예약 인원보다 일행이 많아요.',
     invalid_time_zone: 'Asia/Seoul 같은 시간대 이름을 입력해 주세요.',
   },
   signInHint: '다이빙 리조트를 예약하고 체크인 패스를 여기에 보관하세요.',
@@ -69,12 +69,12 @@ export const bookings: Translation<typeof english> = {
     decline_change: '거절',
   },
   results: {
-    confirm: '{{name}} 님의 예약을 확정했어요',
+    confirm: '{{name}}님의 예약을 확정했어요',
     decline: '요청을 거절했어요',
     cancel: '예약을 취소했어요',
-    check_in: '{{name}} 님 체크인 완료',
-    undo_check_in: '{{name}} 님의 체크인을 되돌렸어요',
-    no_show: '{{name}} 님을 노쇼로 처리했어요',
+    check_in: '{{name}}님 체크인 완료',
+    undo_check_in: '{{name}}님의 체크인을 되돌렸어요',
+    no_show: '{{name}}님을 노쇼로 처리했어요',
     undo_no_show: '{{name}}님의 예약을 복구했어요',
     withdraw_change: '변경 요청을 철회했어요',
     accept_change: '변경 요청을 수락했어요',
@@ -104,6 +104,7 @@ export const bookings: Translation<typeof english> = {
     noMatchHint: '위에서 다른 상태를 선택해 보세요.',
     placeholderTitle: '예약을 선택하세요',
     placeholderHint: '상세 정보와 내역이 여기에 표시돼요.',
+    newBooking: '새 예약',
   },
   calendar: {
     previousMonth: '이전 달',
@@ -126,7 +127,7 @@ export const bookings: Translation<typeof english> = {
   },
   party: {
     title: '일행',
-    divers: '다이버 수',
+    divers: '인원',
     add: '이름·렌탈 추가',
     hint: '선택 사항이에요. 일행은 계정이 없어도 돼요.',
     remove: '{{name}} 삭제',

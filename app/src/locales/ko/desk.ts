@@ -9,7 +9,7 @@ export const desk: Translation<typeof english> = {
   nextDay: '다음 날',
   tools: '데스크 도구',
   openBooking: '예약 보기',
-  guestOptions: '{{name}} 님 메뉴',
+  guestOptions: '{{name}}님 메뉴',
   rentalsFor: '렌탈 {{divers}}명',
   selectAll: '전체 선택',
   lastUpdated: '{{time}} 기준 현황이에요.',
@@ -77,7 +77,7 @@ export const desk: Translation<typeof english> = {
     open: '현장 접수',
     title: '현장 손님 체크인',
     name: '손님 이름',
-    days: '오늘부터 이용 일수',
+    days: '이용 일수',
     notePlaceholder: '전화번호, 비상 연락처 등',
   },
   weather: {
@@ -102,6 +102,8 @@ export const desk: Translation<typeof english> = {
     conditionsHint: '모두 선택 사항이에요. 다이버가 자기 로그에서 수정할 수 있어요.',
     guests: '승선한 회원',
     submit: '손님에게 보내기',
+    noMembers: '체크인한 회원이 없어요',
+    openDesk: '프런트 데스크 열기',
   },
   showAll: '{{total}}건 모두 보기',
 };

@@ -31,7 +31,7 @@ export const messages: Translation<typeof english> = {
   thread: {
     emptyTitle: '인사를 건네 보세요',
     emptyHint: '여기서 나눈 메시지와 사진은 두 사람에게만 보여요.',
-    emptyBookingHint: '예약한 손님과 리조트 스태프가 이 대화를 볼 수 있어요.',
+    emptyBookingHint: '예약한 손님과 리조트 직원이 이 대화를 볼 수 있어요.',
     loadEarlier: '이전 메시지 보기',
     openPhoto: '사진 열기',
     sending: '보내는 중…',

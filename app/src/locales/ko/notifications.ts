@@ -44,6 +44,6 @@ export const notifications: Translation<typeof english> = {
     site_proposal_rejected: '{{subject}} 제안이 반영되지 않았어요.',
     resort_application_approved: '신청이 승인됐어요. 이제 {{subject}} 운영을 시작할 수 있어요.',
     resort_application_rejected: '{{subject}} 신청이 승인되지 않았어요.',
-    resort_staff_added: '{{subject}} 스태프로 추가됐어요.',
+    resort_staff_added: '{{subject}} 직원으로 추가됐어요.',
   },
 };

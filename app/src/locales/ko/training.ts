@@ -13,7 +13,7 @@ export const training: Translation<typeof english> = {
     add: '자격증 추가',
     edit: '자격증 수정',
     emptyTitle: '등록한 자격증이 없어요',
-    emptyHint: '자격증을 보관해 두면 신호가 없어도 다이빙 센터에서 바로 보여 줄 수 있어요.',
+    emptyHint: '자격증을 보관해 두면 신호가 없어도 리조트에서 바로 보여 줄 수 있어요.',
     agency: '교육 단체',
     level: '등급',
     levelExample: '예: 어드밴스드 오픈워터',

@@ -104,6 +104,7 @@ export const bookings: Translation<typeof english> = {
     noMatchHint: '请在上方选择其他状态。',
     placeholderTitle: '请选择一个预订',
     placeholderHint: '详情和记录会显示在这里。',
+    newBooking: '新建预订',
   },
   calendar: {
     previousMonth: '上个月',
@@ -126,7 +127,7 @@ export const bookings: Translation<typeof english> = {
   },
   party: {
     title: '同行人员',
-    divers: '潜水员人数',
+    divers: '人数',
     add: '添加姓名和租借装备',
     hint: '选填。同行人员无需注册账号。',
     remove: '移除{{name}}',
@@ -137,7 +138,7 @@ export const bookings: Translation<typeof english> = {
   },
   course: {
     title: '课程',
-    none: '不上课，只潜水',
+    none: '不上课，仅休闲潜（FD）',
     total: '课程总价',
   },
   sharing: {

@@ -77,7 +77,7 @@ export const desk: Translation<typeof english> = {
     open: '现场登记',
     title: '为现场客人签到',
     name: '客人姓名',
-    days: '自今天起的天数',
+    days: '潜水天数',
     notePlaceholder: '电话、紧急联系人等',
   },
   weather: {
@@ -102,6 +102,8 @@ export const desk: Translation<typeof english> = {
     conditionsHint: '均为选填。每位潜水员都可在自己的日志中修改。',
     guests: '随船会员',
     submit: '发送给客人',
+    noMembers: '还没有会员签到',
+    openDesk: '打开前台',
   },
   showAll: '查看全部 {{total}} 条',
 };

@@ -30,9 +30,9 @@ export const places: Translation<typeof english> = {
   },
   regions: {
     temperate_northern_pacific: '北太平洋温带海域',
-    central_indo_pacific: '中印度-太平洋',
-    western_indo_pacific: '西印度-太平洋',
-    eastern_indo_pacific: '东印度-太平洋',
+    central_indo_pacific: '印度洋-太平洋中部',
+    western_indo_pacific: '印度洋-太平洋西部',
+    eastern_indo_pacific: '印度洋-太平洋东部',
     tropical_eastern_pacific: '热带东太平洋',
     tropical_atlantic: '热带大西洋',
     temperate_northern_atlantic: '北大西洋温带海域',

@@ -1,5 +1,4 @@
 import type { User } from '@sumbi/core/accounts/user';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +14,7 @@ import { BookingView } from '../../features/bookings/detail/BookingView';
 import { IncomingBookings } from '../../features/bookings/IncomingBookings';
 import { TabScreen } from '../../features/shell/TabScreen';
 import { useSplitSelection } from '../../hooks/useSplitSelection';
+import { openTab } from '../../lib/navigation';
 
 const TABS = ['incoming', 'own'] as const;
 
@@ -60,17 +60,17 @@ function MemberBookings({ user }: { user: User }): ReactElement {
 }
 
 export default function BookingsScreen(): ReactElement {
-  const { t } = useTranslation(['bookings', 'resorts']);
-  const applyButton = (
+  const { t } = useTranslation('bookings');
+  const findResortButton = (
     <IconButton
       variant="outlined"
-      icon="storefront-plus-outline"
-      label={t('resorts:apply.listingTitle')}
-      onPress={() => router.push(routes.applyForResort())}
+      icon="calendar-plus"
+      label={t('list.newBooking')}
+      onPress={() => openTab(routes.map)}
     />
   );
   return (
-    <TabScreen destination="bookings" action={applyButton}>
+    <TabScreen destination="bookings" action={findResortButton}>
       <MemberOnly icon="calendar-check-outline" hint={t('signInHint')}>
         {(user) => <MemberBookings user={user} />}
       </MemberOnly>

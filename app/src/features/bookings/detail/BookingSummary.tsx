@@ -57,7 +57,7 @@ export function BookingSummary({ booking }: { booking: Booking }): ReactElement 
         <CounterpartRow booking={booking} />
       </View>
       <View className="gap-3 p-4">
-        <View className="flex-row flex-wrap gap-x-1.5">
+        <View className="flex-row flex-wrap">
           {formatDateRangeParts(booking).map((part) => (
             <Text key={part} variant="title">
               {part}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { showOnMap } from '../../map/cameraStore';
+import { showOnMap } from '../../map/showOnMap';
 import { formatPosition } from '../formatPosition';
 import { usePlaces } from '../placeStore';
 

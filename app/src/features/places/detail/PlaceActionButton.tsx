@@ -8,14 +8,12 @@ import { openAsMember } from '../placeRoutes';
 
 interface PlaceActionButtonProps {
   place: PlaceSummary;
-  onBeforeOpen?(): void;
   className?: string;
 }
 
 /** The main action of a place: logging a dive at a site, or booking a resort that has an operator. */
 export function PlaceActionButton({
   place,
-  onBeforeOpen,
   className,
 }: PlaceActionButtonProps): ReactElement | null {
   const { t } = useTranslation('places');
@@ -24,7 +22,6 @@ export function PlaceActionButton({
   if (!isSite && !place.isBookable) return null;
 
   function openAction(): void {
-    onBeforeOpen?.();
     openAsMember(isSite ? routes.newDive({ siteId: place.id }) : routes.bookResort(place.id));
   }
 

@@ -50,7 +50,7 @@ export function PlaceDetailLayout({
         />
       </View>
       {(place.kind === 'site' || place.isBookable) && (
-        <View className="border-t border-border bg-pageBottom pb-2">
+        <View className="border-t border-border bg-bar pb-2">
           <TabBarRow>{actionButton}</TabBarRow>
         </View>
       )}

@@ -9,7 +9,7 @@ export const desk: Translation<typeof english> = {
   nextDay: '다음 날',
   tools: '데스크 도구',
   openBooking: '예약 보기',
-  guestOptions: '{{name}}님 메뉴',
+  guestOptions: '{{name}} 님 메뉴',
   rentalsFor: '렌탈 {{divers}}명',
   selectAll: '전체 선택',
   lastUpdated: '{{time}} 기준 현황이에요.',

@@ -71,12 +71,12 @@ export const moderation: Translation<typeof english> = {
   },
   formerModerator: '전 관리자',
   credits: {
-    hide: '{{name}}님이 숨김',
+    hide: '{{name}} 님이 숨김',
     auto_hide: '자동으로 숨김',
-    restore: '{{name}}님이 복원',
-    dismiss: '{{name}}님이 기각',
-    approve: '{{name}}님이 승인',
-    reject: '{{name}}님이 반려',
+    restore: '{{name}} 님이 복원',
+    dismiss: '{{name}} 님이 기각',
+    approve: '{{name}} 님이 승인',
+    reject: '{{name}} 님이 반려',
   },
   history: {
     emptyTitle: '아직 처리 기록이 없어요',

@@ -67,9 +67,9 @@ export const resorts: Translation<typeof english> = {
   staff: {
     title: '직원',
     add: '직원 추가',
-    addTitle: '{{name}}님을 직원으로 추가할까요?',
-    addMessage: '@{{handle}}님이 손님 정보를 보고 예약, 리조트, 직원을 관리할 수 있게 돼요.',
-    remove: '직원에서 {{name}}님 제외',
+    addTitle: '{{name}} 님을 직원으로 추가할까요?',
+    addMessage: '@{{handle}} 님이 손님 정보를 보고 예약, 리조트, 직원을 관리할 수 있게 돼요.',
+    remove: '직원에서 {{name}} 님 제외',
     removeMessage: '이 리조트의 예약과 대화를 바로 볼 수 없게 돼요.',
   },
   page: {
@@ -103,7 +103,7 @@ export const resorts: Translation<typeof english> = {
     },
     approve: '승인',
     reject: '반려',
-    approvalHint: '@{{handle}}님이 이 리조트의 운영자가 되어 예약을 받게 돼요.',
+    approvalHint: '@{{handle}} 님이 이 리조트의 운영자가 되어 예약을 받게 돼요.',
     note: '신청자에게 전할 말 (선택)',
     emptyTitle: '검토할 신청이 없어요',
     emptyHint: '리조트 등록과 운영자 신청이 여기에 표시돼요.',

@@ -7,7 +7,7 @@ export const moderation: Translation<typeof english> = {
   },
   report: {
     titles: {
-      post: '举报帖子',
+      post: '举报动态',
       comment: '举报评论',
       message: '举报消息',
       member: '举报用户',
@@ -35,7 +35,7 @@ export const moderation: Translation<typeof english> = {
     history: '记录',
   },
   targets: {
-    post: '帖子',
+    post: '动态',
     comment: '评论',
     message: '消息',
     member: '个人资料',
@@ -55,7 +55,7 @@ export const moderation: Translation<typeof english> = {
     },
     hidden: '已隐藏',
     reportCount_other: '{{count}}条举报',
-    openPost: '打开帖子',
+    openPost: '打开动态',
     openAttachment: '打开附件{{position}}',
   },
   decisions: {

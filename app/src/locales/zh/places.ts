@@ -122,8 +122,8 @@ export const places: Translation<typeof english> = {
     visibility: '能见度',
     monthLabels: '1 2 3 4 5 6 7 8 9 10 11 12',
     count_other: '{{count}} 条分享的日志',
-    explanation: '按月统计帖子中分享的日志的平均值，括号内为日志数量。',
-    empty: '潜水员在帖子中分享日志后，这里会显示水温和能见度。',
+    explanation: '按月统计动态中分享的日志的平均值，括号内为日志数量。',
+    empty: '潜水员在动态中分享日志后，这里会显示水温和能见度。',
   },
   photos: {
     title: '照片',
@@ -137,9 +137,9 @@ export const places: Translation<typeof english> = {
     write: '写评价',
   },
   posts: {
-    title: '这里的帖子',
-    empty: '这里还没有帖子',
-    share: '发布第一条帖子',
+    title: '这里的动态',
+    empty: '这里还没有动态',
+    share: '发布第一条动态',
   },
   resort: {
     book: '预订',

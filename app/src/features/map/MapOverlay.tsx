@@ -6,13 +6,13 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { setMapCamera } from './cameraStore';
 import { MapButton, MapControls } from './MapControls';
-import { MapLegend } from './MapLegend';
+import { MapLegend, SourceCredits } from './MapLegend';
 import type { MapExplorer } from './useMapExplorer';
 
 interface MapOverlayProps {
   camera: MapCamera;
   explorer: MapExplorer;
-  /** On a phone it replaces the controls. */
+  /** On a phone it replaces the legend and the controls. */
   preview?: ReactElement;
 }
 
@@ -28,7 +28,7 @@ export function MapOverlay({ camera, explorer, preview }: MapOverlayProps): Reac
       className="absolute inset-x-3 bottom-9 top-28 flex-row items-end justify-between gap-3 web:bottom-3"
     >
       <View pointerEvents="box-none" className="max-h-full max-w-[420px] flex-1 items-start gap-2">
-        <MapLegend showsDives={explorer.showsDives} />
+        {showsControls ? <MapLegend showsDives={explorer.showsDives} /> : <SourceCredits />}
         {preview}
       </View>
       {showsControls && (

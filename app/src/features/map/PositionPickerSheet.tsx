@@ -55,7 +55,10 @@ function PositionPicker({
           />
         )}
         <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
-          <Icon name="crosshairs" size={44} color="danger" />
+          {/* The padding puts the tip of the pin on the centre. */}
+          <View className="pb-11">
+            <Icon name="map-marker" size={48} color="danger" />
+          </View>
           <View className="absolute h-1.5 w-1.5 rounded-full bg-danger" />
         </View>
         <View className="absolute bottom-9 right-3 web:bottom-3">
@@ -100,7 +103,7 @@ function PickerContent({
   );
 }
 
-/** Picks a position by moving the map under a crosshair. */
+/** Picks a position by moving the map under a fixed pin. */
 export function PositionPickerSheet(props: PositionPickerSheetProps): ReactElement {
   const { t } = useTranslation('map');
   return (

@@ -10,8 +10,8 @@ import { getPlaceName, type NamedPlace } from '@sumbi/core/places/placeName';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
+import { formatRangeParts } from '../../lib/formatRangeParts';
 import { joinFacts } from '../../lib/joinFacts';
-import { formatRangeParts } from './formatRangeParts';
 
 export interface BookingTexts {
   getGuestName(booking: Booking): string;

@@ -1,7 +1,7 @@
 import type { DateRange } from '@sumbi/core/bookings/availability';
 import type { Locale } from '@sumbi/core/contract/fields';
 import moment from 'moment';
-import { LANGUAGE_TAGS } from '../../lib/formatters';
+import { LANGUAGE_TAGS } from './formatters';
 
 type SharedUnit = 'month' | 'year' | 'none';
 

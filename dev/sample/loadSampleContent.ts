@@ -1,5 +1,5 @@
-import { hash } from '@node-rs/argon2';
 import type { ServerContext } from '@sumbi/api/server/lib/context';
+import { hashPassword } from '@sumbi/api/server/services/accounts/passwords';
 import { createMember, type MemberCaller } from '../server/apiCaller';
 import { importDirectory } from '../server/importDirectory';
 import { SAMPLE_MEMBERS, SAMPLE_PASSWORD, type SampleHandle } from './members';
@@ -16,7 +16,7 @@ export async function loadSampleContent(
   context: ServerContext,
   origin: string,
 ): Promise<SampleContext> {
-  const passwordHash = await hash(SAMPLE_PASSWORD);
+  const passwordHash = await hashPassword(SAMPLE_PASSWORD);
   const members: Record<string, MemberCaller> = {};
   for (const [handle, values] of Object.entries(SAMPLE_MEMBERS)) {
     members[handle] = await createMember(context, origin, { ...values, handle, passwordHash });

@@ -1,5 +1,5 @@
-import { hash } from '@node-rs/argon2';
 import { issueChallenge } from '@sumbi/api/server/services/accounts/mailChallenges';
+import { hashPassword } from '@sumbi/api/server/services/accounts/passwords';
 import { createSession } from '@sumbi/api/server/services/accounts/sessions';
 import type { MailPurpose } from '@sumbi/core/accounts/mailLinks';
 import { privacyEndpoints } from '@sumbi/core/privacy/endpoints';
@@ -12,7 +12,7 @@ import { allowRoles, EVERYONE, MEMBERS, type EndpointCases } from './endpointCas
 
 const NEW_PASSWORD = 'kelp forest at dawn';
 const DONATION = { planId: null, amountMinor: 5000, currency: 'KRW' };
-const passwordHash = await hash(TEST_PASSWORD);
+const passwordHash = await hashPassword(TEST_PASSWORD);
 
 async function setPassword({ server }: Actors, account: MemberCaller): Promise<string> {
   await server.db.updateTable('users').set({ passwordHash }).where('id', '=', account.id).execute();

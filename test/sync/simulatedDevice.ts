@@ -20,7 +20,7 @@ export const NETWORK = {
   respondWith: (status, data) => async (config) => ({ config, headers: {}, status, data }),
 };
 
-export function buildDiveFields(fields = {}) {
+function buildDiveFields(fields = {}) {
   return diveFieldsSchema.parse({ date: '2026-03-01', bottomMin: 45, maxDepthM: 18, ...fields });
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasNoDuplicates } from '../contract/fields';
 
 export const MENU_FEATURES = [
   'feed',
@@ -21,4 +22,4 @@ export const menuOrderSchema = z
   .array(z.enum(MENU_FEATURES))
   .min(MIN_MENU_FEATURES)
   .max(MAX_MENU_FEATURES)
-  .refine((features) => new Set(features).size === features.length, 'duplicate_item');
+  .refine(hasNoDuplicates, 'duplicate_item');

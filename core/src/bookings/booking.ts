@@ -7,8 +7,9 @@ import {
   idSchema,
   timestampSchema,
 } from '../contract/fields';
+import { namedPlaceSchema } from '../places/place';
 import { DAY_MS } from '../time/calendar';
-import { licenseSchema, MAX_LICENSES_PER_MEMBER, resortNameSchema } from '../training/license';
+import { licenseSchema, MAX_LICENSES_PER_MEMBER } from '../training/license';
 import { BOOKING_ACTIONS, BOOKING_ROLES, BOOKING_STATES } from './stateMachine';
 
 export const MAX_DIVERS = 10;
@@ -36,7 +37,7 @@ export const partyMemberSchema = z.object({
 });
 export type PartyMember = z.output<typeof partyMemberSchema>;
 
-export const emergencyContactSchema = z.object({
+const emergencyContactSchema = z.object({
   name: personNameSchema,
   phone: createRequiredTextSchema(40),
 });
@@ -108,7 +109,7 @@ export const bookingSchema = staySchema.extend({
   guestCertLevel: certLevelSchema.nullable(),
   walkInName: z.string().nullable(),
   resortId: idSchema,
-  resort: resortNameSchema.extend({ timeZone: z.string(), lat: z.number(), lng: z.number() }),
+  resort: namedPlaceSchema.extend({ timeZone: z.string(), lat: z.number(), lng: z.number() }),
   courseId: idSchema.nullable(),
   course: bookedCourseSchema.nullable(),
   note: z.string(),

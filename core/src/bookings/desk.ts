@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createRequiredTextSchema, dateSchema, idSchema } from '../contract/fields';
 import { diveFieldsSchema } from '../dives/dive';
+import { namedPlaceSchema } from '../places/place';
 import { normalizeSearchText } from '../text/normalize';
-import { resortNameSchema } from '../training/license';
 import { isDateInRange } from './availability';
 import {
   bookingSchema,
@@ -52,7 +52,7 @@ export type BoatDive = z.output<typeof boatDiveSchema>;
 
 export const boardSchema = z.object({
   resortId: idSchema,
-  resort: resortNameSchema.extend({ timeZone: z.string() }),
+  resort: namedPlaceSchema.extend({ timeZone: z.string() }),
   date: dateSchema,
   today: dateSchema,
   dailyCapacity: z.int().nullable(),
@@ -65,7 +65,7 @@ export type Board = z.output<typeof boardSchema>;
 
 export type BoardSection = 'arriving' | 'here' | 'leaving' | 'awaiting' | 'cancelled';
 
-export function awaitsAnswer(booking: Booking): boolean {
+function awaitsAnswer(booking: Booking): boolean {
   return booking.state === 'requested' || booking.pendingChange !== null;
 }
 

@@ -20,6 +20,13 @@ export const timestampSchema = z.iso
   // ISO 8601 allows offsets up to 23:59, which no time zone has and PostgreSQL rejects.
   .refine((timestamp) => !/[+-](1[5-9]|2\d):\d\d$/.test(timestamp), 'invalid');
 
+/** An ISO 4217 code. */
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+
+export function hasNoDuplicates(items: unknown[]): boolean {
+  return new Set(items).size === items.length;
+}
+
 /** The response of an action that returns no data. */
 export const emptyResponseSchema = z.object({});
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { idSchema } from './fields';
 
 export const REALTIME_PATH = '/api/realtime';
 
@@ -14,13 +13,11 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
 export type ClientFrame = z.infer<typeof clientFrameSchema>;
 
 /** Events carry no content. The client reads the item over REST, where access is checked. */
-export const realtimeEventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('message.new'), threadId: idSchema, messageId: idSchema }),
-  z.object({ type: z.literal('message.updated'), threadId: idSchema, messageId: idSchema }),
-  z.object({ type: z.literal('notification.new'), notificationId: idSchema, kind: z.string() }),
-  z.object({ type: z.literal('booking.updated'), bookingId: idSchema, resortId: idSchema }),
-]);
-export type RealtimeEvent = z.infer<typeof realtimeEventSchema>;
+export type RealtimeEvent =
+  | { type: 'message.new'; threadId: string; messageId: string }
+  | { type: 'message.updated'; threadId: string; messageId: string }
+  | { type: 'notification.new'; notificationId: string; kind: string }
+  | { type: 'booking.updated'; bookingId: string; resortId: string };
 
 /** `ready` confirms authentication. The client then refetches what it missed. */
 export type ServerFrame = RealtimeEvent | { type: 'ready' } | { type: 'pong' };

@@ -6,6 +6,7 @@ import {
   idSchema,
 } from '../contract/fields';
 import { mediaRefSchema } from '../media/mediaRef';
+import { latitudeSchema, longitudeSchema } from '../places/place';
 import { isFutureDate, MAX_UTC_OFFSET_MIN } from '../time/calendar';
 
 export const DIVE_TYPES = [
@@ -50,7 +51,7 @@ export const tankSchema = z
   });
 export type Tank = z.output<typeof tankSchema>;
 
-export const buddySchema = z.object({
+const buddySchema = z.object({
   userId: defaultToNull(idSchema),
   name: createRequiredTextSchema(MAX_NAME_LENGTH),
 });
@@ -70,8 +71,8 @@ export const diveFieldsSchema = z.object({
   waterTempC: defaultToNull(z.number().min(-2).max(40)),
   visibilityM: defaultToNull(z.number().min(0).max(200)),
   siteId: defaultToNull(idSchema),
-  lat: defaultToNull(z.number().min(-90).max(90)),
-  lng: defaultToNull(z.number().min(-180).max(180)),
+  lat: defaultToNull(latitudeSchema),
+  lng: defaultToNull(longitudeSchema),
   /** A free name, or the name that the site had when it was chosen. */
   placeName: defaultToNull(nameSchema),
   buddyUserId: defaultToNull(idSchema),

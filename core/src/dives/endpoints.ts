@@ -14,7 +14,7 @@ import {
 
 const MAX_DIVE_BODY_BYTES = 16 * 1024 * 1024;
 
-export const diveLogSchema = diveFieldsSchema.extend({
+const diveLogSchema = diveFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   diveNo: z.int(),

@@ -8,11 +8,11 @@ export const DELETED_DIVE_RETENTION_DAYS = 30;
 
 export const MAX_SYNC_BATCH_DIVES = 200;
 /** A batch ends at the dive that reaches this count, so that one request survives a weak signal. */
-export const SYNC_BATCH_SAMPLE_BUDGET = 40_000;
+const SYNC_BATCH_SAMPLE_BUDGET = 40_000;
 export const MAX_TRACKED_EDIT_IDS = 100;
 
 /** The server's version of a dive. */
-export const diveVersionSchema = z.object({
+const diveVersionSchema = z.object({
   id: idSchema,
   fields: diveFieldsSchema,
   sampleCount: z.int(),
@@ -39,7 +39,7 @@ export const diveWriteSchema = z.object({
 });
 export type DiveWrite = z.output<typeof diveWriteSchema>;
 
-export const diveRefusalSchema = z.object({
+const diveRefusalSchema = z.object({
   code: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });

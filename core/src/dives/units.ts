@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { roundToDigits } from '../text/decimal';
 
-export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export const unitSystemSchema = z.enum(UNIT_SYSTEMS);
 export type UnitSystem = z.infer<typeof unitSystemSchema>;
 

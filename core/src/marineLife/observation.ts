@@ -6,6 +6,7 @@ import {
   type Locale,
 } from '../contract/fields';
 import { mediaKeySchema, mediaRefSchema } from '../media/mediaRef';
+import { latitudeSchema, longitudeSchema } from '../places/place';
 import { getSpeciesName, speciesSchema } from './species';
 
 export const MAX_OBSERVATION_COUNT = 99_999;
@@ -19,8 +20,8 @@ export const observationInputSchema = z.object({
   observedAt: timestampSchema,
   diveLogId: idSchema.nullable().default(null),
   siteId: idSchema.nullable().default(null),
-  lat: z.number().min(-90).max(90).nullable().default(null),
-  lng: z.number().min(-180).max(180).nullable().default(null),
+  lat: latitudeSchema.nullable().default(null),
+  lng: longitudeSchema.nullable().default(null),
 });
 export type ObservationInput = z.output<typeof observationInputSchema>;
 

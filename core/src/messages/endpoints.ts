@@ -13,7 +13,7 @@ import {
 import { createPageSchema, pageQuerySchema } from '../contract/paging';
 import { mediaKeySchema, mediaRefSchema } from '../media/mediaRef';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 export const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH);
 export const messageSequenceSchema = z.int32().min(0);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../contract/fields';
+import { currencySchema, idSchema, timestampSchema } from '../contract/fields';
 import { PLAN_IDS } from './prices';
 
 export const MAX_AMOUNT_MINOR = 100_000_000;
@@ -11,7 +11,7 @@ export const purchaseSchema = z.object({
   /** Null for a donation. */
   planId: z.enum(PLAN_IDS).nullable(),
   amountMinor: z.int().min(1).max(MAX_AMOUNT_MINOR),
-  currency: z.string().regex(/^[A-Z]{3}$/),
+  currency: currencySchema,
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
 

@@ -12,12 +12,13 @@ export type PlaceKind = (typeof PLACE_KINDS)[number];
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
+export const namedPlaceSchema = z.object({ name: z.string(), names: localizedTextSchema });
+
 /** What a device stores of a site or a resort. Null means unknown. */
 export const placeSummarySchema = z.object({
   id: idSchema,
   kind: z.enum(PLACE_KINDS),
-  name: z.string(),
-  names: localizedTextSchema,
+  ...namedPlaceSchema.shape,
   lat: latitudeSchema,
   lng: longitudeSchema,
   region: marineRegionSchema.nullable(),

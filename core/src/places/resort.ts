@@ -39,7 +39,7 @@ export const RESORT_LANGUAGE_NAMES: Record<string, string> = {
   ar: 'العربية',
 };
 
-export const courseSchema = z.object({
+const courseSchema = z.object({
   id: idSchema,
   name: z.string(),
   agency: z.string(),

@@ -3,7 +3,7 @@ import { memberSummarySchema } from '../accounts/user';
 import { createRequiredTextSchema, idSchema, timestampSchema } from '../contract/fields';
 import { contentStatusSchema } from './post';
 
-export const MAX_COMMENT_LENGTH = 500;
+const MAX_COMMENT_LENGTH = 500;
 
 export const newCommentSchema = z.object({
   id: idSchema,

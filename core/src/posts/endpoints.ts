@@ -11,7 +11,7 @@ import { createPageSchema, pageQuerySchema } from '../contract/paging';
 import { commentSchema, newCommentSchema } from './comment';
 import { newPostSchema, postContentSchema, postSchema, postTypeSchema } from './post';
 
-export const MAX_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = 100;
 
 const flagSchema = z.union([z.boolean(), z.stringbool()]);
 const searchTextSchema = createTextSchema(MAX_SEARCH_LENGTH);

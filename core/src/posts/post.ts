@@ -4,10 +4,10 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
-  localizedTextSchema,
   timestampSchema,
 } from '../contract/fields';
 import { mediaKeySchema, mediaRefSchema, type MediaKind } from '../media/mediaRef';
+import { namedPlaceSchema } from '../places/place';
 import { diveFactsSchema } from './diveFacts';
 
 export const POST_TYPES = ['photo', 'video', 'review', 'story'] as const;
@@ -16,7 +16,7 @@ export type PostType = z.infer<typeof postTypeSchema>;
 
 export const MAX_POST_LENGTH = 2000;
 export const MAX_POST_MEDIA = 10;
-export const MAX_ALT_TEXT_LENGTH = 300;
+const MAX_ALT_TEXT_LENGTH = 300;
 
 export const contentStatusSchema = z.enum(['active', 'hidden']);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
@@ -55,7 +55,7 @@ export const postSchema = z.object({
   siteId: idSchema.nullable(),
   resortId: idSchema.nullable(),
   /** Names the site or resort. A private site has only this name, with neither id. */
-  place: z.object({ name: z.string(), names: localizedTextSchema }).nullable(),
+  place: namedPlaceSchema.nullable(),
   rating: z.int().nullable(),
   diveFacts: diveFactsSchema.nullable(),
   likeCount: z.int(),

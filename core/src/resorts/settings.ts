@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { memberSummarySchema } from '../accounts/user';
-import { createRequiredTextSchema, createTextSchema, localeSchema } from '../contract/fields';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  currencySchema,
+  hasNoDuplicates,
+  localeSchema,
+} from '../contract/fields';
 import { mediaKeySchema } from '../media/mediaRef';
 import { latitudeSchema, longitudeSchema } from '../places/place';
 import {
@@ -16,10 +22,6 @@ export const MAX_COURSES = 50;
 export const MAX_STAFF = 50;
 
 const RESORT_LANGUAGES = Object.keys(RESORT_LANGUAGE_NAMES);
-
-function hasNoDuplicates(items: unknown[]): boolean {
-  return new Set(items).size === items.length;
-}
 
 /** Everything that an operator can change on the resort's own record. */
 export const resortFieldsSchema = z.object({
@@ -57,8 +59,7 @@ export const courseInputSchema = z.object({
   name: createRequiredTextSchema(120),
   agency: createRequiredTextSchema(60),
   priceMinor: z.int().min(0).max(100_000_000_000),
-  /** An ISO 4217 code. */
-  currency: z.string().regex(/^[A-Z]{3}$/),
+  currency: currencySchema,
 });
 export type CourseInput = z.output<typeof courseInputSchema>;
 

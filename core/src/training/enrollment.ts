@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { memberSummarySchema } from '../accounts/user';
 import { idSchema, timestampSchema } from '../contract/fields';
-import { resortNameSchema } from './license';
+import { namedPlaceSchema } from '../places/place';
 
 export const ENROLLMENT_STATES = ['enrolled', 'in_progress', 'passed'] as const;
 export const enrollmentStateSchema = z.enum(ENROLLMENT_STATES);
@@ -16,7 +16,7 @@ export const enrollmentSchema = z.object({
   student: memberSummarySchema,
   courseName: z.string(),
   agency: z.string(),
-  resort: resortNameSchema,
+  resort: namedPlaceSchema,
   createdAt: timestampSchema,
 });
 export type Enrollment = z.output<typeof enrollmentSchema>;

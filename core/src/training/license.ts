@@ -3,10 +3,10 @@ import {
   createRequiredTextSchema,
   dateSchema,
   idSchema,
-  localizedTextSchema,
   timestampSchema,
 } from '../contract/fields';
 import { mediaKeySchema, mediaRefSchema } from '../media/mediaRef';
+import { namedPlaceSchema } from '../places/place';
 
 export const MAX_LICENSES_PER_MEMBER = 100;
 
@@ -19,8 +19,6 @@ export const licenseInputSchema = z.object({
 });
 export type LicenseInput = z.output<typeof licenseInputSchema>;
 
-export const resortNameSchema = z.object({ name: z.string(), names: localizedTextSchema });
-
 export const licenseSchema = z.object({
   ...licenseInputSchema.shape,
   id: idSchema,
@@ -31,7 +29,7 @@ export const licenseSchema = z.object({
   verified: z.boolean(),
   /** Which resort checked the card, and when. It is not the agency's approval. */
   verification: z
-    .object({ resortId: idSchema, resort: resortNameSchema, verifiedAt: timestampSchema })
+    .object({ resortId: idSchema, resort: namedPlaceSchema, verifiedAt: timestampSchema })
     .nullable(),
 });
 export type License = z.output<typeof licenseSchema>;

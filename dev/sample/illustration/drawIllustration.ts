@@ -36,7 +36,7 @@ function repeatShape(count: number, drawShape: (index: number) => string): strin
   return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
 }
 
-function placeShape(shape: string, placement: Placement): string {
+function transformShape(shape: string, placement: Placement): string {
   const { x, y, size, fill, rotationDeg = 0, opacity = 1 } = placement;
   return `<g fill="${fill}" fill-opacity="${opacity}"
     transform="translate(${x} ${y}) rotate(${rotationDeg}) scale(${size})">${shape}</g>`;
@@ -46,11 +46,11 @@ function drawIcon(name: string, placement: Placement): string {
   const { icons } = createRequire(import.meta.url)('@iconify-json/game-icons/icons.json');
   const body: string = icons[name].body.replaceAll('fill="currentColor"', '');
   const centered = `<g transform="translate(-.5 -.5) scale(${1 / ICON_SIZE})">${body}</g>`;
-  return placeShape(centered, placement);
+  return transformShape(centered, placement);
 }
 
 function drawFish(placement: Placement): string {
-  return placeShape(`<path d="${FISH_PATH}"/>`, placement);
+  return transformShape(`<path d="${FISH_PATH}"/>`, placement);
 }
 
 function defineGradients({ height, sunX, palette, subject }: Scene): string {
@@ -146,7 +146,7 @@ function drawTubeSponge(placement: Placement): string {
       <path d="M-.035.55L-.07 ${top}A.07.04 0 0 1 .07 ${top}L.035.55Z"/>
       <ellipse cy="${top}" rx=".048" ry=".022" fill="#000" fill-opacity=".35"/></g>`;
   });
-  return placeShape(tubes.join(''), placement);
+  return transformShape(tubes.join(''), placement);
 }
 
 /** A ridge that rises towards both edges. Without `hazeOpacity` it is near, with coloured corals. */

@@ -1,31 +1,39 @@
-import { decideAction } from '@sumbi/core/bookings/stateMachine';
+import { decideAction, findCancellingAction } from '@sumbi/core/bookings/stateMachine';
 import { sql } from 'kysely';
 import type { Database } from '../../lib/database';
-import type { Settings } from '../../lib/settings';
 import { applyAction } from './bookingActions';
 import { IS_LIVE, lockBooking } from './bookingRows';
+import type { BookingWrite } from './bookingWrite';
 
-/** Cancels, as their guest, the member's bookings that have not started. The resorts are told. */
-export async function cancelFutureBookings(
-  transaction: Database,
-  userId: string,
-  now: Date,
-  settings: Settings,
-): Promise<void> {
-  const write = { transaction, settings, now, viewerId: userId };
-  const liveRows = await transaction
+async function listLiveBookingIds(
+  db: Database,
+  filter: { userId: string } | { resortId: string },
+): Promise<string[]> {
+  const rows = await db
     .selectFrom('bookings')
     .select('id')
-    .where('userId', '=', userId)
+    .where((eb) => eb.and(filter))
     .where(IS_LIVE)
-    // Locking the resorts in one order prevents a deadlock between two deletions.
-    .orderBy('resortId')
     .execute();
-  for (const { id } of liveRows) {
-    const booking = await lockBooking(transaction, id, write);
+  return rows.map((row) => row.id);
+}
+
+/** Cancels, as their guest, the member's bookings that have not started. The resorts are told. */
+export async function cancelFutureBookings(write: BookingWrite, userId: string): Promise<void> {
+  for (const id of await listLiveBookingIds(write.transaction, { userId })) {
+    const booking = await lockBooking(write.transaction, id, write);
     if (decideAction(booking, 'cancel', ['guest']).isAllowed) {
       await applyAction(write, booking, 'cancel');
     }
+  }
+}
+
+/** Ends the bookings of guests who have not arrived, since no one would be there to check them in. */
+export async function cancelResortBookings(write: BookingWrite, resortId: string): Promise<void> {
+  for (const id of await listLiveBookingIds(write.transaction, { resortId })) {
+    const booking = await lockBooking(write.transaction, id, write);
+    const action = findCancellingAction(booking);
+    if (action) await applyAction(write, booking, action);
   }
 }
 

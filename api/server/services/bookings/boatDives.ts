@@ -6,7 +6,7 @@ import type { ServerContext } from '../../lib/context';
 import { offerDive } from '../diveOffers/offerDive';
 import { findCatalogueSiteId } from '../places/siteQueries';
 import type { OperatorScope } from '../resorts/resortLock';
-import { buildStayOverlap, selectBookings, toBooking } from './bookingRows';
+import { buildStayOverlap, convertToBooking, selectBookings } from './bookingRows';
 import { runDeskWrite } from './bookingWrite';
 import { publishBookingUpdate } from './recordEvent';
 
@@ -35,7 +35,7 @@ export function createBoatDive(
       .where('checkedInOn', 'is not', null)
       .execute();
     const bookings = rows
-      .map((row) => toBooking(row, write))
+      .map((row) => convertToBooking(row, write))
       .filter((booking) => canReceiveBoatDive(booking, date))
       .filter((booking) => !bookingIds || bookingIds.includes(booking.id));
     const [firstBooking] = bookings;

@@ -71,7 +71,7 @@ export function selectBookings(db: Database, viewerId: string | null): BookingQu
 }
 
 /** Converts `row` to what the viewer may see of it. */
-export function toBooking(row: BookingRow, { viewerId, now }: BookingViewer): Booking {
+export function convertToBooking(row: BookingRow, { viewerId, now }: BookingViewer): Booking {
   const { member, isViewerOperator, stampId, ...fields } = row;
   const isViewerGuest = viewerId !== null && row.userId === viewerId;
   const viewerRoles: BookingRole[] = [];
@@ -99,7 +99,7 @@ export async function getBooking(
   viewer: BookingViewer,
 ): Promise<Booking> {
   const row = await selectBookings(db, viewer.viewerId).where('id', '=', id).executeTakeFirst();
-  const booking = row && toBooking(row, viewer);
+  const booking = row && convertToBooking(row, viewer);
   if (!booking || booking.viewerRoles.length === 0) throw new ApiError('not_found');
   return booking;
 }

@@ -9,6 +9,7 @@ import { insertResort } from '@sumbi/test/support/placeFixtures';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { anonymizeBookings, cancelFutureBookings } from './accountRemoval';
+import { runBookingWrite } from './bookingWrite';
 import { canOperatorViewLicense } from './sharedLicenses';
 
 const server = await startSuiteServer();
@@ -249,11 +250,9 @@ describe('account deletion', () => {
     await createConfirmedBooking({ startDate: getDate(0) });
     await createConfirmedBooking({ startDate: getDate(1) });
 
-    await server.db
-      .transaction()
-      .execute((transaction) =>
-        cancelFutureBookings(transaction, diver.id, server.clock.now(), server.context.settings),
-      );
+    await runBookingWrite(server.context, diver.id, (write) =>
+      cancelFutureBookings(write, diver.id),
+    );
 
     const { items } = await diver.call(bookingEndpoints.listBookings, { query: {} });
     expect(items.map(({ state }) => state)).toEqual(['cancelled', 'confirmed']);

@@ -15,7 +15,7 @@ import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { listOperatorIds } from '../resorts/operators';
 import { lockResort, type OperatorScope } from '../resorts/resortLock';
-import { lockBooking, selectBookings, toBooking } from './bookingRows';
+import { convertToBooking, lockBooking, selectBookings } from './bookingRows';
 import { runBookingWrite, runDeskWrite } from './bookingWrite';
 import { assertCapacity } from './capacity';
 import { publishBookingUpdate, recordEvent } from './recordEvent';
@@ -32,7 +32,7 @@ function getOfferedCourse(db: Database, resortId: string, courseId: string): Pro
     .executeTakeFirstOrThrow(() => new ApiError('course_unavailable'));
 }
 
-function toSharingColumns({ emergencyContact, sharesExperience }: Sharing): BookingUpdate {
+function convertToSharingColumns({ emergencyContact, sharesExperience }: Sharing): BookingUpdate {
   return {
     sharesExperience,
     emergencyContact: emergencyContact && JSON.stringify(emergencyContact),
@@ -53,7 +53,7 @@ export function createBooking(
       .where('id', '=', id)
       .where('userId', '=', userId)
       .executeTakeFirst();
-    if (storedRow) return toBooking(storedRow, write);
+    if (storedRow) return convertToBooking(storedRow, write);
 
     const operatorIds = await listOperatorIds(transaction, resortId);
     if (operatorIds.length === 0) throw new ApiError('resort_not_bookable');
@@ -64,7 +64,7 @@ export function createBooking(
     await assertCapacity(transaction, { ...stay, id, resortId });
 
     const booking = await insertBooking(write, {
-      ...toSharingColumns(input),
+      ...convertToSharingColumns(input),
       ...stay,
       id,
       userId,
@@ -94,7 +94,7 @@ export function updateSharing(
     if (!isLiveBooking(booking)) throw new ApiError('booking_state_changed');
     await setSharedLicenses(transaction, { bookingId: id, ownerId: userId }, sharing.licenseIds);
     await publishBookingUpdate(transaction, booking);
-    return updateBooking(write, id, toSharingColumns(sharing));
+    return updateBooking(write, id, convertToSharingColumns(sharing));
   });
 }
 
@@ -110,7 +110,7 @@ export function createWalkIn(
       .where('resortId', '=', resortId)
       .where('walkInName', 'is not', null)
       .executeTakeFirst();
-    if (storedRow) return toBooking(storedRow, write);
+    if (storedRow) return convertToBooking(storedRow, write);
 
     const today = getDateInZone(write.now, timeZone);
     const stay = { divers, startDate: today, endDate: addDays(today, dayCount - 1) };

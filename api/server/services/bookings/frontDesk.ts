@@ -8,7 +8,13 @@ import type { ServerContext } from '../../lib/context';
 import { assertOperator } from '../resorts/operators';
 import type { OperatorScope } from '../resorts/resortLock';
 import { applyAction } from './bookingActions';
-import { AWAITS_ANSWER, buildStayOverlap, IS_LIVE, selectBookings, toBooking } from './bookingRows';
+import {
+  AWAITS_ANSWER,
+  buildStayOverlap,
+  convertToBooking,
+  IS_LIVE,
+  selectBookings,
+} from './bookingRows';
 import { runDeskWrite, type BookingWrite } from './bookingWrite';
 
 const MAX_AWAITING_BOOKINGS = 100;
@@ -53,7 +59,7 @@ export async function getBoard(
       .executeTakeFirst(),
   ]);
   const rowsById = new Map([...awaitingRows, ...dayRows].map((row) => [row.id, row]));
-  const bookings = [...rowsById.values()].map((row) => toBooking(row, viewer));
+  const bookings = [...rowsById.values()].map((row) => convertToBooking(row, viewer));
   const isClosed = closedDay !== undefined;
   return { resortId, resort, date, today, dailyCapacity, isClosed, bookings, boatDives };
 }
@@ -73,7 +79,7 @@ export async function searchGuests(
     .execute();
   const viewer = { viewerId: operatorId, now: clock.now() };
   return rows
-    .map((row) => toBooking(row, viewer))
+    .map((row) => convertToBooking(row, viewer))
     .filter((booking) => matchesGuestSearch(booking, query))
     .slice(0, MAX_SEARCH_RESULTS);
 }
@@ -88,10 +94,10 @@ async function getBookingByCode(
     .where('resortId', '=', resortId)
     .where('code', '=', code);
   const liveRow = await bookingsWithCode.where(IS_LIVE).executeTakeFirst();
-  if (liveRow) return toBooking(liveRow, write);
+  if (liveRow) return convertToBooking(liveRow, write);
   const cancelledRows = await bookingsWithCode.where('state', '=', 'cancelled').execute();
   const noShow = cancelledRows
-    .map((row) => toBooking(row, write))
+    .map((row) => convertToBooking(row, write))
     .find((booking) => canPerformAction(booking, 'undo_no_show'));
   if (!noShow) throw new ApiError('pass_not_found');
   return noShow;
@@ -126,7 +132,7 @@ export function cancelForWeather(
     const cancelledIds: string[] = [];
     for (const row of rows) {
       // An operator's own booking is cancelled for the weather too, not as its guest.
-      const booking: Booking = { ...toBooking(row, write), viewerRoles: ['operator'] };
+      const booking: Booking = { ...convertToBooking(row, write), viewerRoles: ['operator'] };
       const action = findWeatherAction(booking);
       if (!action) continue;
       await applyAction(write, booking, action, { reason: 'weather', note });

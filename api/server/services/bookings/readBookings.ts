@@ -13,10 +13,10 @@ import { assertOperator } from '../resorts/operators';
 import { listLicenses } from '../training/licenses';
 import {
   AWAITS_ANSWER,
+  convertToBooking,
   getBooking,
   IS_LIVE,
   selectBookings,
-  toBooking,
   type BookingQuery,
 } from './bookingRows';
 
@@ -47,7 +47,7 @@ export async function listBookings(
   if (state) query = filterByState(query, state);
   const page = await fetchPage(query, order, pageQuery, (row) => [row.startDate, row.id]);
   const viewer = { viewerId, now: clock.now() };
-  return mapPage(page, (row) => toBooking(row, viewer));
+  return mapPage(page, (row) => convertToBooking(row, viewer));
 }
 
 /** A guest sees that the resort acted, but not which of its operators. */

@@ -2,7 +2,13 @@ import { findDueAction } from '@sumbi/core/bookings/stateMachine';
 import { getDateAtOffset, MAX_UTC_OFFSET_MIN } from '@sumbi/core/time/calendar';
 import type { ServerContext } from '../../lib/context';
 import { applyAction } from './bookingActions';
-import { IS_LIVE, lockBooking, selectBookings, toBooking, type BookingRow } from './bookingRows';
+import {
+  convertToBooking,
+  IS_LIVE,
+  lockBooking,
+  selectBookings,
+  type BookingRow,
+} from './bookingRows';
 import { runBookingWrite } from './bookingWrite';
 
 const BATCH_SIZE = 500;
@@ -31,7 +37,7 @@ export async function settleDueBookings(context: ServerContext): Promise<void> {
       .limit(BATCH_SIZE)
       .execute();
     for (const row of rows) {
-      if (findDueAction(toBooking(row, viewer))) await settleBooking(context, row.id);
+      if (findDueAction(convertToBooking(row, viewer))) await settleBooking(context, row.id);
     }
     lastId = rows.at(-1)?.id;
   }

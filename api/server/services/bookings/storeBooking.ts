@@ -2,7 +2,7 @@ import type { Booking } from '@sumbi/core/bookings/booking';
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { Insertable, Updateable } from 'kysely';
 import type { Schema } from '../../../db/schema';
-import { selectRelatedColumns, toBooking } from './bookingRows';
+import { convertToBooking, selectRelatedColumns } from './bookingRows';
 import type { BookingWrite } from './bookingWrite';
 import { allocatePassCode } from './passCodes';
 
@@ -22,7 +22,7 @@ export async function insertBooking(
     .returningAll()
     .returning(selectRelatedColumns(viewerId))
     .executeTakeFirstOrThrow(() => new ApiError('id_taken'));
-  return toBooking(row, write);
+  return convertToBooking(row, write);
 }
 
 export async function updateBooking(
@@ -37,5 +37,5 @@ export async function updateBooking(
     .returningAll()
     .returning(selectRelatedColumns(write.viewerId))
     .executeTakeFirstOrThrow();
-  return toBooking(row, write);
+  return convertToBooking(row, write);
 }

@@ -1,6 +1,7 @@
 import type { EndpointResponse } from '@sumbi/core/contract/endpoint';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { collectFieldErrors } from '@sumbi/core/contract/fieldErrors';
+import { hasNoDuplicates } from '@sumbi/core/contract/fields';
 import { validateDive, type DiveFields } from '@sumbi/core/dives/dive';
 import type { diveEndpoints } from '@sumbi/core/dives/endpoints';
 import { diveProfileSchema } from '@sumbi/core/dives/profile';
@@ -79,7 +80,7 @@ export async function pushDiveWrites(
 ): Promise<PushResponse> {
   const clientChangeNo = decodeCursor(cursor, changeNoSchema) ?? 0;
   const diveIds = writes.map((write) => write.id);
-  if (new Set(diveIds).size !== diveIds.length) {
+  if (!hasNoDuplicates(diveIds)) {
     throw new ApiError('invalid_input', { fields: { writes: 'duplicate_item' } });
   }
   return db.transaction().execute(async (transaction) => {

@@ -1,19 +1,10 @@
 import type { Database } from '../../lib/database';
 import type { Viewer } from '../../lib/viewer';
 import { canOperatorViewLicense } from '../bookings/sharedLicenses';
+import { isActiveMember } from '../members/memberVisibility';
 import { canViewMessage } from '../messages/threadAccess';
 import { canViewPost } from '../posts/visibility';
 import type { MediaRow } from './mediaRows';
-
-async function isMemberVisible(db: Database, userId: string): Promise<boolean> {
-  const member = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('deletedRequestedAt', 'is', null)
-    .executeTakeFirst();
-  return member !== undefined;
-}
 
 /** A file has the permissions of its target. An unattached file is visible only to its owner. */
 export async function canViewMedia(
@@ -27,7 +18,7 @@ export async function canViewMedia(
     case 'resort':
       return true;
     case 'avatar':
-      return isMemberVisible(db, targetId);
+      return isActiveMember(db, targetId);
     case 'post':
       return canViewPost(db, targetId, viewer);
     case 'message':

@@ -7,6 +7,7 @@ import { fetchPage, mapPage, orderByTime } from '../../lib/paging';
 import { selectMemberSummary } from '../accounts/users';
 import { lockMemberPair } from './blockRule';
 import { unfollowMember } from './follows';
+import { isActiveMember } from './memberVisibility';
 
 export async function blockMember(
   { db, clock }: ServerContext,
@@ -16,12 +17,7 @@ export async function blockMember(
   if (blockerId === blockedId) throw new ApiError('target_is_self');
   await db.transaction().execute(async (transaction) => {
     await lockMemberPair(transaction, blockerId, blockedId);
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', blockedId)
-      .where('deletedRequestedAt', 'is', null)
-      .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+    if (!(await isActiveMember(transaction, blockedId))) throw new ApiError('not_found');
     await transaction
       .insertInto('blocks')
       .values({ blockerId, blockedId, createdAt: clock.now() })

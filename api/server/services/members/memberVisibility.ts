@@ -18,6 +18,17 @@ export function buildMemberVisibility(
   return sql`((${awaitsDeletion} OR ${isBlocked}) IS NOT TRUE)`;
 }
 
+/** Whether the member exists and does not await deletion. */
+export async function isActiveMember(db: Database, memberId: string): Promise<boolean> {
+  const member = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', memberId)
+    .where('deletedRequestedAt', 'is', null)
+    .executeTakeFirst();
+  return member !== undefined;
+}
+
 /** Throws unless `memberId` is another member whom the viewer may follow or message. */
 export async function assertMemberReachable(
   db: Database,

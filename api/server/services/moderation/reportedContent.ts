@@ -1,13 +1,11 @@
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { ReportTarget } from '@sumbi/core/moderation/report';
 import type { Database } from '../../lib/database';
-import { lockUser } from '../accounts/users';
-import { attachAvailableMedia, detachMedia } from '../media/attachments';
-import { indexMember } from '../members/indexMember';
-import { buildMemberVisibility } from '../members/memberVisibility';
+import { isActiveMember } from '../members/memberVisibility';
 import { setMessageStatus } from '../messages/setMessageStatus';
 import { canViewMessage } from '../messages/threadAccess';
 import { buildPostVisibility, canViewPost, setContentStatus } from '../posts/visibility';
+import { setProfileHidden } from './hiddenProfiles';
 
 export interface ContentOrigin {
   authorId: string;
@@ -54,81 +52,17 @@ export async function canReportContent(
   const viewer = { id: reporterId, isModerator: false };
   if (target.type === 'post') return canViewPost(db, target.id, viewer);
   if (target.type === 'message') return canViewMessage(db, target.id, viewer);
-  const visibleRowQuery =
-    target.type === 'comment'
-      ? db
-          .selectFrom('comments')
-          .innerJoin('posts', 'posts.id', 'comments.postId')
-          .select('comments.id')
-          .where('comments.id', '=', target.id)
-          .where(buildPostVisibility('comments', reporterId))
-          .where(buildPostVisibility('posts', reporterId))
-      : db
-          .selectFrom('users')
-          .select('id')
-          .where('id', '=', target.id)
-          .where(buildMemberVisibility('users.id', null));
-  return (await visibleRowQuery.executeTakeFirst()) !== undefined;
-}
+  if (target.type === 'member') return isActiveMember(db, target.id);
 
-/** Moves the member's name, bio and avatar into their case. The handle stands in for the name. */
-async function hideProfile(transaction: Database, userId: string): Promise<void> {
-  const { handle, ...hiddenProfile } = await transaction
-    .selectFrom('users')
-    .select(['handle', 'displayName', 'bio', 'avatarKey'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  await transaction
-    .updateTable('reportCases')
-    .set({ hiddenProfile: JSON.stringify(hiddenProfile) })
-    .where((eb) => eb.and({ targetType: 'member', targetId: userId }))
-    .execute();
-  await transaction
-    .updateTable('users')
-    .set({ displayName: handle, bio: '', avatarKey: null })
-    .where('id', '=', userId)
-    .execute();
-  await detachMedia(transaction, { type: 'avatar', id: userId });
-}
-
-/** Puts back what `hideProfile` removed, except the fields that the member has filled in since. */
-async function restoreProfile(transaction: Database, userId: string): Promise<void> {
-  const { caseId, hiddenProfile, ...current } = await transaction
-    .selectFrom('reportCases')
-    .innerJoin('users', 'users.id', 'reportCases.authorId')
-    .select([
-      'reportCases.id as caseId',
-      'hiddenProfile',
-      'handle',
-      'displayName',
-      'bio',
-      'avatarKey',
-    ])
-    .where((eb) => eb.and({ targetType: 'member', targetId: userId }))
-    .executeTakeFirstOrThrow();
-  if (!hiddenProfile) return;
-  const avatarKey = current.avatarKey ?? hiddenProfile.avatarKey;
-  // The sweep may have deleted the file.
-  const [avatar] = await attachAvailableMedia(transaction, {
-    ownerId: userId,
-    keys: avatarKey ? [avatarKey] : [],
-    target: { type: 'avatar', id: userId },
-  });
-  await transaction
-    .updateTable('users')
-    .set({
-      displayName:
-        current.displayName === current.handle ? hiddenProfile.displayName : current.displayName,
-      bio: current.bio || hiddenProfile.bio,
-      avatarKey: avatar?.key ?? null,
-    })
-    .where('id', '=', userId)
-    .execute();
-  await transaction
-    .updateTable('reportCases')
-    .set({ hiddenProfile: null })
-    .where('id', '=', caseId)
-    .execute();
+  const comment = await db
+    .selectFrom('comments')
+    .innerJoin('posts', 'posts.id', 'comments.postId')
+    .select('comments.id')
+    .where('comments.id', '=', target.id)
+    .where(buildPostVisibility('comments', reporterId))
+    .where(buildPostVisibility('posts', reporterId))
+    .executeTakeFirst();
+  return comment !== undefined;
 }
 
 export async function setContentHidden(
@@ -138,10 +72,7 @@ export async function setContentHidden(
 ): Promise<void> {
   const status = isHidden ? 'hidden' : 'active';
   if (type === 'member') {
-    // A profile edit also locks the member before their avatar.
-    await lockUser(transaction, id);
-    await (isHidden ? hideProfile(transaction, id) : restoreProfile(transaction, id));
-    await indexMember(transaction, id);
+    await setProfileHidden(transaction, id, isHidden);
   } else if (type === 'message') {
     await setMessageStatus(transaction, id, status);
   } else {

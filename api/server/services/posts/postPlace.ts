@@ -1,6 +1,7 @@
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { PostContent } from '@sumbi/core/posts/post';
 import type { Database } from '../../lib/database';
+import { buildSiteVisibility } from '../places/siteQueries';
 import { isOperator } from '../resorts/operators';
 
 type PlaceColumns = Pick<PostContent, 'siteId' | 'resortId' | 'placeName'>;
@@ -19,7 +20,7 @@ export async function resolvePostPlace(
       .selectFrom('sites')
       .select(['name', 'ownerId'])
       .where('id', '=', siteId)
-      .where((eb) => eb('ownerId', 'is', null).or('ownerId', '=', authorId))
+      .where(buildSiteVisibility(authorId))
       .forKeyShare()
       .executeTakeFirstOrThrow(() => new ApiError('post_place_unavailable'));
     if (site.ownerId) return { siteId: null, resortId: null, placeName: site.name };

@@ -1,4 +1,4 @@
-import { findCancellingAction, LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
+import { LIVE_STATES } from '@sumbi/core/bookings/stateMachine';
 import { ApiError } from '@sumbi/core/contract/errors';
 import type { SoleOperatedResort } from '@sumbi/core/privacy/deletion';
 import { sql } from 'kysely';
@@ -6,10 +6,8 @@ import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { deleteUserChallenges } from '../accounts/mailChallenges';
 import { endSessions } from '../accounts/sessions';
-import { cancelFutureBookings } from '../bookings/accountRemoval';
-import { applyAction } from '../bookings/bookingActions';
-import { IS_LIVE, lockBooking } from '../bookings/bookingRows';
-import { runBookingWrite, type BookingWrite } from '../bookings/bookingWrite';
+import { cancelFutureBookings, cancelResortBookings } from '../bookings/accountRemoval';
+import { runBookingWrite } from '../bookings/bookingWrite';
 import { listOperatorIds } from '../resorts/operators';
 
 export async function listSoleOperatedResorts(
@@ -42,33 +40,18 @@ async function lockAffectedResorts(transaction: Database, userId: string): Promi
     ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
 }
 
-/** Ends the bookings of guests who have not arrived, since no one would be there to check them in. */
-async function cancelResortBookings(write: BookingWrite, resortId: string): Promise<void> {
-  const liveRows = await write.transaction
-    .selectFrom('bookings')
-    .select('id')
-    .where('resortId', '=', resortId)
-    .where(IS_LIVE)
-    .execute();
-  for (const { id } of liveRows) {
-    const booking = await lockBooking(write.transaction, id, write);
-    const action = findCancellingAction(booking);
-    if (action) await applyAction(write, booking, action);
-  }
-}
-
 export function requestDeletion(
   context: ServerContext,
   userId: string,
   { leavesResorts }: { leavesResorts: boolean },
 ): Promise<{ deletedRequestedAt: string }> {
   return runBookingWrite(context, userId, async (write) => {
-    const { transaction, now, settings } = write;
+    const { transaction, now } = write;
     await lockAffectedResorts(transaction, userId);
     const soleOperatedResorts = await listSoleOperatedResorts(transaction, userId);
     if (soleOperatedResorts.length > 0 && !leavesResorts) throw new ApiError('handover_required');
     for (const resort of soleOperatedResorts) await cancelResortBookings(write, resort.id);
-    await cancelFutureBookings(transaction, userId, now, settings);
+    await cancelFutureBookings(write, userId);
     // Opening an older mail must not cancel the request.
     await deleteUserChallenges(transaction, userId);
     await transaction

@@ -42,7 +42,7 @@ describe('import', () => {
       ...SITE_TAGS,
       name: 'Grotta',
       'name:ja': '洞窟',
-      'scuba_diving:maxdepth': '100 ft',
+      'scuba_diving:maxdepth': '100 FT',
       'scuba_diving:difficulty': '1;2',
     });
     await importFeatures(feature);

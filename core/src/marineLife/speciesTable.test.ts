@@ -16,6 +16,7 @@ test.each([
   ['tabs and CRLF', CLEAN_TABLE.replaceAll(',', '\t').replaceAll('\n', '\r\n')],
   ['a title row and empty rows', `Species list\n\n${CLEAN_TABLE},,,,\n\n`],
   ['other header spelling', CLEAN_TABLE.replace('scientificName,en', 'Scientific Name, EN')],
+  ['language names as headers', CLEAN_TABLE.replace('en,ko', 'English,Korean')],
   ['a repeated species', `${CLEAN_TABLE}CHELONIA MYDAS,Turtle,,,\n`],
 ])('reads %s', (_description, text) => {
   expect(parseSpeciesTable(text)).toEqual({ entries: [GREEN_TURTLE], problems: [] });
@@ -40,5 +41,11 @@ test('arbitrary trailing text never costs the rows before it', () => {
 test('a footer row is listed as a problem instead of becoming a species', () => {
   expect(parseSpeciesTable(`${CLEAN_TABLE}128 species,,,,\n`).problems).toEqual([
     expect.stringContaining('Row 3: scientificName'),
+  ]);
+});
+
+test('a row that an unquoted comma has shifted is listed as a problem', () => {
+  expect(parseSpeciesTable(`${CLEAN_TABLE}Mola mola,Sunfish, ocean,,,Arctic\n`).problems).toEqual([
+    'Row 3: it has more cells than the header',
   ]);
 });

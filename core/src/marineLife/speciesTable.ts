@@ -12,6 +12,12 @@ export interface SpeciesTable {
 }
 
 const SCIENTIFIC_NAME_COLUMN = 'scientificname';
+const LOCALES_BY_LANGUAGE_NAME = new Map([
+  ['english', 'en'],
+  ['korean', 'ko'],
+  ['japanese', 'ja'],
+  ['chinese', 'zh'],
+]);
 const nameSchema = createTextSchema(200);
 
 /** Reduces "Scientific name" or "Central Indo-Pacific" to lowercase letters. */
@@ -64,7 +70,9 @@ export function parseSpeciesTable(text: string): SpeciesTable {
     data: [header = []],
     meta,
   } = Papa.parse<string[]>(lines[headerIndex] ?? '');
-  const columns = header.map(normalizeLabel);
+  const columns = header
+    .map(normalizeLabel)
+    .map((label) => LOCALES_BY_LANGUAGE_NAME.get(label) ?? label);
   const { data: rows, errors } = Papa.parse<string[]>(lines.slice(headerIndex + 1).join('\n'), {
     delimiter: meta.delimiter,
   });
@@ -76,6 +84,9 @@ export function parseSpeciesTable(text: string): SpeciesTable {
   rows.forEach((cells, rowIndex) => {
     if (cells.every((cell) => cell.trim() === '')) return;
     try {
+      if (cells.slice(columns.length).some((cell) => cell.trim() !== '')) {
+        throw new Error('it has more cells than the header');
+      }
       const entry = parseEntry((column) => cells[columns.indexOf(column)]?.trim() ?? '');
       const earlier = entries.get(entry.scientificName) ?? entry;
       entries.set(entry.scientificName, {

@@ -72,7 +72,7 @@ function readLargestNumber(value: unknown): number {
 }
 
 function readDepthM(value: unknown): number | null {
-  const units = /ft|feet|'/.test(readText(value) ?? '') ? 'imperial' : 'metric';
+  const units = /ft|feet|foot|['’′]/i.test(readText(value) ?? '') ? 'imperial' : 'metric';
   const depthM = convertToMetric(readLargestNumber(value), 'length', units);
   return siteFieldsSchema.shape.maxDepthM.safeParse(depthM).data ?? null;
 }
@@ -105,7 +105,7 @@ function readFeature(input: unknown): ImportedPlace | string {
   const kind = readKind(tags);
   if (!kind) return 'neither a sport=scuba_diving site nor an amenity=dive_centre';
   const names = readNames(tags);
-  const name = readFirstName(tags.name) ?? names.en;
+  const name = readFirstName(tags.name) ?? names.en ?? Object.values(names)[0];
   if (!name) return 'no valid name';
 
   const [lng, lat] = feature.data.geometry.coordinates;

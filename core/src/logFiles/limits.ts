@@ -2,7 +2,7 @@ import { LogFileError } from './logFileError';
 
 const MEGABYTE = 1_000_000;
 
-/** XML is streamed. The other formats are held in memory, so their limits are lower. */
+/** XML takes far more bytes a sample than the other formats. CSV and FIT are read as a whole. */
 const MAX_MEGABYTES = { xml: 2000, backup: 250, csv: 50, fit: 20 };
 const MAX_DIVES_PER_FILE = 50_000;
 export const MAX_XML_DEPTH = 64;

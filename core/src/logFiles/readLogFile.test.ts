@@ -1,8 +1,10 @@
+import { createExportedLog } from '@sumbi/dev/tools/createExportedLog';
 import { createFitFile, readLogContent, readLogFixture } from '@sumbi/test/support/logFileFixtures';
 import fc from 'fast-check';
 import { FitEncoder } from 'fit-file-parser/encoder';
 import { describe, expect, test, vi } from 'vitest';
 import { diveProfileSchema } from '../dives/profile';
+import { writeBackup } from './backup';
 import { LogFileError } from './logFileError';
 import { readLogFile } from './readLogFile';
 
@@ -43,6 +45,16 @@ test('stops when the progress listener throws', async () => {
   const cancellation = new Error('cancelled');
   const onProgress = () => Promise.reject(cancellation);
   await expect(readLogContent(SAMPLES.uddf, { onProgress })).rejects.toBe(cancellation);
+});
+
+test.each([
+  ['on one line', (text) => JSON.stringify(JSON.parse(text))],
+  ['with CRLF line ends', (text) => text.replaceAll('\n', '\r\n')],
+  ['in UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+])('reads a backup that was saved again %s', async (_name, saveAgain) => {
+  const { dives } = await readLogContent(SAMPLES.subsurface);
+  const backup = (await writeBackup(createExportedLog(dives))).join('');
+  expect(await readLogContent(saveAgain(backup))).toEqual(await readLogContent(backup));
 });
 
 describe.each(Object.entries(SAMPLES))('%s', (format, sample) => {

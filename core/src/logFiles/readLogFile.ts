@@ -37,9 +37,9 @@ async function readContainer(source: ByteSource, options: ReadOptions): Promise<
   const container = identifyContainer(await source.readBytes(0, SIGNATURE_BYTES));
   assertFileSize(source.byteCount, container);
   if (container === 'xml') return readXmlLog(source, options.onProgress);
+  if (container === 'backup') return readBackup(source, options.onProgress);
   const bytes = await source.readBytes(0, source.byteCount);
-  if (container === 'fit') return readFitLog(bytes);
-  if (container === 'backup') return readBackup(legacyHookDecode(bytes), options.onProgress);
+  if (container === 'fit') return readFitLog(bytes, options.onProgress);
   return readCsvLog(bytes, options);
 }
 

@@ -1,11 +1,7 @@
 import type { ProgressListener } from '@sumbi/core/logFiles/logFile';
 import { useEffect, useRef, useState } from 'react';
 import { showErrorToast } from '../../services/toast';
-
-/** Work runs this long before touches and rendering get their turn. */
-const SLICE_DURATION_MS = 50;
-
-export class TaskCancelledError extends Error {}
+import { createSliceScheduler, TaskCancelledError, yieldToUi } from './sliceScheduler';
 
 export interface TaskStatus {
   label: string;
@@ -20,10 +16,6 @@ export interface SlicedTask {
   cancelTask(): void;
 }
 
-function yieldToUi(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** Runs long work on the JavaScript thread without freezing the screen. */
 export function useSlicedTask(): SlicedTask {
   const [status, setStatus] = useState<TaskStatus | null>(null);
@@ -35,16 +27,11 @@ export function useSlicedTask(): SlicedTask {
     const controller = new AbortController();
     controllerRef.current = controller;
     setStatus({ label, fraction: null });
-    let sliceStartMs = 0;
     try {
       await yieldToUi();
-      await work(async (fraction) => {
-        if (performance.now() - sliceStartMs < SLICE_DURATION_MS) return;
-        setStatus({ label, fraction });
-        await yieldToUi();
-        if (controller.signal.aborted) throw new TaskCancelledError();
-        sliceStartMs = performance.now();
-      });
+      await work(
+        createSliceScheduler(controller.signal, (fraction) => setStatus({ label, fraction })),
+      );
     } catch (error) {
       if (!(error instanceof TaskCancelledError)) showErrorToast(error);
     }

@@ -8,7 +8,7 @@ export const logFiles: Translation<typeof english> = {
     uddf: 'UDDF',
     fit: 'FIT',
     csv: '스프레드시트 (CSV)',
-    backup: 'Sumbi 백업',
+    backup: '숨비 백업',
     print: '인쇄용 로그북',
   },
   import: {
@@ -47,7 +47,7 @@ export const logFiles: Translation<typeof english> = {
     malformed: '파일이 손상됐어요. 다시 내보내 주세요.',
     spreadsheet: '엑셀 문서 또는 ZIP 파일이에요. CSV로 저장하거나 압축을 먼저 풀어 주세요.',
     foreign_format: '읽을 수 없는 형식이에요. UDDF나 CSV로 내보내 주세요.',
-    newer_backup: '더 새로운 버전의 Sumbi에서 만든 백업이에요. 앱을 업데이트해 주세요.',
+    newer_backup: '더 새로운 버전의 숨비에서 만든 백업이에요. 앱을 업데이트해 주세요.',
   },
   problemInRow: '{{row}}행: {{message}}',
   problems: {

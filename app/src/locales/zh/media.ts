@@ -10,7 +10,7 @@ export const media: Translation<typeof english> = {
     image_unreadable: '无法读取照片，请使用 JPEG、PNG 或 WebP 文件。',
     video_unreadable: '无法读取视频，请使用 H.264 或 HEVC 编码的 MP4、MOV 文件。',
     upload_incomplete: '上传中断，请重试。',
-    media_quota_exceeded: '照片和视频的存储空间已满。删除帖子后，空间会在两天左右释放。',
+    media_quota_exceeded: '照片和视频的存储空间已满。删除动态后，空间会在两天左右释放。',
     media_store_unavailable: '暂时无法保存文件，请稍后重试。',
   },
   photo: '照片',

@@ -1,3 +1,5 @@
+import type { ProgressListener } from '@sumbi/core/logFiles/logFile';
+import { mapInSlices } from '@sumbi/core/logFiles/slices';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
@@ -7,6 +9,8 @@ export interface OutputFile {
   mimeType: string;
   /** Pass a large file in parts, to stay below the engine's limit on string length. */
   content: string | string[];
+  /** Awaited between parts, because each write blocks. */
+  onProgress?: ProgressListener;
 }
 
 function getOutputDirectory(): Directory {
@@ -14,10 +18,15 @@ function getOutputDirectory(): Directory {
 }
 
 /** Hands a UTF-8 text file to the user: the share sheet on a phone, a download on the web. */
-export async function shareFile({ name, mimeType, content }: OutputFile): Promise<void> {
+export async function shareFile({
+  name,
+  mimeType,
+  content,
+  onProgress,
+}: OutputFile): Promise<void> {
   const file = new File(getOutputDirectory(), name);
   file.create({ overwrite: true, intermediates: true });
-  for (const part of [content].flat()) file.write(part, { append: true });
+  await mapInSlices([content].flat(), (part) => file.write(part, { append: true }), onProgress);
   await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

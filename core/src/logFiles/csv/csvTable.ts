@@ -1,8 +1,11 @@
 import Papa from 'papaparse';
+import type { ProgressListener } from '../logFile';
 import { LogFileError } from '../logFileError';
+import { mapInSlices, scaleProgress } from '../slices';
 import { getExcerpt } from '../values/text';
 import { createVocabulary } from '../values/vocabulary';
 import { matchHeader } from './headers';
+import { createMySsiSplitter } from './mySsiColumn';
 
 export interface CsvRow {
   /** The row as a spreadsheet numbers it. */
@@ -39,23 +42,23 @@ function joinBracketedCells(cells: string[], delimiter: string): string[] {
   return [...cells.slice(0, start), cells.slice(start, end).join(delimiter), ...cells.slice(end)];
 }
 
-function parseRows(
-  text: string,
-  delimiter: string,
-  maxRowCount = 0,
-): { rows: CsvRow[]; errors: Papa.ParseError[] } {
-  const { data, errors } = Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+function splitRows(text: string, delimiter: string, maxRowCount = 0): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
     preview: maxRowCount,
   });
-  const rows = data
-    .map((cells, index) => ({
-      rowNo: index + 1,
-      cells: joinBracketedCells(cells, delimiter).map((cell) => cell.trim()),
-    }))
-    .filter(({ cells }) => cells.some(Boolean));
-  return { rows, errors };
+}
+
+function buildRow(rawCells: string[], index: number, delimiter: string): CsvRow {
+  return {
+    rowNo: index + 1,
+    cells: joinBracketedCells(rawCells, delimiter).map((cell) => cell.trim()),
+  };
+}
+
+function hasContent({ cells }: CsvRow): boolean {
+  return cells.some(Boolean);
 }
 
 /** Recognized names count most. Without any, the first of the widest rows is the header. */
@@ -69,7 +72,9 @@ function scoreHeaderRow({ cells }: CsvRow): number {
 function locateHeader(text: string): { delimiter: string; rowNo: number } {
   let best = { delimiter: ',', rowNo: 0, score: -1 };
   for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
-    for (const row of parseRows(text, delimiter, HEADER_SEARCH_ROWS).rows) {
+    const { data } = splitRows(text, delimiter, HEADER_SEARCH_ROWS);
+    const rows = data.map((cells, index) => buildRow(cells, index, delimiter));
+    for (const row of rows.filter(hasContent)) {
       const score = scoreHeaderRow(row);
       if (score > best.score) best = { delimiter, rowNo: row.rowNo, score };
     }
@@ -118,25 +123,33 @@ function joinDateColumns(table: CsvTable): CsvTable {
 }
 
 /** Replaces each ditto mark with the value of the cell above it. */
-function expandDittoMarks(rows: CsvRow[]): CsvRow[] {
-  const expandedRows: CsvRow[] = [];
-  for (const { rowNo, cells } of rows) {
-    const previousCells = expandedRows.at(-1)?.cells ?? cells;
-    expandedRows.push({
-      rowNo,
-      cells: cells.map((cell, index) =>
-        DITTO_MARK.test(cell) ? (previousCells[index] ?? '') : cell,
-      ),
-    });
+function expandDittoMarks(rows: CsvRow[], onProgress: ProgressListener): Promise<CsvRow[]> {
+  let previousCells = rows[0]?.cells ?? [];
+  function expandRow(row: CsvRow): CsvRow {
+    const cells = row.cells.map((cell, index) =>
+      DITTO_MARK.test(cell) ? (previousCells[index] ?? '') : cell,
+    );
+    previousCells = cells;
+    return { ...row, cells };
   }
-  return expandedRows;
+  return mapInSlices(rows, expandRow, onProgress);
 }
 
-export function parseCsvTable(rawText: string): CsvTable {
+export async function parseCsvTable(
+  rawText: string,
+  onProgress: ProgressListener,
+): Promise<CsvTable> {
   const text = rawText.replace(/\r\n?/g, '\n');
   if (text.trim() === '') throw new LogFileError('empty_file');
   const { delimiter, rowNo } = locateHeader(text);
-  const { rows: allRows, errors } = parseRows(text, delimiter);
+  const { data, errors } = splitRows(text, delimiter);
+  const splitMySsiColumn = createMySsiSplitter(data[rowNo - 1] ?? []);
+  const parsedRows = await mapInSlices(
+    data,
+    (cells, index) => buildRow(splitMySsiColumn(cells), index, delimiter),
+    scaleProgress(onProgress, 0, 0.5),
+  );
+  const allRows = parsedRows.filter(hasContent);
   const [headerRow, ...rows] = allRows.filter((row) => row.rowNo >= rowNo);
   let headers = headerRow?.cells ?? [];
   if (headers.length < 2 || headers.length > MAX_COLUMNS) throw new LogFileError('foreign_format');
@@ -161,7 +174,7 @@ export function parseCsvTable(rawText: string): CsvTable {
   return joinDateColumns({
     title,
     headers,
-    rows: expandDittoMarks(rows),
+    rows: await expandDittoMarks(rows, scaleProgress(onProgress, 0.5, 1)),
     endsWithNewline: text.endsWith('\n'),
   });
 }

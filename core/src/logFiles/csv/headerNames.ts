@@ -80,7 +80,7 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
   lng: ['longitude lng lon long spotlongitude sitelongitude gpslongitude 경도 経度 经度 經度'],
   position: ['gps coordinates gpscoordinates position 좌표 座標 坐标'],
   buddies: [
-    'buddy buddies divebuddy divebuddies buddyname partner divepartner divebuddy/instructor/center',
+    'buddy buddies divebuddy divebuddies buddyname partner divepartner divebuddy/instructor',
     '버디 동행 バディ バディー 同行者 潜伴 潛伴 tauchpartner binôme',
   ],
   guide: [

@@ -6,6 +6,7 @@ import {
 } from '@sumbi/test/support/logFileFixtures';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { listBuddies } from '../../dives/buddies';
 import { reassignColumn } from './columnFields';
 
 const SHEET = readLogFixture('sheet.csv');
@@ -324,4 +325,27 @@ test('asks for an encoding that the file does not settle, and reads the file onc
   expect(await readLogContent(bytes)).toMatchObject({ dives: [], question: { kind: 'encoding' } });
   const { dives } = await readLogContent(bytes, { encoding: 'euc-kr' });
   expect(dives[0].fields.placeName).toBe('문섬');
+});
+
+const MYSSI_INDENT = `\t\t\t\t${' '.repeat(36)}`;
+
+test.each([
+  ['Mina', ['Mina'], null],
+  [`${MYSSI_INDENT}Harbour Divers, Jeju`, [], 'Harbour Divers, Jeju'],
+  [
+    `Mina \t\tSSI Pro: Jun K. (1234) ${MYSSI_INDENT}Harbour Divers`,
+    ['Mina', 'Jun K.'],
+    'Harbour Divers',
+  ],
+])("splits MySSI's %j into buddies and resort", async (cell, expectedBuddies, expectedResort) => {
+  const { dives } = await readRows([{ ...PLAIN_ROW, 'Dive Buddy / Instructor / Center': cell }]);
+  expect(listBuddies(dives[0].fields).map(({ name }) => name)).toEqual(expectedBuddies);
+  expect(dives[0].fields.resortName).toBe(expectedResort);
+});
+
+test("Subsurface's visibility stars are not metres when its units are in a second row", async () => {
+  const { dives } = await readLogContent(
+    'dive number,date,duration,maxdepth,avgdepth,airtemp,gps,visibility\n,,min,m,m,C,,\n1,2024-03-15,45,18,9,30,,4\n',
+  );
+  expect(dives).toMatchObject([{ fields: { maxDepthM: 18, visibilityM: null } }]);
 });

@@ -100,8 +100,8 @@ export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promi
   if (typeof text !== 'string') {
     return { format: 'csv', dives: [], problems, question: { kind: 'encoding', choices: text } };
   }
-  await onProgress?.(0.2);
-  const table = applyUnitColumns(parseCsvTable(text));
+  await onProgress?.(0.05);
+  const table = applyUnitColumns(await parseCsvTable(text, scaleProgress(onProgress, 0.05, 0.3)));
   await onProgress?.(0.3);
   const defaultUnits = findStatedUnitSystem(table) ?? options.defaultUnits ?? 'metric';
   const sampleRows = hasSampleTable(table) ? table.rows.splice(1) : [];

@@ -98,7 +98,7 @@ export function recognizeColumns(
   );
   const names = headers.map((header) => splitHeader(header).name);
   const hasGradedVisibility = GRADED_VISIBILITY_SIGNATURES.some((signature) =>
-    signature.every((name) => names.includes(name)),
+    signature.every((prefix) => names.some((name) => name.startsWith(prefix))),
   );
   const takenSlots = new Set(hasGradedVisibility ? ['visibility 1'] : []);
   const assignments = headers.map((): ColumnAssignment => ({ field: null, unit: null }));

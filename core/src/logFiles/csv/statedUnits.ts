@@ -55,6 +55,7 @@ function appendUnit(cell: string, unitText: string, dimension: Dimension): strin
 export function applyUnitColumns(table: CsvTable): CsvTable {
   const headerNames = table.headers.map((header) => splitHeader(header).name);
   const unitColumns = table.headers.map((header) => findUnitColumn(header, headerNames));
+  if (!unitColumns.some(Boolean)) return table;
   const rows = table.rows.map(({ rowNo, cells }) => ({
     rowNo,
     cells: cells.map((cell, index) => {

@@ -4,7 +4,9 @@ import {
   readFitMessages,
   type FitRawMessage,
 } from 'fit-file-parser/raw';
+import type { ProgressListener } from '../logFile';
 import { LogFileError } from '../logFileError';
+import { mapInSlices } from '../slices';
 
 /** The numbers, in the FIT profile, of the messages and fields that describe a dive. */
 const FIT_PROFILE = {
@@ -90,21 +92,28 @@ function readRawMessages(bytes: Uint8Array): FitRawMessage[] {
   }
 }
 
+const FIELDS_BY_MESSAGE_NUMBER = new Map(
+  Object.values(FIT_PROFILE).map(({ number, fields }) => [number, Object.entries(fields)]),
+);
+
+function decodeMessage(rawMessage: FitRawMessage): Record<string, number | undefined> {
+  const message: Record<string, number | undefined> = { timestamp: rawMessage.timestamp };
+  for (const [name, fieldNumber] of FIELDS_BY_MESSAGE_NUMBER.get(rawMessage.globalMessageNumber)!) {
+    message[name] = readInteger(rawMessage, fieldNumber);
+  }
+  return message;
+}
+
 /** Decodes the dive messages of a FIT file, unscaled and in file order. */
-export function decodeFitMessages(bytes: Uint8Array): FitMessages {
+export async function decodeFitMessages(
+  bytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<FitMessages> {
   const rawMessages = readRawMessages(bytes);
-  const entries = Object.entries(FIT_PROFILE).map(([messageName, { number, fields }]) => {
-    const fieldEntries = Object.entries(fields);
-    const messages = rawMessages
-      .filter(({ globalMessageNumber }) => globalMessageNumber === number)
-      .map((rawMessage) => {
-        const message: Record<string, number | undefined> = { timestamp: rawMessage.timestamp };
-        for (const [name, fieldNumber] of fieldEntries) {
-          message[name] = readInteger(rawMessage, fieldNumber);
-        }
-        return message;
-      });
-    return [messageName, messages];
-  });
+  const messages = await mapInSlices(rawMessages, decodeMessage, onProgress);
+  const entries = Object.entries(FIT_PROFILE).map(([messageName, { number }]) => [
+    messageName,
+    messages.filter((_message, index) => rawMessages[index]!.globalMessageNumber === number),
+  ]);
   return Object.fromEntries(entries);
 }

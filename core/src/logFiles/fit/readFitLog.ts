@@ -5,7 +5,7 @@ import type { DiveProfile } from '../../dives/profile';
 import { roundToDigits } from '../../text/decimal';
 import { MINUTE_MS } from '../../time/calendar';
 import { createImportedDive, type StatedValues } from '../importedDive';
-import type { ImportedDive, LogFile, LogProblem } from '../logFile';
+import type { ImportedDive, LogFile, LogProblem, ProgressListener } from '../logFile';
 import { LogFileError } from '../logFileError';
 import { getLowestTemperature, ProfileBuilder } from '../profileBuilder';
 import {
@@ -123,8 +123,11 @@ function readSession(messages: FitMessages, sessionIndex: number): ImportedDive 
 }
 
 /** Reads each diving session as one dive, a freediving session with several descents too. */
-export function readFitLog(bytes: Uint8Array): LogFile {
-  const messages = decodeFitMessages(bytes);
+export async function readFitLog(
+  bytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<LogFile> {
+  const messages = await decodeFitMessages(bytes, onProgress);
   if (messages.session.length > MAX_SESSIONS) {
     throw new LogFileError('too_many_dives', String(MAX_SESSIONS));
   }

@@ -65,38 +65,42 @@ describe('matching', () => {
     ['the next dive', { entryTime: '11:10' }, 'add'],
     ['the next day', { date: '2024-03-16' }, 'add'],
     ['a dive over the depth limit', { entryTime: '14:00', maxDepthM: 400 }, 'repair'],
-  ])('judges %s', (_name, fields, expectedOutcome) => {
-    expect(listOutcomes(planImport(buildFile(fields), buildLog({})))).toEqual([expectedOutcome]);
+  ])('judges %s', async (_name, fields, expectedOutcome) => {
+    expect(listOutcomes(await planImport(buildFile(fields), buildLog({})))).toEqual([
+      expectedOutcome,
+    ]);
   });
 
-  test('finds a second computer across midnight, within one file', () => {
+  test('finds a second computer across midnight, within one file', async () => {
     const file = buildFile(
       { entryTime: '23:59', computerModel: 'A' },
       { date: '2024-03-16', entryTime: '00:01', computerModel: 'B' },
     );
-    expect(listOutcomes(planImport(file, []))).toEqual(['add', 'skip secondComputer']);
+    expect(listOutcomes(await planImport(file, []))).toEqual(['add', 'skip secondComputer']);
   });
 
-  test('matches identical untimed dives one to one', () => {
+  test('matches identical untimed dives one to one', async () => {
     const untimed = { entryTime: null };
-    const plan = planImport(buildFile(untimed, untimed, untimed), buildLog(untimed));
+    const plan = await planImport(buildFile(untimed, untimed, untimed), buildLog(untimed));
     expect(listOutcomes(plan)).toEqual(['skip duplicate', 'add', 'add']);
   });
 
-  test('keeps both records when the diver says so', () => {
-    expect(planImport(buildFile({}), buildLog({}), { 'file:0': 'add' }).additions).toHaveLength(1);
+  test('keeps both records when the diver says so', async () => {
+    const plan = await planImport(buildFile({}), buildLog({}), { 'file:0': 'add' });
+    expect(plan.additions).toHaveLength(1);
   });
 });
 
 describe('merging', () => {
-  test('fills blanks and overwrites nothing', () => {
+  test('fills blanks and overwrites nothing', async () => {
     const file = buildFile({
       maxDepthM: 18.1,
       notes: 'From the file',
       waterTempC: 20,
       profile: PROFILE,
     });
-    expect(planImport(file, buildLog({ notes: 'Mine' })).merges).toEqual([
+    const plan = await planImport(file, buildLog({ notes: 'Mine' }));
+    expect(plan.merges).toEqual([
       {
         id: 'logged-0',
         fields: { ...FIELDS, notes: 'Mine', waterTempC: 20 },
@@ -158,14 +162,11 @@ test('a check reports a missing value, a broken limit and a future date together
 });
 
 describe('numbering', () => {
-  const planNumbers = (...numbers) =>
-    planImport(
-      buildFile(...numbers.map((diveNo, index) => ({ diveNo, date: `2024-04-0${index + 1}` }))),
-      [],
-    ).additions;
+  const buildNumberedFile = (...numbers) =>
+    buildFile(...numbers.map((diveNo, index) => ({ diveNo, date: `2024-04-0${index + 1}` })));
 
   test('dives 598 to 600 keep their numbers in an empty log, and the next is 601', () => {
-    expect(suggestNumbering(planNumbers(598, 599, 600), [])).toEqual({
+    expect(suggestNumbering(buildNumberedFile(598, 599, 600), [])).toEqual({
       earlierDiveCount: 597,
       keptDiveNo: 600,
       nextDiveNo: 601,
@@ -173,7 +174,7 @@ describe('numbering', () => {
   });
 
   test("ignores a newer computer's lower count", () => {
-    expect(suggestNumbering(planNumbers(600, 31), [])).toMatchObject({
+    expect(suggestNumbering(buildNumberedFile(600, 31), [])).toMatchObject({
       keptDiveNo: 600,
       nextDiveNo: 602,
     });
@@ -181,14 +182,14 @@ describe('numbering', () => {
 
   test('counts logged dives before and after the imported ones', () => {
     const log = buildLog({ date: '2024-01-01' }, { date: '2024-12-01' });
-    expect(suggestNumbering(planNumbers(600), log)).toMatchObject({
+    expect(suggestNumbering(buildNumberedFile(600), log)).toMatchObject({
       earlierDiveCount: 598,
       nextDiveNo: 602,
     });
   });
 
   test("is not offered when the log is longer than the file's numbers", () => {
-    expect(suggestNumbering(planNumbers(1), buildLog({}))).toBeNull();
+    expect(suggestNumbering(buildNumberedFile(1), buildLog({}))).toBeNull();
   });
 });
 
@@ -208,14 +209,14 @@ describe('site links', () => {
     ['only the name', { placeName: 'MUNSEOM' }, [['munseom', false]]],
     ['the name in another sea', { placeName: 'Munseom', lat: 7, lng: 134 }, []],
     ['a position 2 km away', { lat: 33.208, lng: 126.565 }, []],
-  ])('judges %s', (_name, fields, expectedLinks) => {
-    const links = suggestSiteLinks(buildLog(fields), findSite);
+  ])('judges %s', async (_name, fields, expectedLinks) => {
+    const links = await suggestSiteLinks(buildLog(fields), findSite);
     expect(links.map(({ site, isNearby }) => [site.id, isNearby])).toEqual(expectedLinks);
   });
 
-  test("gives a nameless dive the site's name", () => {
+  test("gives a nameless dive the site's name", async () => {
     const dives = buildLog({ lat: 33.227, lng: 126.565 });
-    const [{ fields }] = applySiteLinks(dives, suggestSiteLinks(dives, findSite));
+    const [{ fields }] = applySiteLinks(dives, await suggestSiteLinks(dives, findSite));
     expect(fields).toMatchObject({ siteId: 'munseom', placeName: 'Munseom', lat: 33.227 });
   });
 });

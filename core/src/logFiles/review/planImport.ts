@@ -2,11 +2,15 @@ import type { DiveFields } from '../../dives/dive';
 import type { LocalDive } from '../../dives/localDive';
 import type { DiveProfile } from '../../dives/profile';
 import { DAY_MS } from '../../time/calendar';
+import type { ProgressListener } from '../logFile';
+import { mapInSlices, scaleProgress } from '../slices';
 import type { CheckedDive } from './checkDive';
 import { MATCH_KINDS, matchDives, type MatchKind } from './matchDives';
 import { selectFillValues } from './mergeFields';
 
 export type ImportAction = 'add' | 'merge' | 'skip';
+/** The diver's choices, by dive key. */
+export type ChosenActions = Record<string, ImportAction | undefined>;
 export type LoggedDive = Pick<LocalDive, 'id' | 'fields' | 'sampleCount'>;
 
 export interface PlanEntry {
@@ -132,17 +136,21 @@ function mergeIntoTarget(target: Target, dive: CheckedDive, fields: DiveFields):
   }
 }
 
-/** Decides what happens to each dive. `chosenActions` holds the diver's choices, by dive key. */
-export function planImport(
+/** Decides what happens to each dive. */
+export async function planImport(
   dives: readonly CheckedDive[],
   loggedDives: readonly LoggedDive[],
-  chosenActions: Record<string, ImportAction | undefined> = {},
-): ImportPlan {
+  chosenActions: ChosenActions = {},
+  onProgress?: ProgressListener,
+): Promise<ImportPlan> {
   const index = new TargetIndex();
-  for (const { id, fields, sampleCount } of dives.length > 0 ? loggedDives : []) {
-    index.addTarget({ key: id, fields, profile: null, diveNo: null }, null, sampleCount > 0);
-  }
-  const entries = dives.map((dive): PlanEntry => {
+  await mapInSlices(
+    dives.length > 0 ? loggedDives : [],
+    ({ id, fields, sampleCount }) =>
+      index.addTarget({ key: id, fields, profile: null, diveNo: null }, null, sampleCount > 0),
+    scaleProgress(onProgress, 0, 0.25),
+  );
+  function planDive(dive: CheckedDive): PlanEntry {
     const { key, sourceId, validFields, profile, diveNo } = dive;
     const found = index.findMatch(dive);
     const isSameDive = found !== null && found.kind !== 'similar';
@@ -161,7 +169,8 @@ export function planImport(
       index.addTarget({ key, fields: validFields, profile, diveNo }, sourceId, profile !== null);
     }
     return { dive, match, choices, action };
-  });
+  }
+  const entries = await mapInSlices(dives, planDive, scaleProgress(onProgress, 0.25, 1));
   const targets = [...index.targetsByKey.values()];
   return {
     entries,

@@ -2,10 +2,14 @@ import type { DiveFields } from '../../dives/dive';
 import { findNearest, type Position } from '../../places/distance';
 import { listPlaceNames, type NamedPlace } from '../../places/placeName';
 import { normalizeSearchText } from '../../text/normalize';
+import type { ProgressListener } from '../logFile';
+import { mapInSlices } from '../slices';
 
 /** Neighbouring sites can be half a kilometre apart, so a position alone must be closer. */
 const MAX_UNNAMED_DISTANCE_KM = 0.3;
 const MAX_NAMED_DISTANCE_KM = 5;
+/** Half a band of latitude must exceed MAX_UNNAMED_DISTANCE_KM. */
+const BANDS_PER_DEGREE = 100;
 
 export type LinkableSite = NamedPlace & Position & { id: string };
 
@@ -32,15 +36,15 @@ function addToGroup<Key>(groups: Map<Key, LinkableSite[]>, key: Key, site: Linka
   groups.set(key, group);
 }
 
-/** Indexes `sites` by name and by degree of latitude. */
+/** Indexes `sites` by name and by band of latitude. */
 export function createSiteFinder(sites: readonly LinkableSite[]): SiteFinder {
   const sitesByName = new Map<string, LinkableSite[]>();
   const sitesByLatitude = new Map<number, LinkableSite[]>();
   for (const site of sites) {
     for (const name of listPlaceNames(site))
       addToGroup(sitesByName, normalizeSearchText(name), site);
-    addToGroup(sitesByLatitude, Math.floor(site.lat), site);
-    addToGroup(sitesByLatitude, Math.ceil(site.lat), site);
+    addToGroup(sitesByLatitude, Math.floor(site.lat * BANDS_PER_DEGREE), site);
+    addToGroup(sitesByLatitude, Math.ceil(site.lat * BANDS_PER_DEGREE), site);
   }
   return ({ placeName, lat, lng }) => {
     const namesakes = (placeName ? sitesByName.get(normalizeSearchText(placeName)) : null) ?? [];
@@ -50,7 +54,7 @@ export function createSiteFinder(sites: readonly LinkableSite[]): SiteFinder {
     const site =
       findNearest(namesakes, { lat, lng }, MAX_NAMED_DISTANCE_KM) ??
       findNearest(
-        sitesByLatitude.get(Math.round(lat)) ?? [],
+        sitesByLatitude.get(Math.round(lat * BANDS_PER_DEGREE)) ?? [],
         { lat, lng },
         MAX_UNNAMED_DISTANCE_KM,
       );
@@ -59,13 +63,14 @@ export function createSiteFinder(sites: readonly LinkableSite[]): SiteFinder {
 }
 
 /** Suggests a site for each distinct place of the dives that have none. */
-export function suggestSiteLinks(
+export async function suggestSiteLinks(
   dives: readonly { fields: DiveFields }[],
   findSite: SiteFinder,
-): SiteLink[] {
+  onProgress?: ProgressListener,
+): Promise<SiteLink[]> {
   const linksByPlaceKey = new Map<string, SiteLink | null>();
-  for (const { fields } of dives) {
-    if (fields.siteId !== null) continue;
+  function addDive({ fields }: { fields: DiveFields }): void {
+    if (fields.siteId !== null) return;
     const placeKey = getPlaceKey(fields);
     if (!linksByPlaceKey.has(placeKey)) {
       const found = findSite(fields);
@@ -74,6 +79,7 @@ export function suggestSiteLinks(
     const link = linksByPlaceKey.get(placeKey);
     if (link) link.diveCount += 1;
   }
+  await mapInSlices(dives, addDive, onProgress);
   return [...linksByPlaceKey.values()].filter((link) => link !== null);
 }
 

@@ -1,4 +1,5 @@
 import type { ProgressListener } from '@sumbi/core/logFiles/logFile';
+import { scaleProgress } from '@sumbi/core/logFiles/slices';
 import { getDeviceDate } from '../../../lib/deviceDate';
 import { printHtml, shareFile } from '../../../services/files/fileOutput';
 import { usePreference } from '../../../stores/preferenceStore';
@@ -6,6 +7,8 @@ import { useCurrentUser } from '../../../stores/sessionStore';
 import type { Logbook } from '../../logbook/sync/logbook';
 import { createCsvFormat } from './csvFormat';
 import { usePrintTexts } from './usePrintTexts';
+
+const FORMATTING_SHARE = 0.8;
 
 export const EXPORT_FORMATS = ['backup', 'uddf', 'csv', 'print'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
@@ -15,10 +18,6 @@ type LogExporter = (
   latestDiveCount: number,
   onProgress: ProgressListener,
 ) => Promise<void>;
-
-function shareLog(extension: string, mimeType: string, content: string | string[]): Promise<void> {
-  return shareFile({ name: `sumbi-logbook-${getDeviceDate()}.${extension}`, mimeType, content });
-}
 
 /** Returns a function that writes the latest dives on this device and hands them to the system. */
 export function useLogExport(logbook: Logbook): LogExporter {
@@ -37,7 +36,23 @@ export function useLogExport(logbook: Logbook): LogExporter {
         diveNo: earlierDiveCount + index + 1,
       }))
       .slice(-latestDiveCount);
-    const log = { dives, diverName, onProgress, readProfiles: logbook.storage.readProfiles };
+    const log = {
+      dives,
+      diverName,
+      readProfiles: logbook.storage.readProfiles,
+      onProgress: scaleProgress(onProgress, 0, FORMATTING_SHARE),
+    };
+    const shareLog = (
+      extension: string,
+      mimeType: string,
+      content: string | string[],
+    ): Promise<void> =>
+      shareFile({
+        name: `sumbi-logbook-${getDeviceDate()}.${extension}`,
+        mimeType,
+        content,
+        onProgress: scaleProgress(onProgress, FORMATTING_SHARE, 1),
+      });
     switch (format) {
       case 'backup':
         return shareLog('json', 'application/json', await writers.writeBackup(log));

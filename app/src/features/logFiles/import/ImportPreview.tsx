@@ -47,9 +47,10 @@ function SaveBar({ importFiles, review, onSave }: ImportPreviewProps): ReactElem
           label={
             count > 0
               ? t('preview.save', { count })
-              : t(hasQuestion ? 'import.title' : 'preview.nothingNew')
+              : t(hasQuestion || review.isStale ? 'import.title' : 'preview.nothingNew')
           }
           disabled={count === 0 || hasQuestion}
+          loading={review.isStale}
           onPress={onSave}
         />
       </View>

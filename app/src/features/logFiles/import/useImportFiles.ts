@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { pickFiles, type PickedFile } from '../../../services/files/fileInput';
 import { showErrorToast } from '../../../services/toast';
 import { usePreference } from '../../../stores/preferenceStore';
-import { TaskCancelledError, type SlicedTask } from '../useSlicedTask';
+import { TaskCancelledError } from '../sliceScheduler';
+import type { SlicedTask } from '../useSlicedTask';
 
 const READING_SHARE = 0.9;
 

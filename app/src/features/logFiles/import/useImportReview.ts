@@ -1,24 +1,19 @@
-import { suggestNumbering, type Numbering } from '@sumbi/core/logFiles/review/numbering';
-import {
-  planImport,
-  type ImportAction,
-  type ImportPlan,
+import type { Numbering } from '@sumbi/core/logFiles/review/numbering';
+import type {
+  ChosenActions,
+  ImportAction,
+  ImportPlan,
 } from '@sumbi/core/logFiles/review/planImport';
-import {
-  applySiteLinks,
-  createSiteFinder,
-  suggestSiteLinks,
-  type SiteLink,
-} from '@sumbi/core/logFiles/review/siteLinks';
-import { useMemo, useState } from 'react';
+import { applySiteLinks, type SiteLink } from '@sumbi/core/logFiles/review/siteLinks';
+import { useState } from 'react';
 import { usePreference } from '../../../stores/preferenceStore';
 import { useLogbookState } from '../../logbook/useLogbook';
-import { usePlaces } from '../../places/placeStore';
 import type { ImportChanges } from './importTransaction';
 import type { ImportFile } from './useImportFiles';
+import { useImportProposal } from './useImportProposal';
 
 interface Choices {
-  actions: Record<string, ImportAction | undefined>;
+  actions: ChosenActions;
   acceptedPlaces: Record<string, boolean | undefined>;
   continuesNumbering?: boolean;
 }
@@ -27,6 +22,8 @@ const NO_CHOICES: Choices = { actions: {}, acceptedPlaces: {} };
 
 export interface ImportReview {
   plan: ImportPlan;
+  /** True while `plan` is being recomputed, and must not be saved. */
+  isStale: boolean;
   /** Null if the log would be numbered the same either way. */
   numbering: (Numbering & { isAccepted: boolean }) | null;
   siteLinks: (SiteLink & { isAccepted: boolean })[];
@@ -40,34 +37,12 @@ export interface ImportReview {
 /** What the files would change in the log, with the diver's choices applied. */
 export function useImportReview(files: ImportFile[]): ImportReview {
   const { orderedDives } = useLogbookState();
-  const places = usePlaces();
   const earlierDiveCount = usePreference('earlierDiveCount');
   const [choices, setChoices] = useState(NO_CHOICES);
+  const proposal = useImportProposal(files, choices.actions);
+  const { plan, numbering: suggestedNumbering, isStale } = proposal;
 
-  const plan = useMemo(
-    () =>
-      planImport(
-        files.flatMap(({ dives }) => dives),
-        orderedDives,
-        choices.actions,
-      ),
-    [files, orderedDives, choices.actions],
-  );
-  const hasFiles = files.length > 0;
-  const findSite = useMemo(
-    () => createSiteFinder(hasFiles ? places.filter(({ kind }) => kind === 'site') : []),
-    [places, hasFiles],
-  );
-  const suggestedLinks = useMemo(
-    () => suggestSiteLinks(plan.additions, findSite),
-    [plan, findSite],
-  );
-  const suggestedNumbering = useMemo(
-    () => suggestNumbering(plan.additions, orderedDives),
-    [plan, orderedDives],
-  );
-
-  const siteLinks = suggestedLinks.map((link) => ({
+  const siteLinks = proposal.siteLinks.map((link) => ({
     ...link,
     isAccepted: choices.acceptedPlaces[link.placeKey] ?? link.isNearby,
   }));
@@ -80,6 +55,7 @@ export function useImportReview(files: ImportFile[]): ImportReview {
 
   return {
     plan,
+    isStale,
     numbering,
     siteLinks,
     chooseAction: (diveKey, action) =>

@@ -217,3 +217,9 @@ describe('changing the password', () => {
     expect((await member.call(accountEndpoints.getMe, {})).id).toBe(member.id);
   });
 });
+
+test("a refreshed session's credentials fit the 2,048 bytes that expo-secure-store can rely on", async () => {
+  const { user, accessToken, refreshToken } = await refreshSession(await signUp());
+  const credentials = JSON.stringify({ userId: user.id, accessToken, refreshToken });
+  expect(Buffer.byteLength(credentials)).toBeLessThanOrEqual(2048);
+});

@@ -13,6 +13,7 @@ export async function readSecret(key: string): Promise<string | null> {
   return cachedValues.get(key) ?? null;
 }
 
+/** `key` must match /^[\w.-]+$/, and some iOS releases refuse a `value` over 2,048 bytes. */
 export async function writeSecret(key: string, value: string): Promise<void> {
   await SecureStore.setItemAsync(key, value, OPTIONS);
   cachedValues.set(key, value);

@@ -1,13 +1,16 @@
 import type { MediaKind } from '@sumbi/core/media/mediaRef';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import type { RecoveredPick } from '../../services/media/interruptedPick';
 import type { LocalMedia } from '../../services/media/localMedia';
+import { RecoveredPickReceiver } from './RecoveredPickReceiver';
 import { useMediaPicker, type PickerState } from './useMediaPicker';
 import { usePhotoCamera } from './usePhotoCamera';
+import { useRecoveredPickStore } from './usePickRecovery';
 
 interface MediaPickerSheetProps {
   visible: boolean;
@@ -45,13 +48,21 @@ function PickerNotice({ state }: { state: PickerState }): ReactElement | null {
   );
 }
 
-function PickerOptions(props: MediaPickerSheetProps): ReactElement {
-  const { kinds, maxCount } = props;
+function PickerOptions(
+  props: MediaPickerSheetProps & { recoveredPick: RecoveredPick | null },
+): ReactElement {
+  const { kinds, maxCount, recoveredPick } = props;
   const { t } = useTranslation('media');
   const { state, pickMedia } = useMediaPicker((items) => {
     props.onClose();
     props.onPicked(items);
   });
+  const resumePick = useEffectEvent(({ request, assets }: RecoveredPick) =>
+    pickMedia({ ...request, maxCount }, async () => assets),
+  );
+  useEffect(() => {
+    if (recoveredPick) void resumePick(recoveredPick);
+  }, [recoveredPick]);
   const { viewfinder, takePhoto } = usePhotoCamera();
   if (viewfinder) return viewfinder;
   const allowsVideo = kinds.includes('video');
@@ -103,14 +114,25 @@ function PickerOptions(props: MediaPickerSheetProps): ReactElement {
 export function MediaPickerSheet(props: MediaPickerSheetProps): ReactElement {
   const { t } = useTranslation('media');
   const [firstKind = 'image', otherKind] = props.kinds;
+  const offeredPick = useRecoveredPickStore((state) => state.pick);
+  const [recoveredPick, setRecoveredPick] = useState<RecoveredPick | null>(null);
+
+  function closeSheet(): void {
+    setRecoveredPick(null);
+    props.onClose();
+  }
+
   return (
-    <Sheet
-      visible={props.visible}
-      title={t(`picker.title.${otherKind ? 'any' : firstKind}`)}
-      contentLayout="flush"
-      onClose={props.onClose}
-    >
-      <PickerOptions {...props} />
-    </Sheet>
+    <>
+      {offeredPick && <RecoveredPickReceiver pick={offeredPick} onReceive={setRecoveredPick} />}
+      <Sheet
+        visible={props.visible || recoveredPick !== null}
+        title={t(`picker.title.${otherKind ? 'any' : firstKind}`)}
+        contentLayout="flush"
+        onClose={closeSheet}
+      >
+        <PickerOptions {...props} recoveredPick={recoveredPick} onClose={closeSheet} />
+      </Sheet>
+    </>
   );
 }

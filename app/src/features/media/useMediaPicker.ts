@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../lib/errorMessages';
+import { pickRecoverableAssets } from '../../services/media/interruptedPick';
 import type { LocalMedia } from '../../services/media/localMedia';
 import {
   PERMISSION_DENIED,
-  pickAssets,
+  type pickAssets,
   type MediaSource,
   type PickRequest,
 } from '../../services/media/pickAssets';
 import { showErrorToast } from '../../services/toast';
+import { usePickOrigin } from './usePickRecovery';
 
 export type PickerState =
   | { status: 'idle' }
@@ -27,6 +29,8 @@ interface MediaPicker {
 export function useMediaPicker(onPicked: (items: LocalMedia[]) => void): MediaPicker {
   const { t } = useTranslation('media');
   const [state, setState] = useState<PickerState>({ status: 'idle' });
+  const origin = usePickOrigin();
+  const openSystemPicker: typeof pickAssets = (request) => pickRecoverableAssets(request, origin);
 
   async function runPicker(
     request: PickRequest,
@@ -53,7 +57,7 @@ export function useMediaPicker(onPicked: (items: LocalMedia[]) => void): MediaPi
     return { status: 'idle' };
   }
 
-  async function pickMedia(request: PickRequest, readAssets = pickAssets): Promise<void> {
+  async function pickMedia(request: PickRequest, readAssets = openSystemPicker): Promise<void> {
     setState({ status: 'picking' });
     try {
       setState(await runPicker(request, readAssets));

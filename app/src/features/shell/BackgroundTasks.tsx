@@ -7,6 +7,7 @@ import { useAccountSync } from '../accounts/useAccountSync';
 import { useBookingSync } from '../bookings/useBookingSync';
 import { useDivePhotoUploads } from '../logbook/photos/useDivePhotoUploads';
 import { useLogbookLifecycle } from '../logbook/sync/useLogbookLifecycle';
+import { usePickRecovery } from '../media/usePickRecovery';
 import { useNotificationEvents } from '../notifications/useNotificationEvents';
 import { usePaymentOutbox } from '../payments/usePaymentOutbox';
 import { usePlaceSync } from '../places/usePlaceSync';
@@ -28,5 +29,6 @@ export function BackgroundTasks(): null {
   useTrainingSync();
   usePaymentOutbox();
   usePrivateImageCleanup();
+  usePickRecovery();
   return null;
 }

@@ -16,7 +16,7 @@ export const logFiles = {
     formatsTitle: 'What Sumbi reads',
     formatHints: {
       subsurface: 'Your .ssrf or .xml logbook',
-      uddf: 'From Shearwater Cloud, MacDive, Diving Log, Oceanic+ and others',
+      uddf: 'From Submersion, Shearwater Cloud, MacDive, Diving Log, Oceanic+ and others',
       fit: 'From Garmin and Suunto. Choose many at once',
       csv: 'Your own sheet, or an export such as MySSI’s',
       backup: 'A .json file from Export',

@@ -19,7 +19,7 @@ export const logFiles: Translation<typeof english> = {
     formatsTitle: '読み込めるファイル',
     formatHints: {
       subsurface: '.ssrf または .xml のログブック',
-      uddf: 'Shearwater Cloud、MacDive、Diving Log、Oceanic+ など',
+      uddf: 'Submersion、Shearwater Cloud、MacDive、Diving Log、Oceanic+ など',
       fit: 'Garmin、Suunto のファイル。まとめて選択できます',
       csv: '自作の表や MySSI などの書き出し',
       backup: '書き出しで作成した .json ファイル',

@@ -19,7 +19,7 @@ export const logFiles: Translation<typeof english> = {
     formatsTitle: '가져올 수 있는 파일',
     formatHints: {
       subsurface: '.ssrf 또는 .xml 로그북',
-      uddf: 'Shearwater Cloud, MacDive, Diving Log, Oceanic+ 등에서 내보낸 파일',
+      uddf: 'Submersion, Shearwater Cloud, MacDive, Diving Log, Oceanic+ 등에서 내보낸 파일',
       fit: 'Garmin, Suunto 파일. 여러 개를 한 번에 선택하세요',
       csv: '직접 만든 엑셀 표나 MySSI 등에서 내보낸 파일',
       backup: '내보내기로 만든 .json 파일',

@@ -19,7 +19,7 @@ export const logFiles: Translation<typeof english> = {
     formatsTitle: '支持的文件',
     formatHints: {
       subsurface: '.ssrf 或 .xml 日志文件',
-      uddf: '来自 Shearwater Cloud、MacDive、Diving Log、Oceanic+ 等',
+      uddf: '来自 Submersion、Shearwater Cloud、MacDive、Diving Log、Oceanic+ 等',
       fit: '来自 Garmin 和 Suunto，可一次选择多个',
       csv: '自己做的表格，或 MySSI 等应用的导出文件',
       backup: '通过导出生成的 .json 文件',

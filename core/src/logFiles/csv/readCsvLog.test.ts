@@ -349,3 +349,10 @@ test("Subsurface's visibility stars are not metres when its units are in a secon
   );
   expect(dives).toMatchObject([{ fields: { maxDepthM: 18, visibilityM: null } }]);
 });
+
+test('a row without a runtime uses its bottom time', async () => {
+  const { dives } = await readLogContent(
+    'Date,Depth,Bottom Time (min),Runtime (min)\n2024-03-15,18,41,47\n2024-03-16,12,35,\n',
+  );
+  expect(dives.map(({ fields }) => fields.bottomMin)).toEqual([47, 35]);
+});

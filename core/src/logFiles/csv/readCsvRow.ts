@@ -90,9 +90,12 @@ function readTimes(reader: RowReader, dateOrder: DateOrder): StatedValues {
     reader.problems.push({ code: 'ambiguous_time', field: 'entryTime', value: entryText });
   }
   const values = { date: start?.date, ...entry };
-  if (reader.getText('duration') !== undefined || !entry) {
-    return { ...values, durationSec: reader.readCell('duration', parseDurationCell) };
-  }
+  // The longer of a runtime and a bottom time is the whole dive.
+  const durationsSec = (reader.columns.duration ?? []).flatMap(
+    (_column, occurrence) => reader.readCell('duration', parseDurationCell, occurrence) ?? [],
+  );
+  if (durationsSec.length > 0) return { ...values, durationSec: Math.max(...durationsSec) };
+  if (reader.getText('duration') !== undefined || !entry) return values;
   const exit = reader.readCell('exitTime', parseTimeCell) ?? parseTimeCell(exitText);
   if (!exit) return values;
   const elapsedMin = getMinuteOfDay(exit.entryTime) - getMinuteOfDay(entry.entryTime);

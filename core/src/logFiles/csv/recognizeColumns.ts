@@ -109,5 +109,10 @@ export function recognizeColumns(
     takenSlots.add(slot);
   }
   assignTimeColumns(assignments, headers, valuesByColumn);
+  // A dive that was logged by hand in Submersion has a bottom time but no runtime.
+  const bottomTime = candidates.find(({ index }) => names[index] === 'bottomtime');
+  if (bottomTime && names.includes('runtime')) {
+    assignments[bottomTime.index] = { field: 'duration', unit: bottomTime.unit };
+  }
   return assignments;
 }

@@ -147,3 +147,40 @@ describe('UDDF', () => {
     expect(await readFirstDive(log.replaceAll('<waypoint>', '<waypoint >'))).toEqual(dive);
   });
 });
+
+test("reads the elements and the five-star rating of Submersion's UDDF", async () => {
+  const { fields } = await readFirstDive(`<uddf><generator><name>Submersion</name></generator>
+    <divetrip id="trip_1"><name>Palau week</name></divetrip>
+    <profiledata><repetitiongroup><dive>
+      <informationbeforedive>
+        <datetime>2024-03-15T09:30:00</datetime><link ref="trip_1"/><link ref="center_1"/>
+        <divetype>recreational</divetype><entrytype>boat</entrytype>
+        <equipmentused><equipmentref>equip_1</equipmentref><equipmentref>equip_2</equipmentref></equipmentused>
+      </informationbeforedive>
+      <informationafterdive>
+        <greatestdepth>18</greatestdepth><diveduration>2100</diveduration><runtime>2700</runtime>
+        <rating><ratingvalue>5</ratingvalue></rating><currentstrength>strong</currentstrength>
+        <buddy><personal><firstname>Mina</firstname></personal></buddy>
+        <weights><weight><amount>4</amount></weight><weight><amount>1.5</amount></weight></weights>
+        <tags><tagref>tag_1</tagref></tags>
+      </informationafterdive>
+    </dive></repetitiongroup></profiledata>
+    <applicationdata><submersion>
+      <item id="equip_1"><name>5 mm</name><type>wetsuit</type></item>
+      <item id="equip_2"><name>Torch</name><type>light</type></item>
+      <center id="center_1"><name>Harbour Divers</name></center><tag id="tag_1"><name>Wall</name></tag>
+    </submersion></applicationdata></uddf>`);
+  expect(fields).toMatchObject({
+    bottomMin: 45,
+    rating: 5,
+    current: 'strong',
+    diveType: 'boat',
+    buddyName: 'Mina',
+    weightKg: 5.5,
+    suit: '5 mm',
+    equipment: ['Torch'],
+    tags: ['Wall'],
+    tripName: 'Palau week',
+    resortName: 'Harbour Divers',
+  });
+});

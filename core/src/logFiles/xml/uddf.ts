@@ -11,6 +11,7 @@ import { parseDuration, parseMeasurement, parseNumber, parseQuantity } from '../
 import { parseCoordinate } from '../values/position';
 import { convertToBaseUnit, type Dimension } from '../values/units';
 import { createValueReader, type ValueReader } from '../values/valueReader';
+import { applySubmersionValues, isSubmersionExport } from './submersion';
 import {
   convertUddfPressure,
   convertUddfTemperature,
@@ -129,7 +130,7 @@ function readNotes(facts: XmlElement): string | undefined {
   return paragraphs.join('\n') || findText(facts, 'notes');
 }
 
-function readDive(dive: XmlElement, links: UddfLinks): ImportedDive | null {
+function readDive(dive: XmlElement, links: UddfLinks, isSubmersion: boolean): ImportedDive | null {
   // Exporters disagree on which section holds a value, and version 2 has no sections.
   const children = dive.children.flatMap((child) =>
     child.name.startsWith('information') ? child.children : child,
@@ -167,7 +168,7 @@ function readDive(dive: XmlElement, links: UddfLinks): ImportedDive | null {
     avgDepthM: readValue('avgDepth', findText(facts, 'averagedepth'), parseLength),
     waterTempC: getLowestTemperature(Number.isNaN(statedTempC) ? null : statedTempC, profile),
     visibilityM: readValue('visibility', findText(facts, 'visibility'), parseLength) || null,
-    buddyNames: targets.filter(({ name }) => name === 'buddy').map(getPersonName),
+    buddyNames: [...targets, ...children].filter(({ name }) => name === 'buddy').map(getPersonName),
     tanks: listTankElements(facts).map((tank) => readTank(tank, links, readValue)),
     diveType: [
       getAttribute(findElement(facts, 'samples', 'divemode'), 'type'),
@@ -183,7 +184,9 @@ function readDive(dive: XmlElement, links: UddfLinks): ImportedDive | null {
     notes: readNotes(facts),
     importedNo: readValue('diveNo', findText(facts, 'divenumber'), parseNumber),
   };
-  return createImportedDive(values, profile, problems);
+  if (findText(facts, 'isplanned') === 'true') problems.push({ code: 'planned_dive' });
+  const allValues = isSubmersion ? applySubmersionValues(values, facts, links, readValue) : values;
+  return createImportedDive(allValues, profile, problems);
 }
 
 /** Reads UDDF 2 and 3. Few real files pass the schema, so it is not required. */
@@ -197,6 +200,11 @@ export async function readUddfDives(
   ];
   assertDiveCount(elements.length);
   const links = new UddfLinks(root);
-  const dives = await mapInSlices(elements, (dive) => readDive(dive, links), onProgress);
+  const isSubmersion = isSubmersionExport(root);
+  const dives = await mapInSlices(
+    elements,
+    (dive) => readDive(dive, links, isSubmersion),
+    onProgress,
+  );
   return dives.filter((dive) => dive !== null);
 }

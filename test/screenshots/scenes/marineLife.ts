@@ -7,7 +7,14 @@ export default [
     name: 'detail',
     viewer: 'diver',
     path: '/marine-life',
-    prepare: (page) => page.getByRole('button', { name: 'Chelonia' }).click(),
+    async prepare(page, t) {
+      await page.getByRole('button', { name: 'Chelonia' }).click();
+      await page
+        .getByLabel(t('marineLife:form.photo'), { exact: true })
+        .locator('img')
+        .first()
+        .waitFor();
+    },
   },
   { name: 'form', viewer: 'diver', path: '/observations/new' },
   {

@@ -2,6 +2,7 @@ import { groupBoardBookings, type Board } from '@sumbi/core/bookings/desk';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../components/fontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { BoatDivesCard } from './BoatDivesCard';
 import { GuestSection } from './GuestSection';
@@ -20,7 +21,7 @@ interface BoardSectionsProps {
 export function BoardSections({ board, onDateChange }: BoardSectionsProps): ReactElement {
   const { t } = useTranslation(['desk', 'bookings']);
   const { formatDate } = useFormatters();
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WINDOW_WIDTH;
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WINDOW_WIDTH * useFontScale();
   const sections = groupBoardBookings(board);
   const isFutureDay = board.date > board.today;
 

@@ -5,8 +5,9 @@ import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
+import { useFontScale } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -20,6 +21,9 @@ import { useMessageAction } from '../bookings/actions/useMessageAction';
 import { useSecondaryActions } from '../bookings/actions/useSecondaryActions';
 import { GuestAvatar } from '../bookings/GuestAvatar';
 import { useBookingTexts } from '../bookings/useBookingTexts';
+
+/** At the default text size. In a narrower window, the row's action goes below the guest. */
+const INLINE_ACTION_MIN_WINDOW_WIDTH = 290;
 
 interface GuestRowProps {
   booking: Booking;
@@ -92,6 +96,15 @@ export const GuestRow = memo(function GuestRow({ booking, isExpanded }: GuestRow
   const isWide = useWindowLayout().hasRail;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const rowAction = isExpanded ? null : getRowAction(booking);
+  const isStacked = useWindowDimensions().width < INLINE_ACTION_MIN_WINDOW_WIDTH * useFontScale();
+  const actionButton = rowAction && (
+    <ActionButton
+      booking={booking}
+      action={rowAction}
+      variant={rowAction === 'check_in' ? 'primary' : 'secondary'}
+      className={isStacked ? 'px-4 pb-3' : clsx('max-w-[50%]', !isWide && 'mr-2')}
+    />
+  );
   return (
     <View testID="guest-row" className="border-t border-border">
       <View className="flex-row items-center pr-1">
@@ -103,14 +116,7 @@ export const GuestRow = memo(function GuestRow({ booking, isExpanded }: GuestRow
           <GuestFacts booking={booking} isExpanded={isExpanded} />
           {!isWide && !rowAction && <Icon name="chevron-right" color="muted" />}
         </Touchable>
-        {rowAction && (
-          <ActionButton
-            booking={booking}
-            action={rowAction}
-            variant={rowAction === 'check_in' ? 'primary' : 'secondary'}
-            className={clsx('max-w-[50%]', !isWide && 'mr-2')}
-          />
-        )}
+        {!isStacked && actionButton}
         {isWide && (
           <IconButton
             icon="dots-vertical"
@@ -120,6 +126,7 @@ export const GuestRow = memo(function GuestRow({ booking, isExpanded }: GuestRow
           />
         )}
       </View>
+      {isStacked && actionButton}
       {isExpanded && (
         <View className="gap-2 px-4 pb-3">
           <OperatorActions booking={booking} />

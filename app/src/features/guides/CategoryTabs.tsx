@@ -3,10 +3,13 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFontScale } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { CATEGORY_ICONS } from './categoryIcons';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface CategoryTabsProps {
   value: GuideCategory;
@@ -15,6 +18,7 @@ interface CategoryTabsProps {
 
 export function CategoryTabs({ value, onChange }: CategoryTabsProps): ReactElement {
   const { t } = useTranslation('guides');
+  const hasTwoColumns = useFontScale() <= MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <View role="tablist" className="flex-row flex-wrap gap-2">
       {GUIDE_CATEGORIES.map((category) => {
@@ -26,7 +30,8 @@ export function CategoryTabs({ value, onChange }: CategoryTabsProps): ReactEleme
             aria-selected={isSelected}
             onPress={() => onChange(category)}
             className={clsx(
-              'min-h-14 grow basis-[45%] flex-row items-center gap-2.5 rounded-control border px-3 py-2',
+              'min-h-14 grow flex-row items-center gap-2.5 rounded-control border px-3 py-2',
+              hasTwoColumns ? 'basis-[45%]' : 'basis-full',
               isSelected ? 'border-accent bg-accent' : 'border-border bg-card',
             )}
           >

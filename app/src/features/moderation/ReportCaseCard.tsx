@@ -90,7 +90,7 @@ export function ReportCaseCard(props: ReportCaseCardProps): ReactElement {
       <ReportedContent reportCase={reportCase} onOpenImage={onOpenImage} />
       <View className="gap-1.5">
         {reportCase.reports.map(({ id, reason, note }) => (
-          <View key={id} className="flex-row gap-2">
+          <View key={id} className="flex-row items-center gap-2">
             <Icon name="flag-outline" size={18} color="muted" />
             <Text variant="caption" color="body" className="flex-1">
               <Text variant="label">{t(`reasons.${reason}`)}</Text>

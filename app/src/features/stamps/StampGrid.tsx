@@ -2,16 +2,20 @@ import { DEFAULT_CAMERAS } from '@sumbi/core/places/defaultCamera';
 import type { Stamp } from '@sumbi/core/stamps/stamp';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../components/fontScale';
 import { ItemList } from '../../components/layout/ItemList';
 import { Notice } from '../../components/Notice';
 import { SectionTitle } from '../../components/SectionTitle';
+import { layout } from '../../config/tokens';
 import { useLocale } from '../../hooks/useLocale';
 import { usePlace, usePlaces, useWishListIds } from '../places/placeStore';
 import { StampSeal } from './StampSeal';
 import { buildStampSections, type StampSectionName, type StampSlot } from './stampSlots';
 
-const COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = 4;
+/** At the default text size. */
+const MIN_COLUMN_WIDTH = 88;
 
 interface GridRow {
   section: StampSectionName;
@@ -19,20 +23,30 @@ interface GridRow {
   slots: StampSlot[];
 }
 
-function splitIntoRows(sections: Record<StampSectionName, StampSlot[]>): GridRow[] {
+function splitIntoRows(
+  sections: Record<StampSectionName, StampSlot[]>,
+  columnCount: number,
+): GridRow[] {
   return Object.entries(sections).flatMap(([section, slots]) =>
-    Array.from({ length: Math.ceil(slots.length / COLUMN_COUNT) }, (_, rowIndex) => ({
+    Array.from({ length: Math.ceil(slots.length / columnCount) }, (_, rowIndex) => ({
       section: section as StampSectionName,
       rowIndex,
-      slots: slots.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+      slots: slots.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
     })),
   );
+}
+
+function useColumnCount(): number {
+  const contentWidth = Math.min(useWindowDimensions().width, layout.contentMaxWidth);
+  const fittingCount = Math.floor(contentWidth / (MIN_COLUMN_WIDTH * useFontScale()));
+  return Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
 }
 
 export function StampGrid({ stamps }: { stamps: Stamp[] }): ReactElement {
   const { t } = useTranslation('stamps');
   const places = usePlaces();
   const wishListIds = useWishListIds();
+  const columnCount = useColumnCount();
   const locale = useLocale();
   const latestPlace = usePlace(stamps.find((stamp) => stamp.kind !== 'dive_milestone')?.refId);
   const rows = useMemo(() => {
@@ -44,8 +58,8 @@ export function StampGrid({ stamps }: { stamps: Stamp[] }): ReactElement {
       wishListIds: new Set(wishListIds),
       origin: latestPlace ?? DEFAULT_CAMERAS[locale],
     });
-    return splitIntoRows(sections);
-  }, [stamps, places, wishListIds, latestPlace, locale]);
+    return splitIntoRows(sections, columnCount);
+  }, [stamps, places, wishListIds, latestPlace, locale, columnCount]);
   return (
     <ItemList
       data={rows}
@@ -56,7 +70,7 @@ export function StampGrid({ stamps }: { stamps: Stamp[] }): ReactElement {
           {rowIndex === 0 && <SectionTitle title={t(`sections.${section}`)} className="py-3" />}
           <View className="flex-row">
             {slots.map((slot) => (
-              <View key={slot.refId} className="w-1/4">
+              <View key={slot.refId} style={{ width: `${100 / columnCount}%` }}>
                 <StampSeal slot={slot} />
               </View>
             ))}

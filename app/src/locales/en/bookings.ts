@@ -36,8 +36,8 @@ export const bookings = {
   noteToResort: 'Note to the resort (optional)',
   noteToGuest: 'Note to the guest (optional)',
   checkInOpens: 'Check-in opens on {{date}}, resort time.',
-  diverCount_one: '{{count}} diver',
-  diverCount_other: '{{count}} divers',
+  diverCount_one: '{{count}}\u00a0diver',
+  diverCount_other: '{{count}}\u00a0divers',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   states: {

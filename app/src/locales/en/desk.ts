@@ -79,7 +79,7 @@ export const desk = {
   },
   weather: {
     title: 'Cancel for weather',
-    hint: 'Each selected booking is cancelled for all of its days, even if it checked in today. Its guest is notified.',
+    hint: 'Each selected booking is cancelled for all of its days, even after a check-in today. Its guest is notified.',
     emptyTitle: 'No bookings to cancel on this day',
     submit_one: 'Cancel {{count}} booking',
     submit_other: 'Cancel {{count}} bookings',

@@ -41,7 +41,7 @@ export const map = {
   },
   positionPicker: {
     title: 'Pick a position',
-    hint: 'Move the map under the mark.',
+    hint: 'Move the map under the pin.',
     confirm: 'Use this position',
   },
 };

@@ -25,7 +25,7 @@ export const marineLife = {
     countRange: 'Enter 1 to {{max}}.',
   },
   picker: {
-    search: 'Common or scientific name',
+    search: 'Search species',
     rankedByRegion: 'Species of this site’s region come first. Compare them with your photo.',
     chooseSiteHint: 'Choose a site to see its region’s species first.',
     useOwnLabel: 'Use “{{label}}” as my own label',

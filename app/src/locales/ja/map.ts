@@ -41,7 +41,7 @@ export const map: Translation<typeof english> = {
   },
   positionPicker: {
     title: '位置を選ぶ',
-    hint: 'マップを動かして印に合わせます。',
+    hint: 'マップを動かしてピンに合わせます。',
     confirm: 'この位置にする',
   },
 };

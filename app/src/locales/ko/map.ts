@@ -41,7 +41,7 @@ export const map: Translation<typeof english> = {
   },
   positionPicker: {
     title: '위치 선택',
-    hint: '지도를 움직여 표시에 맞춰 주세요.',
+    hint: '지도를 움직여 핀에 맞춰 주세요.',
     confirm: '이 위치로 선택',
   },
 };

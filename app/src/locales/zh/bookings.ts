@@ -38,7 +38,7 @@ export const bookings: Translation<typeof english> = {
   noteToResort: '给潜店的备注（选填）',
   noteToGuest: '给客人的备注（选填）',
   checkInOpens: '潜店当地时间{{date}}起可签到。',
-  diverCount_other: '{{count}} 人',
+  diverCount_other: '{{count}}\u00a0人',
   dayCount_other: '{{count}} 天',
   states: {
     live: '即将到来',

@@ -41,7 +41,7 @@ export const map: Translation<typeof english> = {
   },
   positionPicker: {
     title: '选择位置',
-    hint: '移动地图，对准标记。',
+    hint: '移动地图，对准图钉。',
     confirm: '使用此位置',
   },
 };

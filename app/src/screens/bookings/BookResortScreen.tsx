@@ -1,5 +1,5 @@
 import type { Resort } from '@sumbi/core/places/resort';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
@@ -14,7 +14,7 @@ import { useResortDetail } from '../../features/places/placeQueries';
 import { goBack } from '../../lib/navigation';
 
 export default function BookResortScreen(): ReactElement {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'places']);
   const { getResortName } = useBookingTexts();
   const { id, courseId } = useLocalSearchParams<{ id: string; courseId?: string }>();
   const resortQuery = useResortDetail(id);
@@ -26,8 +26,12 @@ export default function BookResortScreen(): ReactElement {
       return (
         <EmptyState
           icon="calendar-remove-outline"
-          title={t('errors.resort_not_bookable')}
+          title={t('places:resort.notBookableTitle')}
           hint={t('form.notBookableHint')}
+          action={{
+            label: t('places:viewDetails'),
+            onPress: () => router.replace(routes.resort(id)),
+          }}
         />
       );
     }

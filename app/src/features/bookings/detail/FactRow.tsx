@@ -11,7 +11,7 @@ interface FactRowProps {
 
 export function FactRow({ icon, text, caption }: FactRowProps): ReactElement {
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row items-center gap-3">
       <Icon name={icon} size={20} color="accent" />
       <View className="flex-1">
         <Text selectable color="title">

@@ -30,8 +30,8 @@ export function SharedDetails({ booking }: { booking: BookingDetail }): ReactEle
       {emergencyContact && (
         <FactRow
           icon="phone-alert-outline"
-          text={joinFacts([emergencyContact.name, emergencyContact.phone])}
-          caption={t('sharing.emergencyContact')}
+          text={emergencyContact.phone}
+          caption={joinFacts([t('sharing.emergencyContact'), emergencyContact.name])}
         />
       )}
       {experience && (

@@ -1,7 +1,7 @@
-import 'leaflet/dist/leaflet.css';
-import { layOutMapLabels } from '@sumbi/core/places/mapLabels';
 import { wrapLongitude } from '@sumbi/core/places/distance';
+import { layOutMapLabels } from '@sumbi/core/places/mapLabels';
 import type { Map as LeafletInstance } from 'leaflet';
+import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../../components/Text';
@@ -46,7 +46,8 @@ function MapLayers({ map, ...props }: MapCanvasProps & { map: LeafletInstance })
       {labels.map((label) => (
         <LeafletMarker key={label.id} position={label} {...placement}>
           <div className="relative w-max" style={{ top: label.offsetY }}>
-            <Text variant="micro" color="body">
+            {/* The labels are laid out for a fixed size. */}
+            <Text variant="micro" color="body" allowFontScaling={false}>
               {label.text}
             </Text>
           </div>

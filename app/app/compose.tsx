@@ -1,1 +1,1 @@
-export { default } from '../src/screens/feed/ComposeScreen';
+export { default } from '../src/screens/compose/ComposeScreen';

@@ -1,1 +1,1 @@
-export { default } from '../src/screens/feed/SearchScreen';
+export { default } from '../src/screens/search/SearchScreen';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
+import { Columns } from './layout/Columns';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -45,20 +45,18 @@ export function ConfirmHost(): ReactElement | null {
   return (
     <Sheet visible title={pending.title} onClose={cancelConfirmation}>
       <Text>{pending.message}</Text>
-      <View className="flex-row gap-3 pt-2">
+      <Columns className="pt-2">
         <Button
           variant="secondary"
           label={pending.cancelLabel ?? t('actions.cancel')}
           onPress={cancelConfirmation}
-          className="flex-1"
         />
         <Button
           variant={pending.destructive ? 'danger' : 'primary'}
           label={pending.confirmLabel}
           onPress={() => answerConfirmation(true)}
-          className="flex-1"
         />
-      </View>
+      </Columns>
     </Sheet>
   );
 }

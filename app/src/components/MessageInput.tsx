@@ -31,7 +31,7 @@ interface MessageInputProps {
 /** A growing text field with a send button. The parent keeps it above the keyboard. */
 export function MessageInput({ ref, ...props }: MessageInputProps): ReactElement {
   const { label, value, onChangeText, disabled, isSending, hasAttachment, error, leading } = props;
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const hasContent = value.trim() !== '' || hasAttachment;
   const canSend = hasContent && !disabled && !isSending && !error;
@@ -70,7 +70,7 @@ export function MessageInput({ ref, ...props }: MessageInputProps): ReactElement
           {...getMessageInputProps(sendIfAllowed)}
         />
         <Touchable
-          aria-label={t('send')}
+          aria-label={t('actions.send')}
           aria-busy={isSending}
           disabled={!canSend}
           onPress={sendIfAllowed}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { Switch } from 'react-native-paper';
+import { View } from 'react-native';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   label: string;
@@ -19,23 +20,20 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        className="min-h-12 flex-1 justify-center"
-      >
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={hint}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-control px-2 py-1"
+    >
+      <View className="flex-1">
         <Text color="title">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
-      </Pressable>
-      <Switch
-        accessibilityLabel={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-      />
-    </View>
+      </View>
+      <SwitchIndicator value={value} />
+    </Touchable>
   );
 }

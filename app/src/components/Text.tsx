@@ -23,6 +23,7 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps): R
   const textColor = colors[color ?? DEFAULT_COLORS[variant] ?? 'title'];
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={applyFontScale(
         [typeScale[variant], { fontFamily: FONT_FAMILY, color: textColor }, style],

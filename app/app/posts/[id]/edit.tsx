@@ -1,1 +1,1 @@
-export { default } from '../../../src/screens/feed/EditPostScreen';
+export { default } from '../../../src/screens/compose/EditPostScreen';

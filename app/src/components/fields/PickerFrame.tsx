@@ -29,14 +29,16 @@ export function PickerFrame({
   const { t } = useTranslation();
   return (
     <Field {...fieldProps}>
-      <View
-        className={clsx(
-          'min-h-12 flex-row rounded-control border bg-card',
-          fieldProps.error ? 'border-danger' : 'border-inputBorder',
-        )}
-      >
+      <View className="flex-row">
+        {/* Drawn behind the controls, so that the border takes nothing from their touch targets. */}
+        <View
+          className={clsx(
+            'absolute inset-0 rounded-control border bg-card',
+            fieldProps.error ? 'border-danger' : 'border-inputBorder',
+          )}
+        />
         {children(
-          <View className="min-h-[46px] flex-row items-center gap-2 pl-3">
+          <View className="min-h-12 flex-row items-center gap-2 py-3 pl-3">
             <Icon name={icon} size={18} color="accent" />
             <Text color={value ? 'title' : 'muted'} className="shrink">
               {value || (placeholder ?? t('states.notSet'))}
@@ -44,7 +46,7 @@ export function PickerFrame({
           </View>,
         )}
         {onClear && value ? (
-          <View className="-my-px">
+          <View className="justify-center">
             <IconButton
               icon="close"
               color="muted"

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { layout, type ColorName } from '../../config/tokens';
-import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
+import { useSliderProps } from '../../hooks/useSliderProps';
 import { useTheme } from '../../hooks/useTheme';
 import { formatPlaybackTime } from '../../lib/playbackTime';
 
 const STEP_FRACTION = 0.1;
 const DRAG_ACTIVATION_DP = 4;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SeekBarProps {
   timeSec: number;
@@ -26,16 +25,12 @@ export function SeekBar(props: SeekBarProps): ReactElement {
   const backgroundColor = useTheme().colors[props.color];
   const trackRef = useRef<View>(null);
   const [width, setWidth] = useState(1);
-  const [isFocused, setIsFocused] = useState(false);
   const fraction = Math.min(1, timeSec / durationSec);
 
   const seekToFraction = (target: number): void =>
     onSeek(Math.max(0, Math.min(1, target)) * durationSec);
   const stepBy = (direction: number): void => seekToFraction(fraction + direction * STEP_FRACTION);
-  useKeyboardShortcuts(
-    trackRef,
-    isFocused ? { ArrowLeft: () => stepBy(-1), ArrowRight: () => stepBy(1) } : {},
-  );
+  const sliderProps = useSliderProps(trackRef, stepBy);
   const drag = Gesture.Pan()
     .activeOffsetX([-DRAG_ACTIVATION_DP, DRAG_ACTIVATION_DP])
     .runOnJS(true)
@@ -50,20 +45,13 @@ export function SeekBar(props: SeekBarProps): ReactElement {
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
-        accessible
-        role="slider"
-        tabIndex={0}
+        {...sliderProps}
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationSec)}
         aria-valuenow={Math.round(timeSec)}
         aria-valuetext={`${formatPlaybackTime(timeSec)} / ${formatPlaybackTime(durationSec)}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={(event) =>
-          stepBy(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={{ height: layout.touchTarget, justifyContent: 'center' }}
       >

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { confirmAction } from '../../components/ConfirmHost';
+import { FormErrorNotice } from '../../components/fields/FormErrorNotice';
 import { Text } from '../../components/Text';
+import { useServerFieldErrors } from '../../hooks/useFormSubmit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AuthPage } from './AuthPage';
 import { PasswordField } from './CredentialFields';
-import { FormErrorNotice } from './FormErrorNotice';
-import { useServerFieldErrors } from './useFormSubmit';
 import type { AddressClaimState } from './useMailVerification';
 
 const passwordFormSchema = credentialsSchema.pick({ password: true });

@@ -9,11 +9,11 @@ import { BrandMark } from '../../components/BrandMark';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { SeaScene } from '../../components/SeaScene';
 import { Text } from '../../components/Text';
 import { layout } from '../../config/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { goBack } from '../../lib/navigation';
-import { SeaScene } from './SeaScene';
 
 const SEA_HEIGHT_FRACTION = 0.38;
 const MAX_SEA_HEIGHT = 380;

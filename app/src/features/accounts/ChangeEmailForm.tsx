@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormErrorNotice } from '../../components/fields/FormErrorNotice';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { callApi } from '../../services/api/api';
 import { saveCurrentUser } from '../../stores/sessionStore';
 import { accountRoutes } from './accountRoutes';
 import { EmailField, PasswordField } from './CredentialFields';
-import { FormErrorNotice } from './FormErrorNotice';
-import { useFormSubmit } from './useFormSubmit';
 import { getRedirectUri } from './useMailRequest';
 
 export function ChangeEmailForm({ title }: { title: string }): ReactElement {

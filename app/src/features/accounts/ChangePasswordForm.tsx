@@ -3,15 +3,15 @@ import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FormErrorNotice } from '../../components/fields/FormErrorNotice';
 import { routes } from '../../config/routes';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../lib/navigation';
 import { callApi } from '../../services/api/api';
 import { playSuccessHaptic } from '../../services/haptics';
 import { showToast } from '../../services/toast';
-import { PasswordField } from './CredentialFields';
-import { FormErrorNotice } from './FormErrorNotice';
-import { useFormSubmit } from './useFormSubmit';
+import { NewPasswordField, PasswordField } from './CredentialFields';
 
 export function ChangePasswordForm(): ReactElement {
   const { t } = useTranslation('accounts');
@@ -31,13 +31,7 @@ export function ChangePasswordForm(): ReactElement {
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <PasswordField
-        isNew
-        control={form.control}
-        name="newPassword"
-        label={t('fields.newPassword')}
-        onSubmitEditing={submitForm}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={submitForm} />
       <FormErrorNotice error={error} />
       <Button label={t('password.save')} loading={isPending} onPress={submitForm} />
     </>

@@ -4,7 +4,8 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 import { FormTextField } from '../../components/fields/FormTextField';
-import { typeScale } from '../../config/tokens';
+import { applyFontScale } from '../../components/fontScale';
+import { layout, typeScale } from '../../config/tokens';
 
 interface CredentialFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -15,6 +16,7 @@ interface CredentialFieldProps<Values extends FieldValues, Output> {
 }
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, returnKeyType: 'go' } as const;
+const REVEAL_BUTTON_STYLE = { width: layout.touchTarget, height: layout.touchTarget };
 
 export function EmailField<Values extends FieldValues, Output>(
   props: CredentialFieldProps<Values, Output>,
@@ -50,12 +52,20 @@ export function PasswordField<Values extends FieldValues, Output>({
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
           accessibilityLabel={t(isRevealed ? 'fields.hidePassword' : 'fields.showPassword')}
           forceTextInputFocus={false}
+          style={REVEAL_BUTTON_STYLE}
           onPress={() => setIsRevealed(!isRevealed)}
         />
       }
       {...props}
     />
   );
+}
+
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: CredentialFieldProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation('accounts');
+  return <PasswordField isNew label={t('fields.newPassword')} {...props} />;
 }
 
 export function MailCodeField<Values extends FieldValues, Output>(
@@ -69,7 +79,13 @@ export function MailCodeField<Values extends FieldValues, Output>(
       label={t('fields.code', { length: MAIL_CODE_LENGTH })}
       inputMode="numeric"
       autoComplete="one-time-code"
-      contentStyle={{ fontSize, fontWeight, letterSpacing: 8, textAlign: 'center', minWidth: 0 }}
+      contentStyle={applyFontScale({
+        fontSize,
+        fontWeight,
+        letterSpacing: 8,
+        textAlign: 'center',
+        minWidth: 0,
+      })}
       {...props}
     />
   );

@@ -7,8 +7,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FormErrorNotice } from '../../components/fields/FormErrorNotice';
 import { Text } from '../../components/Text';
 import { routes } from '../../config/routes';
+import { useServerFieldErrors } from '../../hooks/useFormSubmit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { callApi } from '../../services/api/api';
 import { hasErrorCode } from '../../services/api/apiClient';
@@ -17,13 +19,11 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import { accountRoutes } from './accountRoutes';
 import { AddressClaimPage } from './AddressClaimPage';
 import { AuthPage } from './AuthPage';
-import { MailCodeField, PasswordField } from './CredentialFields';
-import { FormErrorNotice } from './FormErrorNotice';
+import { MailCodeField, NewPasswordField } from './CredentialFields';
 import type { MailSource } from './MailRouteGate';
 import { ResendMailButton } from './ResendMailButton';
-import { signOut } from './useAccountSync';
+import { signOut } from './sessionRevocation';
 import { getGuestPreferences, useCompleteSignIn } from './useAuthFlow';
-import { useServerFieldErrors } from './useFormSubmit';
 import { useMailVerification } from './useMailVerification';
 
 const resetFormSchema = mailProofSchema.safeExtend({ newPassword: newPasswordSchema });
@@ -59,13 +59,7 @@ export function PasswordReset({ source }: { source: MailSource }): ReactElement 
           />
         </>
       )}
-      <PasswordField
-        isNew
-        control={form.control}
-        name="newPassword"
-        label={t('fields.newPassword')}
-        onSubmitEditing={submitForm}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={submitForm} />
       <FormErrorNotice error={formError} />
       {hasErrorCode(formError, 'mail_link_rejected') ? (
         <Button

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FormErrorNotice } from '../../components/fields/FormErrorNotice';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { callApi } from '../../services/api/api';
 import { playSuccessHaptic } from '../../services/haptics';
 import { saveCurrentUser } from '../../stores/sessionStore';
 import { IdentityFields } from '../members/IdentityFields';
-import { FormErrorNotice } from './FormErrorNotice';
-import { useFormSubmit } from './useFormSubmit';
 
 const setupSchema = profileSchema.pick({ handle: true, displayName: true, certLevel: true });
 

@@ -10,14 +10,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { FormErrorNotice } from '../../components/fields/FormErrorNotice';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Text } from '../../components/Text';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { callApi } from '../../services/api/api';
 import { EmailField, PasswordField } from './CredentialFields';
-import { FormErrorNotice } from './FormErrorNotice';
 import { getGuestPreferences, useCompleteSignIn } from './useAuthFlow';
-import { useFormSubmit } from './useFormSubmit';
 import { getRedirectUri, useMailRequest } from './useMailRequest';
 
 const SIGN_IN_MODES = ['signIn', 'signUp'] as const;

@@ -1,7 +1,10 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { createSerialQueue } from '../../lib/serialQueue';
 import { callApi } from '../../services/api/api';
+import { readCredentials } from '../../services/storage/credentialStorage';
 import { createStoredValue } from '../../services/storage/storedValue';
+import { showErrorToast } from '../../services/toast';
+import { clearSession } from '../../stores/sessionStore';
 
 // A session id can only end its session, so it is safe to keep on the device after a sign-out.
 const pendingSessionIds = createStoredValue<string[]>('pendingSessionRevocations');
@@ -33,4 +36,13 @@ export async function sendSessionRevocations(): Promise<void> {
   } catch {
     // The remaining ids stay queued until the next reconnect, foreground or start.
   }
+}
+
+/** Signs out at once, offline too. The server ends the session when it is next reachable. */
+export async function signOut(): Promise<void> {
+  const credentials = await readCredentials();
+  // Full storage must not prevent a sign-out.
+  if (credentials) await queueSessionRevocation(credentials.accessToken).catch(showErrorToast);
+  await clearSession('signedOut');
+  void sendSessionRevocations();
 }

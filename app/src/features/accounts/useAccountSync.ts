@@ -6,11 +6,9 @@ import { createSerialQueue } from '../../lib/serialQueue';
 import { callApi } from '../../services/api/api';
 import { subscribeToResume } from '../../services/connectivity/connectivity';
 import { queryClient } from '../../services/queryClient';
-import { readCredentials } from '../../services/storage/credentialStorage';
-import { showErrorToast } from '../../services/toast';
 import { acknowledgePreferences, usePreferenceStore } from '../../stores/preferenceStore';
-import { clearSession, saveCurrentUser, useCurrentUser } from '../../stores/sessionStore';
-import { queueSessionRevocation, sendSessionRevocations } from './sessionRevocation';
+import { saveCurrentUser, useCurrentUser } from '../../stores/sessionStore';
+import { sendSessionRevocations } from './sessionRevocation';
 
 const CURRENT_USER_KEY = ['currentUser'];
 
@@ -30,15 +28,6 @@ async function syncAccount(userId: string): Promise<User> {
 /** Fetches the member's record again, after their roles or membership changed. */
 export function refreshCurrentUser(): Promise<void> {
   return queryClient.resetQueries({ queryKey: CURRENT_USER_KEY });
-}
-
-/** Signs out at once, offline too. The server ends the session when it is next reachable. */
-export async function signOut(): Promise<void> {
-  const credentials = await readCredentials();
-  // Full storage must not prevent a sign-out.
-  if (credentials) await queueSessionRevocation(credentials.accessToken).catch(showErrorToast);
-  await clearSession('signedOut');
-  void sendSessionRevocations();
 }
 
 /** Sends preference changes and sign-outs, and refreshes the member's record on resume. */

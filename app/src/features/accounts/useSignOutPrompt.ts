@@ -2,19 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../components/ConfirmHost';
 import { showErrorToast } from '../../services/toast';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { useLogbookState } from '../logbook/useLogbook';
-import { signOut } from './useAccountSync';
-
-/** Returns the number of dives whose latest version exists only on this device. */
-export function useUnsyncedDiveCount(): number {
-  const { divesById } = useLogbookState();
-  return [...divesById.values()].filter((dive) => dive.syncState !== 'synced').length;
-}
+import { useUnsyncedDives } from '../logbook/useUnsyncedDives';
+import { signOut } from './sessionRevocation';
 
 /** Returns a function that signs out after asking. */
 export function useSignOutPrompt(): () => Promise<void> {
   const { t } = useTranslation('accounts');
-  const count = useUnsyncedDiveCount();
+  const count = useUnsyncedDives().length;
   const lacksAddress = useCurrentUser()?.email === null;
   const message = count > 0 ? t('signOut.unsyncedDives', { count }) : t('signOut.message');
   return async () => {

@@ -6,8 +6,8 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { hasErrorCode } from '../../services/api/apiClient';
 import type { CommentInputHandle } from './comments/CommentInput';
 import { useComments } from './comments/commentQueries';
+import { PostComments } from './comments/PostComments';
 import { PostCard } from './PostCard';
-import { PostComments } from './PostComments';
 import { usePost } from './postQueries';
 
 interface PostDetailProps {

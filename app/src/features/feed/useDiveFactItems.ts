@@ -2,13 +2,11 @@ import { DIVE_FACT_NAMES, type DiveFactName, type DiveFacts } from '@sumbi/core/
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { useFormatters } from '../../hooks/useFormatters';
+import { FIELD_ICONS } from '../logbook/fieldIcons';
 
 const FACT_ICONS: Record<DiveFactName, IconName> = {
-  date: 'calendar-blank-outline',
-  maxDepthM: 'arrow-collapse-down',
-  bottomMin: 'timer-outline',
-  waterTempC: 'thermometer',
-  visibilityM: 'eye-outline',
+  ...FIELD_ICONS,
+  date: FIELD_ICONS.start,
   profileDepthsM: 'chart-bell-curve-cumulative',
 };
 

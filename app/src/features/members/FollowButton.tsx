@@ -18,12 +18,11 @@ interface FollowButtonProps {
   isFollowing: boolean;
   /** A pill, for list rows and post headers. */
   compact?: boolean;
-  className?: string;
 }
 
 /** Renders nothing for the viewer's own account. */
 export function FollowButton(props: FollowButtonProps): ReactElement | null {
-  const { member, compact, className } = props;
+  const { member, compact } = props;
   const { t } = useTranslation('members');
   const user = useCurrentUser();
   const isOnline = useIsOnline();
@@ -40,7 +39,7 @@ export function FollowButton(props: FollowButtonProps): ReactElement | null {
   };
   if (!compact) {
     const variant = isFollowing ? 'secondary' : 'primary';
-    return <Button {...controlProps} label={label} variant={variant} className={className} />;
+    return <Button {...controlProps} label={label} variant={variant} />;
   }
   const { background, foreground } = TONES[isFollowing ? 'neutral' : 'accent'];
   return (

@@ -1,8 +1,8 @@
 import type { MemberProfile } from '@sumbi/core/members/endpoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/layout/Columns';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { runAsMember } from '../../stores/signInIntentStore';
 import { useOpenDirectThread } from '../messages/useOpenThread';
@@ -13,16 +13,15 @@ export function ProfileActions({ profile }: { profile: MemberProfile }): ReactEl
   const isOnline = useIsOnline();
   const openThread = useOpenDirectThread();
   return (
-    <View className="flex-row gap-2">
-      <FollowButton member={profile} isFollowing={profile.isFollowing} className="flex-1" />
+    <Columns>
+      <FollowButton member={profile} isFollowing={profile.isFollowing} />
       <Button
         variant="secondary"
         label={t('profile.message')}
         disabled={!isOnline}
         loading={openThread.isPending}
         onPress={() => runAsMember(() => openThread.mutate(profile.id))}
-        className="flex-1"
       />
-    </View>
+    </Columns>
   );
 }

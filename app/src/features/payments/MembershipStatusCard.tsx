@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { SeaScene } from '../../components/SeaScene';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { SeaScene } from '../accounts/SeaScene';
 
 const QUOTAS_GB = {
   member: MEDIA_QUOTA_BYTES.activeMember / GIGABYTE,

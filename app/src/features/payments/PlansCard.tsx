@@ -1,13 +1,11 @@
 import { PLANS, type PlanId, type PlanPrice } from '@sumbi/core/payments/prices';
-import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { RadioTile } from '../../components/RadioTile';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { usePurchase, useRestorePurchases } from './usePurchase';
@@ -22,19 +20,7 @@ function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): ReactEleme
   const { t } = useTranslation('payments');
   const { formatMoney } = useFormatters();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onSelect}
-      className={clsx(
-        'flex-row items-center gap-3 rounded-2xl border p-3',
-        isSelected ? 'border-accent bg-accentTint' : 'border-border bg-inset',
-      )}
-    >
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        color={isSelected ? 'accent' : 'muted'}
-      />
+    <RadioTile checked={isSelected} onPress={onSelect}>
       <View className="flex-1">
         <Text variant="strong">{t(`plans.${plan.planId}`)}</Text>
         <Text variant="caption">
@@ -42,7 +28,7 @@ function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): ReactEleme
         </Text>
       </View>
       <Text variant="heading">{formatMoney(plan.amountMinor, plan.currency)}</Text>
-    </Touchable>
+    </RadioTile>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { Post } from '@sumbi/core/posts/post';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
+import { PostComments } from '../feed/comments/PostComments';
 import { DiveFactChips } from '../feed/DiveFactChips';
 import { LinkedText } from '../feed/LinkedText';
-import { PostComments } from '../feed/PostComments';
 
 type ReelCommentsProps = ComponentProps<typeof PostComments> & { post: Post };
 

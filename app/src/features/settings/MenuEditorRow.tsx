@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useFontScale } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { DESTINATION_ICONS } from '../../config/destinations';
 import { playSelectionHaptic } from '../../services/haptics';
 import type { MenuEntry } from './menuDraft';
 
 const LONG_PRESS_DELAY_MS = 250;
-// In a narrower window the label needs the space of the feature's icon.
+// In a narrower window, or with larger text, the label needs the space of the feature's icon.
 const MIN_WIDTH_WITH_ICON = 360;
 
 interface MenuEditorRowProps {
@@ -26,7 +28,7 @@ interface MenuEditorRowProps {
 export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
   const { entry, canToggle, isFirst, isLast, onToggle, onMove } = props;
   const { t } = useTranslation(['settings', 'common']);
-  const showsIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+  const showsIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_WITH_ICON;
   const drag = useReorderableDrag();
   const label = t(`common:menu.${entry.feature}`);
 
@@ -76,12 +78,16 @@ export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
         disabled={isLast}
         onPress={() => onMove(1)}
       />
-      <Switch
-        accessibilityLabel={label}
-        value={entry.isEnabled}
+      <Touchable
+        role="switch"
+        aria-label={label}
+        aria-checked={entry.isEnabled}
         disabled={!canToggle}
-        onValueChange={onToggle}
-      />
+        onPress={onToggle}
+        className="min-h-12 min-w-12 justify-center rounded-control"
+      >
+        <SwitchIndicator value={entry.isEnabled} />
+      </Touchable>
     </View>
   );
 }

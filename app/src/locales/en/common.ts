@@ -41,6 +41,7 @@ export const common = {
     retry: 'Retry',
     save: 'Save',
     search: 'Search',
+    send: 'Send',
     share: 'Share',
     signIn: 'Sign in',
     undo: 'Undo',

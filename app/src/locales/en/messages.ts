@@ -2,7 +2,6 @@ export const messages = {
   errors: {
     recipient_unavailable: 'No one can receive messages in this conversation right now.',
   },
-  send: 'Send',
   bookingOn: 'Booking for {{date}}',
   hiddenMessage: 'Hidden by a moderator',
   composer: {

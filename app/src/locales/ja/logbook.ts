@@ -63,7 +63,7 @@ export const logbook: Translation<typeof english> = {
   sync: {
     running: '同期中…',
     waiting: '{{count}}本が未同期',
-    complete: '保存済み',
+    complete: '同期完了',
     failed: 'ログはこの端末に保存されていますが、同期できませんでした。{{reason}}',
     conflictCount_other: '{{count}}本のログが2台の端末で変更されました。',
     refusedCount_other: '{{count}}本のログは修正しないと同期できません。',
@@ -135,7 +135,7 @@ export const logbook: Translation<typeof english> = {
   currents: {
     none: 'なし',
     light: '弱い',
-    moderate: '中程度',
+    moderate: 'やや強い',
     strong: '強い',
   },
   gases: {

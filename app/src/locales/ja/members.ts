@@ -50,7 +50,7 @@ export const members: Translation<typeof english> = {
     saved: '保存済み',
     stamps: 'スタンプ',
     training: 'Cカード',
-    membership: 'メンバー',
+    membership: '会員・寄付',
   },
   guest: {
     title: 'プロフィールを作りましょう',
@@ -72,7 +72,7 @@ export const members: Translation<typeof english> = {
     title: 'プロフィールを編集',
     photo: 'プロフィール写真',
     bio: '自己紹介',
-    bioPlaceholder: 'よく潜る海や好きな生きもの',
+    bioPlaceholder: 'よく潜る海や好きな生き物',
     saved: 'プロフィールを保存しました。',
   },
 };

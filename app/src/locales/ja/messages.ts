@@ -5,7 +5,6 @@ export const messages: Translation<typeof english> = {
   errors: {
     recipient_unavailable: '現在、この会話でメッセージを受け取れる人がいません。',
   },
-  send: '送信',
   bookingOn: '{{date}}の予約',
   hiddenMessage: 'モデレーターが非表示にしました',
   composer: {

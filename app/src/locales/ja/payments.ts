@@ -15,7 +15,7 @@ export const payments: Translation<typeof english> = {
     badgeHint: 'プロフィールに表示されます',
     quota: '写真・動画の容量 {{member}} GB',
     quotaHint: '通常は {{standard}} GB です',
-    alwaysFree: 'ログ、エクスポート、Cカード、安全ガイドはどなたでも無料です。',
+    alwaysFree: 'ログ、書き出し、Cカード、安全ガイドはどなたでも無料です。',
   },
   plans: {
     title: 'プラン',

@@ -6,10 +6,10 @@ export const privacy: Translation<typeof english> = {
     title: 'まずはデータを保存',
     action: 'データをダウンロード',
     hint: 'ログ、投稿、写真、動画を1つのZIPファイルにまとめます',
-    exportLog: 'ログをエクスポート',
+    exportLog: 'ログを書き出す',
     exportLogHint: '他のログアプリで開ける形式です',
     unsyncedDives_other:
-      '未同期のログ{{count}}件はZIPファイルに含まれません。残すにはログをエクスポートしてください。',
+      '未同期のログ{{count}}件はZIPファイルに含まれません。残すにはログを書き出してください。',
   },
   phases: {
     title: '削除の流れ',

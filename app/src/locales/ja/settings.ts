@@ -36,7 +36,7 @@ export const settings: Translation<typeof english> = {
     follows: '新しいフォロワー',
     messages: 'メッセージ',
     bookings: '予約と講習',
-    dives: '共有されたログ',
+    dives: '共有されたダイブ',
   },
   credits: {
     title: 'クレジットとライセンス',

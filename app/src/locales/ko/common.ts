@@ -44,6 +44,7 @@ export const common: Translation<typeof english> = {
     retry: '다시 시도',
     save: '저장',
     search: '검색',
+    send: '보내기',
     share: '공유',
     signIn: '로그인',
     undo: '실행 취소',

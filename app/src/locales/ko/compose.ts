@@ -57,7 +57,7 @@ export const compose: Translation<typeof english> = {
     kept: '이 기기에 임시 저장돼요',
     discard: '임시 저장 글 삭제',
     discardTitle: '작성 중인 글을 삭제할까요?',
-    discardMessage: '작성한 내용과 첨부한 사진, 동영상이 Sumbi에서 지워져요.',
+    discardMessage: '작성한 내용과 첨부한 사진, 동영상이 숨비에서 지워져요.',
     replaceTitle: '작성 중인 글이 있어요',
     replaceMessage: '새로 작성하면 임시 저장된 글은 삭제돼요.',
     startNew: '새로 작성',

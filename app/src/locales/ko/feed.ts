@@ -46,7 +46,7 @@ export const feed: Translation<typeof english> = {
   facts: {
     date: '다이빙 날짜 {{value}}',
     maxDepthM: '최대 수심 {{value}}',
-    bottomMin: '다이빙 시간 {{value}}',
+    bottomMin: '잠수 시간 {{value}}',
     waterTempC: '수온 {{value}}',
     visibilityM: '시야 {{value}}',
     profileDepthsM: '수심 프로파일',
@@ -83,7 +83,7 @@ export const feed: Translation<typeof english> = {
       tags: '태그',
     },
     popularTags: '인기 태그',
-    startTitle: 'Sumbi 검색',
+    startTitle: '숨비 검색',
     startHint: '버디와 포인트, 다른 다이버가 본 것을 찾아보세요.',
     emptyTitle: '“{{query}}” 검색 결과가 없어요',
     emptyHint: '더 짧은 단어로 검색하거나 다른 탭을 확인해 보세요.',

@@ -5,7 +5,6 @@ export const messages: Translation<typeof english> = {
   errors: {
     recipient_unavailable: '지금은 이 대화에서 메시지를 받을 사람이 없어요.',
   },
-  send: '보내기',
   bookingOn: '{{date}} 예약',
   hiddenMessage: '관리자가 숨긴 메시지예요',
   composer: {

@@ -19,8 +19,8 @@ export const settings: Translation<typeof english> = {
     dark: '다크',
   },
   units: {
-    metric: '미터법 (m, °C)',
-    imperial: '야드법 (ft, °F)',
+    metric: '미터 (m, °C)',
+    imperial: '피트 (ft, °F)',
   },
   menu: {
     title: '하단 메뉴',
@@ -36,7 +36,7 @@ export const settings: Translation<typeof english> = {
     follows: '새 팔로워',
     messages: '메시지',
     bookings: '예약과 교육',
-    dives: '공유받은 로그',
+    dives: '공유받은 다이빙',
   },
   credits: {
     title: '크레딧 및 라이선스',

@@ -78,7 +78,7 @@ export const accounts: Translation<typeof english> = {
     takeHint: '不是你的账号，或已忘记密码？你可以用此邮箱创建新账号。',
     take: '创建新账号',
     takeTitle: '要创建新账号吗？',
-    takeMessage: '新账号没有任何数据。原账号的日志和帖子会保留，但不能再使用此邮箱。',
+    takeMessage: '新账号没有任何数据。原账号的日志和动态会保留，但不能再使用此邮箱。',
   },
   reset: {
     title: '设置新密码',

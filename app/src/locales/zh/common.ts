@@ -44,6 +44,7 @@ export const common: Translation<typeof english> = {
     retry: '重试',
     save: '保存',
     search: '搜索',
+    send: '发送',
     share: '分享',
     signIn: '登录',
     undo: '撤销',

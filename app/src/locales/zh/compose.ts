@@ -17,7 +17,7 @@ export const compose: Translation<typeof english> = {
   },
   title: '发布动态',
   editTitle: '编辑动态',
-  guestHint: '与其他潜水员分享你的照片、评价和潜水故事。',
+  guestHint: '与其他潜友分享你的照片、评价和潜水故事。',
   authorOnly: '只有作者可以编辑这条动态',
   text: '正文',
   placeholders: {
@@ -36,7 +36,7 @@ export const compose: Translation<typeof english> = {
     moveLater: '后移',
     cover: '封面',
     altText: '替代文本',
-    altHint: '会朗读给使用读屏功能的潜水员。',
+    altHint: '会朗读给使用读屏功能的潜友。',
   },
   place: {
     label: '潜点或潜店',
@@ -50,7 +50,7 @@ export const compose: Translation<typeof english> = {
     add: '附上潜水日志',
     addHint: '显示日志里的深度、时间等',
     title: '选择要分享的内容',
-    privacyHint: '备注和 GPS 位置不会公开。',
+    privacyHint: '笔记和 GPS 位置不会公开。',
     remove: '移除潜水日志',
   },
   draft: {

@@ -12,9 +12,9 @@ export const feed: Translation<typeof english> = {
   empty: {
     allTitle: '还没有动态',
     allHint: '分享照片、评价，或讲讲你上一潜的故事。',
-    followingTitle: '去关注一些潜水员吧',
-    followingHint: '你关注的潜水员的动态会显示在这里。',
-    findDivers: '查找潜水员',
+    followingTitle: '去关注一些潜友吧',
+    followingHint: '你关注的潜友的动态会显示在这里。',
+    findDivers: '查找潜友',
     selectTitle: '加入讨论',
     selectHint: '打开动态的评论，即可在这里查看。',
   },
@@ -46,7 +46,7 @@ export const feed: Translation<typeof english> = {
   facts: {
     date: '潜水日期 {{value}}',
     maxDepthM: '最大深度 {{value}}',
-    bottomMin: '潜水时间 {{value}}',
+    bottomMin: '潜水时长 {{value}}',
     waterTempC: '水温 {{value}}',
     visibilityM: '能见度 {{value}}',
     profileDepthsM: '深度曲线',
@@ -75,10 +75,10 @@ export const feed: Translation<typeof english> = {
     withCount: '评论，{{total}} 条',
   },
   search: {
-    placeholder: '潜水员、潜点、#话题、动态',
+    placeholder: '潜友、潜点、#话题、动态',
     tabs: {
       posts: '动态',
-      members: '潜水员',
+      members: '潜友',
       places: '地点',
       tags: '话题',
     },

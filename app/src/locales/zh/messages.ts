@@ -5,7 +5,6 @@ export const messages: Translation<typeof english> = {
   errors: {
     recipient_unavailable: '此对话目前没有人可以接收消息。',
   },
-  send: '发送',
   bookingOn: '{{date}}的预订',
   hiddenMessage: '已被管理员隐藏',
   composer: {

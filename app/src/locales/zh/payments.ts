@@ -28,19 +28,19 @@ export const payments: Translation<typeof english> = {
     restore: '恢复购买',
   },
   donate: {
-    title: '捐助',
-    explanation: '一次性捐助，用于 Sumbi 的运营，不包含会员权益。',
+    title: '捐赠',
+    explanation: '一次性捐赠，用于 Sumbi 的运营，不包含会员权益。',
     suggested: '推荐金额',
     amount: '金额',
     invalidAmount: '请输入有效金额。',
-    action: '捐助 {{amount}}',
+    action: '捐赠 {{amount}}',
   },
   history: {
     title: '付款记录',
-    empty: '会员和捐助记录会显示在这里。',
+    empty: '会员和捐赠记录会显示在这里。',
     yearly: '一年会员',
     monthly: '一个月会员',
-    donation: '捐助',
+    donation: '捐赠',
     showEarlier: '查看更早的记录',
   },
   states: {
@@ -51,7 +51,7 @@ export const payments: Translation<typeof english> = {
   },
   results: {
     joined: '会员已生效，感谢支持！',
-    donated: '感谢你的捐助！',
+    donated: '感谢你的捐赠！',
     pending: '付款正在确认中，无需再次支付。',
     failed: '付款未成功，未做任何更改。',
     restored: '已恢复购买。',
@@ -62,6 +62,6 @@ export const payments: Translation<typeof english> = {
     purchases_unavailable: '此版本的 Sumbi 暂不支持购买。',
     receipt_taken: '此购买属于其他账号。',
     receipt_invalid: '应用商店无法确认此购买。',
-    donation_too_small: '低于最低捐助金额。',
+    donation_too_small: '低于最低捐赠金额。',
   },
 };

@@ -5,7 +5,7 @@ export const privacy: Translation<typeof english> = {
   download: {
     title: '先保存一份副本',
     action: '下载我的数据',
-    hint: '日志、帖子、照片和视频将打包为一个 ZIP 文件',
+    hint: '日志、动态、照片和视频将打包为一个 ZIP 文件',
     exportLog: '导出日志',
     exportLogHint: '可在其他潜水日志应用中打开',
     unsyncedDives_other:
@@ -15,7 +15,7 @@ export const privacy: Translation<typeof english> = {
     title: '注销流程',
     now: {
       title: '立即生效',
-      detail: '个人主页和帖子将被隐藏，未开始的预订将被取消，所有设备都会退出登录。',
+      detail: '个人主页和动态将被隐藏，未开始的预订将被取消，所有设备都会退出登录。',
     },
     grace: {
       title: '{{dayCount}} 天内',
@@ -24,7 +24,7 @@ export const privacy: Translation<typeof english> = {
     purge: {
       title: '{{dayCount}} 天后',
       detail:
-        '你的日志、帖子、私信、文件和会员资格将被永久删除。潜伴的日志和潜店记录会保留，但不再含有你的名字。',
+        '你的日志、动态、私信、文件和会员资格将被永久删除。潜伴的日志和潜店记录会保留，但不再含有你的名字。',
     },
   },
   handover: {

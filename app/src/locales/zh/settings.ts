@@ -24,7 +24,7 @@ export const settings: Translation<typeof english> = {
   },
   menu: {
     title: '底部菜单',
-    hint: '选择 {{min}} 至 {{max}} 项功能并拖动排序。第一项为首页，个人主页固定在最后。',
+    hint: '选择 {{min}} 至 {{max}} 项功能并拖动排序。第一项为首页，“我的”固定在最后。',
     full: '菜单已满，关闭一项后才能添加。',
     addMore_other: '再开启 {{count}} 项功能即可应用此菜单。',
     moveUp: '上移{{label}}',
@@ -35,7 +35,7 @@ export const settings: Translation<typeof english> = {
     comments: '评论和提及',
     follows: '新粉丝',
     messages: '私信',
-    bookings: '预订和培训',
+    bookings: '预订和课程',
     dives: '分享给你的日志',
   },
   credits: {

@@ -15,7 +15,7 @@ import { createDraftFromPost, createEmptyDraft } from '../../features/compose/po
 import { deleteFile } from '../../services/media/deviceFiles';
 import { uploadMedia } from '../../services/media/uploadMedia';
 import { createAccountValue } from '../../services/storage/storedValue';
-import ComposeScreen from './ComposeScreen';
+import ComposeScreen from '../compose/ComposeScreen';
 import FeedScreen from './FeedScreen';
 import PostScreen from './PostScreen';
 

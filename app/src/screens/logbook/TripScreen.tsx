@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/layout/Columns';
 import { EmptyState } from '../../components/states/EmptyState';
 import { routes } from '../../config/routes';
 import { DiveList } from '../../features/logbook/list/DiveList';
@@ -32,12 +33,11 @@ export default function TripScreen(): ReactElement {
     const header = (
       <View className="gap-3">
         <TotalsCard dives={trip.dives} />
-        <View className="flex-row gap-3">
+        <Columns>
           <Button
             variant="secondary"
             label={t('trips.edit')}
             onPress={() => setIsSheetOpen(true)}
-            className="flex-1"
           />
           <Button
             variant="secondary"
@@ -45,21 +45,21 @@ export default function TripScreen(): ReactElement {
             onPress={() =>
               ungroupTrip(logbook, trip).then(leaveLogbookScreen).catch(showErrorToast)
             }
-            className="flex-1"
           />
-        </View>
+        </Columns>
       </View>
     );
     return (
       <>
         <DiveList dives={trip.dives} onOpen={openDive} header={header} />
-        <TripSheet
-          visible={isSheetOpen}
-          logbook={logbook}
-          trip={trip}
-          onSaved={(newName) => router.setParams({ name: newName })}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        {isSheetOpen && (
+          <TripSheet
+            logbook={logbook}
+            trip={trip}
+            onSaved={(newName) => router.setParams({ name: newName })}
+            onClose={() => setIsSheetOpen(false)}
+          />
+        )}
       </>
     );
   }

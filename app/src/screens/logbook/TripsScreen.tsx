@@ -34,11 +34,7 @@ export default function TripsScreen(): ReactElement {
               action={newTripAction}
             />
           )}
-          <TripSheet
-            visible={isSheetOpen}
-            logbook={logbook}
-            onClose={() => setIsSheetOpen(false)}
-          />
+          {isSheetOpen && <TripSheet logbook={logbook} onClose={() => setIsSheetOpen(false)} />}
         </>
       )}
     </LogbookScreen>

@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { MemberOnly } from '../../components/MemberOnly';
 import { Notice } from '../../components/Notice';
 import { routes } from '../../config/routes';
-import { useUnsyncedDiveCount } from '../../features/accounts/useSignOutPrompt';
+import { useUnsyncedDives } from '../../features/logbook/useUnsyncedDives';
 import { DataDownloadRow } from '../../features/privacy/DataDownloadRow';
 import { DeletionActions } from '../../features/privacy/DeletionActions';
 
@@ -22,7 +22,7 @@ const PHASES = [
 
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation(['privacy', 'settings']);
-  const unsyncedCount = useUnsyncedDiveCount();
+  const unsyncedCount = useUnsyncedDives().length;
   return (
     <Screen title={t('settings:deleteAccount')}>
       <MemberOnly>

@@ -5,15 +5,13 @@ import {
   type FieldDifference,
 } from '@sumbi/core/dives/conflict';
 import type { DiveFields } from '@sumbi/core/dives/dive';
-import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { RadioTile } from '../../../components/RadioTile';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { FieldValue } from './FieldValue';
 
 interface DifferenceCardProps {
@@ -38,21 +36,8 @@ export function DifferenceCard({
     isChanged: boolean,
     value?: ReactNode,
   ): ReactElement {
-    const isChosen = option === choice;
     return (
-      <Touchable
-        role="radio"
-        aria-checked={isChosen}
-        onPress={() => onChoose(option)}
-        className={clsx(
-          'min-h-12 flex-row items-center gap-2.5 rounded-control border px-3 py-2',
-          isChosen ? 'border-accent bg-accentTint' : 'border-border bg-inset',
-        )}
-      >
-        <Icon
-          name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
-          color={isChosen ? 'accent' : 'muted'}
-        />
+      <RadioTile checked={option === choice} onPress={() => onChoose(option)}>
         <View className="flex-1">
           <View className="flex-row items-center justify-between gap-2">
             <Text variant="label" color="body" className="shrink">
@@ -62,7 +47,7 @@ export function DifferenceCard({
           </View>
           {value}
         </View>
-      </Touchable>
+      </RadioTile>
     );
   }
 

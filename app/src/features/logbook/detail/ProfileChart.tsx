@@ -8,9 +8,10 @@ import { Circle, Line } from 'react-native-svg';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../config/tokens';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useKeyboardShortcuts } from '../../../hooks/useKeyboardShortcuts';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
+import { useSliderProps } from '../../../hooks/useSliderProps';
 import { useTheme } from '../../../hooks/useTheme';
+import { formatPlaybackTime } from '../../../lib/playbackTime';
 import { usePreference } from '../../../stores/preferenceStore';
 import { ChartCanvas } from '../charts/ChartCanvas';
 import { buildProfileLayout, getPlotWidth, getTimeX, PLOT_LEFT, PLOT_TOP } from './profileLayout';
@@ -19,11 +20,6 @@ import { ProfilePlot } from './ProfilePlot';
 /** How far a screen reader's action or a key moves the cursor. */
 const STEP_SEC = 60;
 const DRAG_THRESHOLD = 8;
-
-function formatElapsedTime(timeSec: number): string {
-  const seconds = Math.round(timeSec);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 function Reading({
   label,
@@ -53,7 +49,6 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
   const layout = useMemo(() => buildProfileLayout(profile, units), [profile, units]);
   const [cursorSec, setCursorSec] = useState(layout.deepestPoint.timeSec);
   const [chartWidth, measureChartWidth] = useMeasuredWidth();
-  const [isFocused, setIsFocused] = useState(false);
   const sliderRef = useRef<View>(null);
   // The cursor snaps to a sample, so that it never shows a depth that was not recorded.
   const sampleSec = findPointAt(layout.depthLane.points, cursorSec)?.timeSec ?? cursorSec;
@@ -74,11 +69,8 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
     moveCursor(((x - PLOT_LEFT) / getPlotWidth(chartWidth)) * layout.durationSec);
   }
 
-  const stepForward = (): void => moveCursor(cursorSec + STEP_SEC);
-  const stepBack = (): void => moveCursor(cursorSec - STEP_SEC);
-  useKeyboardShortcuts(
-    sliderRef,
-    isFocused ? { ArrowRight: stepForward, ArrowLeft: stepBack } : {},
+  const sliderProps = useSliderProps(sliderRef, (direction) =>
+    moveCursor(cursorSec + direction * STEP_SEC),
   );
 
   function renderCursor(x: number): ReactElement {
@@ -123,7 +115,7 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
   return (
     <>
       <View className="flex-row flex-wrap gap-y-1 rounded-control bg-inset px-3 py-2">
-        <Reading label={t('profile.time')} text={formatElapsedTime(sampleSec)} color="title" />
+        <Reading label={t('profile.time')} text={formatPlaybackTime(sampleSec)} color="title" />
         {readings.map(({ lane, text }) => (
           <Reading
             key={lane.name}
@@ -135,24 +127,17 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
+          {...sliderProps}
           ref={sliderRef}
-          accessible
           collapsable={false}
-          tabIndex={0}
-          role="slider"
           aria-label={t('profile.title')}
           aria-valuemin={0}
           aria-valuemax={Math.round(layout.durationSec)}
           aria-valuenow={Math.round(sampleSec)}
-          aria-valuetext={[formatElapsedTime(sampleSec), ...readings.map(({ text }) => text)].join(
+          aria-valuetext={[formatPlaybackTime(sampleSec), ...readings.map(({ text }) => text)].join(
             ', ',
           )}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'increment' ? stepForward() : stepBack()
-          }
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+
           onLayout={measureChartWidth}
         >
           <ChartCanvas label={t('profile.title')} height={layout.height}>

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../../components/ConfirmHost';
+import { confirmDiscard } from '../../../components/confirmDiscard';
 import { Notice } from '../../../components/Notice';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { LoadingState } from '../../../components/states/LoadingState';
@@ -43,15 +43,8 @@ export function DiveEditor({
     setIsDiscarded(true);
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('common:discard.title'),
-      message: t('common:discard.message'),
-      confirmLabel: t('common:discard.confirm'),
-      cancelLabel: t('common:discard.keepEditing'),
-      destructive: true,
-    });
-    if (isConfirmed) await discardStoredDraft();
+  async function requestDiscard(): Promise<void> {
+    if (await confirmDiscard()) await discardStoredDraft();
   }
 
   if (draftQuery.error) return <ErrorState error={draftQuery.error} onRetry={draftQuery.refetch} />;
@@ -80,7 +73,7 @@ export function DiveEditor({
         <Notice
           icon="history"
           message={t('editor.draftRestored')}
-          action={{ label: t('common:discard.confirm'), onPress: confirmDiscard }}
+          action={{ label: t('common:discard.confirm'), onPress: requestDiscard }}
         />
       )}
     </DiveForm>

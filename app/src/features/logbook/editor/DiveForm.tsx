@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FormTextField } from '../../../components/fields/FormTextField';
+import { Columns } from '../../../components/layout/Columns';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { BuddyField } from './BuddyField';
 import { ExtraFields } from './ExtraFields';
@@ -44,7 +45,7 @@ export function DiveForm({
         <ScrollContent footer={<SaveButton onPress={saveDive} />}>
           {children}
           <View className="gap-3">
-            <View className="flex-row gap-3">
+            <Columns>
               <MeasurementTile
                 isRequired
                 name="maxDepthM"
@@ -52,11 +53,11 @@ export function DiveForm({
                 autoFocus={draft.values.maxDepthM === ''}
               />
               <MeasurementTile isRequired name="bottomMin" nextName="waterTempC" />
-            </View>
-            <View className="flex-row gap-3">
+            </Columns>
+            <Columns>
               <MeasurementTile name="waterTempC" nextName="visibilityM" />
               <MeasurementTile name="visibilityM" />
-            </View>
+            </Columns>
           </View>
           <Card>
             <StartFields />

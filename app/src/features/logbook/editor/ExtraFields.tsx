@@ -2,7 +2,6 @@ import { CURRENTS, DIVE_TYPES } from '@sumbi/core/dives/dive';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RatingField } from '../../../components/fields/RatingField';
 import { PillGroup } from '../../../components/PillGroup';
 import type { DiveFormValues } from './diveFormValues';
@@ -32,9 +31,7 @@ export function ExtraFields(): ReactElement {
         onChange={waterCurrent.onChange}
         onClear={() => waterCurrent.onChange(null)}
       />
-      <View className="flex-row">
-        <NumberField path="avgDepthM" label={t('fields.avgDepthM')} />
-      </View>
+      <NumberField path="avgDepthM" label={t('fields.avgDepthM')} />
       <NameField name="tripName" />
       <NameField name="resortName" />
       <TextListField name="tags" />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { Columns } from '../../../components/layout/Columns';
 import { Text } from '../../../components/Text';
 import { buildTankValues, type DiveFormValues } from './diveFormValues';
 import { FormUnitsContext } from './formUnits';
@@ -29,25 +30,23 @@ function TankFields({ index, onRemove }: { index: number; onRemove(): void }): R
           onPress={onRemove}
         />
       </View>
-      <View className="flex-row gap-3">
+      <Columns>
         <NumberField
           path={`${path}.startBar`}
           dependentPath={`${path}.endBar`}
           label={t('tank.startBar')}
         />
         <NumberField path={`${path}.endBar`} label={t('tank.endBar')} />
-      </View>
-      <View className="flex-row gap-3">
+      </Columns>
+      <Columns>
         <NumberField
           path={`${path}.o2Percent`}
           dependentPath={`${path}.hePercent`}
           label={t('tank.o2Percent')}
         />
         <NumberField path={`${path}.hePercent`} label={t('tank.hePercent')} />
-      </View>
-      <View className="flex-row">
-        <NumberField path={`${path}.sizeL`} label={t(`tank.size.${units}`)} />
-      </View>
+      </Columns>
+      <NumberField path={`${path}.sizeL`} label={t(`tank.size.${units}`)} />
     </View>
   );
 }
@@ -75,9 +74,7 @@ export function GearFields(): ReactElement {
       {tanks.length < MAX_TANK_COUNT && (
         <Button variant="secondary" icon="plus" label={t('tank.add')} onPress={addTank} />
       )}
-      <View className="flex-row">
-        <NumberField path="weightKg" label={t('fields.weightKg')} />
-      </View>
+      <NumberField path="weightKg" label={t('fields.weightKg')} />
       <NameField name="suit" />
       <TextListField
         name="equipment"

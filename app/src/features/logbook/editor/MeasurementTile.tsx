@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View } from 'react-native';
+import { applyFontScale } from '../../../components/fontScale';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { typeScale } from '../../../config/tokens';
@@ -71,12 +72,12 @@ export function MeasurementTile(props: MeasurementTileProps): ReactElement {
             placeholder="–"
             placeholderTextColor={colors.inputBorder}
             className="min-h-12 min-w-0 flex-1 p-0 web:outline-none"
-            style={{
+            style={applyFontScale({
               fontFamily: FONT_FAMILY,
               fontSize: typeScale[isRequired ? 'display' : 'title'].fontSize,
               fontWeight: '700',
               color: colors.title,
-            }}
+            })}
           />
           <Text variant="strong" color="muted">
             {unitLabel}

@@ -15,7 +15,7 @@ interface NumberFieldProps {
   dependentPath?: NumberPath;
 }
 
-/** A number with its unit, which shares a row with its siblings. */
+/** A number with its unit. */
 export function NumberField({ path, label, dependentPath }: NumberFieldProps): ReactElement {
   const name = path.split('.').at(-1) as NumberName;
   const { field, fieldState } = useController<DiveFormValues, NumberPath>({
@@ -32,7 +32,6 @@ export function NumberField({ path, label, dependentPath }: NumberFieldProps): R
       keyboardType={getKeyboardType(name)}
       maxLength={MAX_NUMBER_LENGTH}
       autoCorrect={false}
-      className="flex-1"
     />
   );
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { Columns } from '../../../components/layout/Columns';
 import { isMapAvailable } from '../../map/canvas/mapAvailability';
 import { locateUser } from '../../places/userPosition';
 import type { DiveFormValues } from './diveFormValues';
@@ -38,10 +39,10 @@ export function PositionFields({ onRemoved }: { onRemoved(): void }): ReactEleme
 
   return (
     <View className="gap-3">
-      <View className="flex-row gap-3">
+      <Columns>
         <NumberField path="lat" dependentPath="lng" label={t('fields.lat')} />
         <NumberField path="lng" dependentPath="lat" label={t('fields.lng')} />
-      </View>
+      </Columns>
       <View className="-mr-1 flex-row items-center gap-1">
         <Button
           variant="secondary"

@@ -3,8 +3,8 @@ import { getDateAtOffset, MAX_UTC_OFFSET_MIN } from '@sumbi/core/time/calendar';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
+import { Columns } from '../../../components/layout/Columns';
 import type { DiveFormValues } from './diveFormValues';
 
 export function StartFields(): ReactElement {
@@ -12,7 +12,7 @@ export function StartFields(): ReactElement {
   const date = useController<DiveFormValues, 'date'>({ name: 'date' });
   const entryTime = useController<DiveFormValues, 'entryTime'>({ name: 'entryTime' });
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <Columns minColumnWidth={154}>
       <DateTimeField
         mode="date"
         label={t('fields.date')}
@@ -21,7 +21,6 @@ export function StartFields(): ReactElement {
         error={date.fieldState.error?.message}
         minDate={MIN_DATE}
         maxDate={getDateAtOffset(new Date(), MAX_UTC_OFFSET_MIN)}
-        className="grow basis-[168px]"
       />
       <DateTimeField
         mode="time"
@@ -29,8 +28,7 @@ export function StartFields(): ReactElement {
         value={entryTime.field.value}
         onChange={entryTime.field.onChange}
         onClear={() => entryTime.field.onChange(null)}
-        className="grow basis-[132px]"
       />
-    </View>
+    </Columns>
   );
 }

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { TextField } from '../../../components/fields/TextField';
+import { Columns } from '../../../components/layout/Columns';
 import { Sheet } from '../../../components/Sheet';
 import { usePreference } from '../../../stores/preferenceStore';
 import { formatNumberInput, parseNumberInput } from '../editor/numberInput';
@@ -47,7 +48,6 @@ function DepthLimitField({ label, depthM, onChange }: DepthLimitFieldProps): Rea
         setText(newText);
         onChange(parseNumberInput('maxDepthM', newText, units));
       }}
-      className="flex-1"
     />
   );
 }
@@ -68,7 +68,7 @@ function FilterForm({ filter: initialFilter, onApply, onClose }: FilterSheetProp
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-3 px-5 pb-4 pt-1"
       >
-        <View className="flex-row gap-3">
+        <Columns>
           {(['minDepthM', 'maxDepthM'] as const).map((name) => (
             <DepthLimitField
               key={name}
@@ -77,8 +77,8 @@ function FilterForm({ filter: initialFilter, onApply, onClose }: FilterSheetProp
               onChange={(depthM) => setFilter({ ...filter, [name]: depthM })}
             />
           ))}
-        </View>
-        <View className="flex-row flex-wrap gap-3">
+        </Columns>
+        <Columns minColumnWidth={160}>
           {(['fromDate', 'toDate'] as const).map((name) => (
             <DateTimeField
               key={name}
@@ -87,10 +87,9 @@ function FilterForm({ filter: initialFilter, onApply, onClose }: FilterSheetProp
               value={filter[name]}
               onChange={(date) => setFilter({ ...filter, [name]: date })}
               onClear={() => setFilter({ ...filter, [name]: null })}
-              className="grow basis-[160px]"
             />
           ))}
-        </View>
+        </Columns>
         {TEXT_CRITERIA.map(({ name, source }) => (
           <SuggestedTextField
             key={name}

@@ -10,7 +10,7 @@ import { ConnectionError } from '../../../services/api/apiClient';
 import { useDiveOffers } from '../../diveOffers/diveOfferQueries';
 import { logRoutes } from '../logRoutes';
 import type { ActiveLogbook } from '../sync/activeLogbook';
-import { useUnsyncedDives } from './useUnsyncedDives';
+import { useUnsyncedDives } from '../useUnsyncedDives';
 
 /** Whatever needs the diver's attention: conflicts, refused dives, a failing sync and offers. */
 export function LogNotices({ active: { sync } }: { active: ActiveLogbook }): ReactElement {

@@ -10,8 +10,8 @@ import { usePreference } from '../../../stores/preferenceStore';
 import { logRoutes } from '../logRoutes';
 import type { ActiveLogbook } from '../sync/activeLogbook';
 import { useLogbookState } from '../useLogbook';
+import { useUnsyncedDives } from '../useUnsyncedDives';
 import { TotalsCard } from './TotalsCard';
-import { useUnsyncedDives } from './useUnsyncedDives';
 
 const SYNC_ICONS = {
   running: 'cloud-sync-outline',

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { FormTextField } from '../../../components/fields/FormTextField';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet, useSheetDiscardGuard } from '../../../components/FormSheet';
 import { Text } from '../../../components/Text';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { getDeviceDate } from '../../../lib/deviceDate';
@@ -24,7 +24,6 @@ const tripSchema = z.object({
 });
 
 interface TripSheetProps {
-  visible: boolean;
   logbook: Logbook;
   /** Absent for a new trip. */
   trip?: Trip<LocalDive>;
@@ -42,6 +41,7 @@ function TripForm({ logbook, trip, onSaved, onClose }: TripSheetProps): ReactEle
     firstDate: trip?.firstDate ?? latestDate,
     lastDate: trip?.lastDate ?? latestDate,
   });
+  useSheetDiscardGuard(formState.isDirty);
   const [firstDate, lastDate] = useWatch({ control, name: ['firstDate', 'lastDate'] });
   const range = { firstDate, lastDate };
   const members = listTripCandidates(orderedDives, range, trip?.name);
@@ -68,7 +68,7 @@ function TripForm({ logbook, trip, onSaved, onClose }: TripSheetProps): ReactEle
           label={t(`trips.${name}`)}
           value={range[name]}
           error={formState.errors[name]?.message}
-          onChange={(date) => setValue(name, date, { shouldValidate: true })}
+          onChange={(date) => setValue(name, date, { shouldDirty: true, shouldValidate: true })}
         />
       ))}
       <Text variant="caption" aria-live="polite">
@@ -88,12 +88,8 @@ function TripForm({ logbook, trip, onSaved, onClose }: TripSheetProps): ReactEle
 export function TripSheet(props: TripSheetProps): ReactElement {
   const { t } = useTranslation('logbook');
   return (
-    <Sheet
-      visible={props.visible}
-      title={t(props.trip ? 'trips.edit' : 'trips.new')}
-      onClose={props.onClose}
-    >
+    <FormSheet title={t(props.trip ? 'trips.edit' : 'trips.new')} onClose={props.onClose}>
       <TripForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

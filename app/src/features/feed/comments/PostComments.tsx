@@ -12,15 +12,15 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { PagedList } from '../../components/layout/PagedList';
-import { layout } from '../../config/tokens';
-import { useCurrentUser } from '../../stores/sessionStore';
-import { runAsMember } from '../../stores/signInIntentStore';
-import { CommentInput, type CommentInputHandle } from './comments/CommentInput';
-import { CommentMenuSheet } from './comments/CommentMenuSheet';
-import { useComments } from './comments/commentQueries';
-import { CommentRow } from './comments/CommentRow';
+import { Button } from '../../../components/Button';
+import { PagedList } from '../../../components/layout/PagedList';
+import { layout } from '../../../config/tokens';
+import { useCurrentUser } from '../../../stores/sessionStore';
+import { runAsMember } from '../../../stores/signInIntentStore';
+import { CommentInput, type CommentInputHandle } from './CommentInput';
+import { CommentMenuSheet } from './CommentMenuSheet';
+import { useComments } from './commentQueries';
+import { CommentRow } from './CommentRow';
 
 interface PostCommentsProps {
   post: Pick<Post, 'id' | 'authorId' | 'status'>;
@@ -54,7 +54,7 @@ export function PostComments({
   const sentIndex = indexesById.get(sentCommentId);
   useEffect(() => {
     if (sentIndex === undefined) return;
-    void list.current?.scrollToIndex({ index: sentIndex, viewPosition: 0.5, animated: true });
+    void list.current?.scrollToIndex({ index: sentIndex, viewPosition: 0.5, animated: false });
   }, [sentCommentId, sentIndex]);
 
   function runAfterSignIn(action: () => void): void {

@@ -1,7 +1,7 @@
 import { memo, useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { darkColors } from '../../config/tokens';
-import { useTheme } from '../../hooks/useTheme';
+import { darkColors } from '../config/tokens';
+import { useTheme } from '../hooks/useTheme';
 import { BUBBLES, CORALS, FISH, KELPS, LIGHT_RAYS, SCENE_SIZE, SHAPES } from './seaShapes';
 
 const SILHOUETTE_COLOR = darkColors.onAccent;

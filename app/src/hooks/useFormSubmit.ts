@@ -2,7 +2,7 @@ import { ApiError } from '@sumbi/core/contract/errors';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { applyServerFieldErrors } from '../../hooks/useSchemaForm';
+import { applyServerFieldErrors } from './useSchemaForm';
 
 interface FormSubmit {
   submitForm(): void;

@@ -61,6 +61,20 @@ html {
   line-break: strict;
 }
 
+/* Centred text is short, so it wraps evenly, and in Japanese between phrases. */
+.text-center {
+  text-wrap-style: balance;
+}
+
+.text-center:lang(ja),
+[role='heading']:lang(ja) {
+  word-break: auto-phrase;
+}
+
+input {
+  text-overflow: ellipsis;
+}
+
 /* As on a phone, the user's font size scales text and not the spacing, which is in rem. */
 html {
   font-size: 16px;

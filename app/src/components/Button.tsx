@@ -40,6 +40,7 @@ export function Button(props: ButtonProps): ReactElement {
         disabled={disabled || loading}
         onPress={() => onPress()}
         style={{
+          flexGrow: 1,
           minHeight: layout.touchTarget,
           justifyContent: 'center',
           borderRadius: radii.control,

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../config/tokens';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -36,7 +37,11 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
             <Text variant="heading" className="text-center">
               {value}
             </Text>
-            <Text variant="caption" className="text-center">
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              className="text-center"
+            >
               {label}
             </Text>
           </Container>

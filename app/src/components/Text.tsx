@@ -18,16 +18,20 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   micro: 'muted',
 };
 
+// Large type grows less than body text, as in the platforms' own type scales.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.35, title: 1.6 };
+
 export function Text({ variant = 'body', color, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
   const textColor = colors[color ?? DEFAULT_COLORS[variant] ?? 'title'];
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALES[variant], ...props };
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      {...props}
+      {...textProps}
       style={applyFontScale(
         [typeScale[variant], { fontFamily: FONT_FAMILY, color: textColor }, style],
-        props,
+        textProps,
       )}
     />
   );

@@ -82,6 +82,9 @@ export const typeScale = {
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
 } as const;
 
+/** Text in bars and over media grows only this much, so that the content keeps its room. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export const layout = {
   touchTarget: 48,
   gutter: 16,

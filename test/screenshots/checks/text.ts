@@ -36,7 +36,9 @@ function measureTextNodes(): TextNode[] {
     let [isClipped, isEllipsized, scrollsX, scrollsY] = [false, false, false, false];
     for (let box: Element | null = parent; box && !isClipped; box = box.parentElement) {
       const style = getComputedStyle(box);
-      if (style.overflow === 'visible') continue;
+      // Text that leaves its button covers the neighbours, so it counts as clipped too.
+      if (style.overflow === 'visible' && !box.matches('button, [role=tab], [role=radio]'))
+        continue;
       scrollsX ||= /auto|scroll/.test(style.overflowX);
       scrollsY ||= /auto|scroll/.test(style.overflowY);
       const { left, right, top, bottom } = box.getBoundingClientRect();

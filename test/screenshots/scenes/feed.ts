@@ -41,6 +41,19 @@ export default [
   { name: 'all', viewer: 'diver', path: '/feed' },
   { name: 'guest', viewer: 'guest', path: '/feed' },
   {
+    name: 'empty',
+    viewer: 'guest',
+    path: '/no-such-page',
+    async prepare(page, t) {
+      await page.route('**/api/posts*', (route) =>
+        route.fulfill({ json: { items: [], nextCursor: null } }),
+      );
+      await page.goto('/');
+      await page.getByText(t('feed:empty.allTitle')).waitFor();
+    },
+  },
+  { name: 'saved', viewer: 'diver', path: '/saved' },
+  {
     name: 'story',
     viewer: 'diver',
     path: async (sample) => `/posts/${await findPostId(sample, 'thresher')}`,
@@ -115,5 +128,6 @@ export default [
   createSearchScene('members', 'ma'),
   createSearchScene('places', 'manta'),
   createSearchScene('tags', 't'),
+  { name: 'search-empty', viewer: 'guest', path: '/search?q=coelacanth' },
   { name: 'missing', viewer: 'guest', path: '/posts/00000000-0000-4000-8000-000000000000' },
 ] satisfies Scene[];

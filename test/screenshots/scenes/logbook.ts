@@ -1,3 +1,4 @@
+import { diveOfferEndpoints } from '@sumbi/core/diveOffers/endpoints';
 import type { DiveFields } from '@sumbi/core/dives/dive';
 import type { DiveWrite } from '@sumbi/core/dives/sync';
 import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
@@ -8,6 +9,11 @@ import type { Scene, Translate } from '../scene';
 async function getLatestDivePath({ members }: SampleContext): Promise<string> {
   const [dive] = await listServerDives(members.diver);
   return `/dives/${dive?.id}`;
+}
+
+async function getOfferPath({ members }: SampleContext): Promise<string> {
+  const { items } = await members.diver.call(diveOfferEndpoints.listDiveOffers, { query: {} });
+  return `/dives/offers/${items[0]?.id}`;
 }
 
 async function getEditorPath(sample: SampleContext): Promise<string> {
@@ -74,6 +80,16 @@ export default [
   { name: 'log-empty', viewer: 'newcomer', path: '/log' },
   { name: 'log-guest', viewer: 'guest', path: '/log' },
   {
+    name: 'log-offline',
+    viewer: 'diver',
+    path: '/log',
+    async prepare(page, t) {
+      await page.getByRole('searchbox').fill('seom');
+      await page.context().setOffline(true);
+      await page.getByText(t('common:states.offlineBanner')).waitFor();
+    },
+  },
+  {
     name: 'log-options',
     viewer: 'diver',
     path: '/log',
@@ -116,6 +132,7 @@ export default [
     path: getLatestDivePath,
     prepare: (page, t) => scrollToTop(page.getByText(t('logbook:sections.gear'))),
   },
+  { name: 'dive-missing', viewer: 'newcomer', path: getLatestDivePath },
   { name: 'editor-new', viewer: 'diver', path: '/dives/new' },
   {
     name: 'editor-draft-choice',
@@ -217,8 +234,10 @@ export default [
     path: '/dives/statistics',
     prepare: (page, t) => scrollToTop(page.getByText(t('statistics:topSites'))),
   },
+  { name: 'statistics-empty', viewer: 'newcomer', path: '/dives/statistics' },
   { name: 'trips', viewer: 'diver', path: '/dives/trips' },
   { name: 'trips-empty', viewer: 'newcomer', path: '/dives/trips' },
+  { name: 'trip-empty', viewer: 'newcomer', path: '/dives/trip?name=Cebu' },
   { name: 'trip', viewer: 'diver', path: '/dives/trip?name=Cebu' },
   {
     name: 'trip-sheet',
@@ -227,5 +246,6 @@ export default [
     prepare: (page, t) => pressButton(page, t('logbook:trips.edit')),
   },
   { name: 'offers', viewer: 'diver', path: '/dives/offers' },
+  { name: 'offer-editor', viewer: 'diver', path: getOfferPath },
   { name: 'offers-empty', viewer: 'newcomer', path: '/dives/offers' },
 ] satisfies Scene[];

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../config/tokens';
 import { goBack } from '../../lib/navigation';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -27,12 +28,17 @@ export function Screen({
   const header = (
     <>
       <IconButton icon="arrow-left" label={t('actions.back')} onPress={onBack} />
-      <View className="flex-1 px-1">
-        <Text variant="heading" role="heading" numberOfLines={1}>
+      <View className="flex-1 p-1">
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, type ButtonProps } from '../../components/Button';
 import { FormErrorNotice } from '../../components/fields/FormErrorNotice';
-import { EmptyState } from '../../components/states/EmptyState';
+import { Notice } from '../../components/Notice';
 import { LoadingState } from '../../components/states/LoadingState';
 import { Text } from '../../components/Text';
 import { routes } from '../../config/routes';
@@ -88,15 +88,12 @@ function LinkPage({
   }
 
   return (
-    <AuthPage title={t('link.title')}>
+    <AuthPage title={t(error ? 'link.failed' : 'link.title')}>
       {error ? (
-        <EmptyState
-          icon="link-variant-off"
-          tone="warning"
-          title={t('link.failed')}
-          hint={describeError(error)}
-          action={getRecoveryAction()}
-        />
+        <>
+          <Notice tone="warning" icon="link-variant-off" message={describeError(error)} />
+          <Button {...getRecoveryAction()} />
+        </>
       ) : (
         <LoadingState />
       )}

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { routes } from '../../config/routes';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinFacts } from '../../lib/joinFacts';
 import { FollowButton } from '../members/FollowButton';
 import { PlaceLink } from './PlaceLink';
 import { PostMenuSheet } from './PostMenuSheet';
@@ -38,7 +39,7 @@ export function PostHeader({ post, onRemoved }: { post: Post; onRemoved?(): void
             <Text variant="strong" numberOfLines={1}>
               {post.author.displayName}
             </Text>
-            <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+            <Text variant="caption">{joinFacts(details)}</Text>
           </View>
         </Touchable>
         {!post.isFollowingAuthor && (

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
+import { joinFacts } from '../../lib/joinFacts';
 import { formatPosition } from '../places/formatPosition';
 import { usePlaceLookup } from '../places/placeStore';
 
@@ -46,7 +47,7 @@ export function useDiveTexts(): DiveTexts {
       formatMinutes,
       formatTitle: (fields) =>
         formatPlace(fields) || formatDivePosition(fields) || t('untitledDive'),
-      formatStart: ({ date, entryTime }) => joinTexts([formatDate(date, 'weekday'), entryTime]),
+      formatStart: ({ date, entryTime }) => joinFacts([formatDate(date, 'weekday'), entryTime]),
       formatDateRange(firstDate, lastDate) {
         return [...new Set([firstDate, lastDate])].map((date) => formatDate(date)).join(' – ');
       },

@@ -6,8 +6,9 @@ import { convertFromMetric, getUnitSymbol, type Quantity } from '@sumbi/core/div
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinFacts } from '../../lib/joinFacts';
 import { usePreference } from '../../stores/preferenceStore';
-import { formatDivePosition, joinTexts, useDiveTexts } from './useDiveTexts';
+import { formatDivePosition, useDiveTexts } from './useDiveTexts';
 
 /** Returns null for a value that was not recorded. */
 export type FieldFormatter = (group: FieldGroup, fields: DiveFields) => string | null;
@@ -44,11 +45,11 @@ export function useFieldFormatter(): FieldFormatter {
   function formatTank(tank: Tank): string {
     const mix = identifyGasMix(tank);
     const gasName = mix && t(`gases.${mix.kind}`, { o2: mix.o2, he: mix.he });
-    return joinTexts([gasName, formatTankSize(tank), formatPressures(tank)]);
+    return joinFacts([gasName, formatTankSize(tank), formatPressures(tank)]);
   }
 
   const formatters: Record<FieldGroup, (fields: DiveFields) => string | null> = {
-    start: (fields) => joinTexts([formatStart(fields), formatUtcOffset(fields.utcOffsetMin)]),
+    start: (fields) => joinFacts([formatStart(fields), formatUtcOffset(fields.utcOffsetMin)]),
     maxDepthM: (fields) => formatOptional(fields.maxDepthM, 'length'),
     bottomMin: (fields) => formatMinutes(fields.bottomMin),
     avgDepthM: (fields) => formatOptional(fields.avgDepthM, 'length'),
@@ -61,7 +62,7 @@ export function useFieldFormatter(): FieldFormatter {
         .map((buddy) => buddy.name || t('member'))
         .join(', '),
     equipment: (fields) => fields.equipment.join(', '),
-    tanks: (fields) => joinTexts(fields.tanks.map(formatTank), '\n'),
+    tanks: (fields) => fields.tanks.map(formatTank).filter(Boolean).join('\n'),
     weightKg: (fields) => formatOptional(fields.weightKg, 'weight'),
     suit: (fields) => fields.suit,
     diveType: ({ diveType }) => diveType && t(`diveTypes.${diveType}`),

@@ -1,8 +1,8 @@
-import { ApiError } from '@sumbi/core/contract/errors';
 import { paymentEndpoints } from '@sumbi/core/payments/endpoints';
 import type { Payment, Purchase } from '@sumbi/core/payments/payment';
 import { createSerialQueue } from '../../lib/serialQueue';
 import { callApi } from '../../services/api/api';
+import { isPermanentRefusal } from '../../services/api/isPermanentRefusal';
 import { queryClient } from '../../services/queryClient';
 import { createAccountValue, type StoredValue } from '../../services/storage/storedValue';
 import { refreshCurrentUser } from '../accounts/useAccountSync';
@@ -12,15 +12,15 @@ export const PAYMENTS_KEY = ['payments'];
 /** A store result that the server has not acknowledged. Sending it again is safe. */
 export type PaymentReport = { receipt: string } | (Purchase & { id: string });
 
-const PERMANENT_STATUSES = [403, 409, 413, 422];
 const runInOrder = createSerialQueue();
 
 function getOutbox(userId: string): StoredValue<PaymentReport[]> {
   return createAccountValue(userId, 'paymentOutbox');
 }
 
-export function isPermanentRefusal(error: unknown): boolean {
-  return error instanceof ApiError && PERMANENT_STATUSES.includes(error.status);
+/** A server that lacks the route has not judged the receipt, so `not_found` keeps it. */
+export function isReportRefused(error: unknown): boolean {
+  return isPermanentRefusal(error) && error.code !== 'not_found';
 }
 
 export function sendReport(userId: string, body: PaymentReport): Promise<Payment> {
@@ -58,7 +58,7 @@ async function sendStoredReport(userId: string, report: PaymentReport): Promise<
     await removeReport();
     return payment;
   } catch (error) {
-    if (!isPermanentRefusal(error)) return null;
+    if (!isReportRefused(error)) return null;
     await removeReport();
     throw error;
   }

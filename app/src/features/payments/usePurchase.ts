@@ -9,7 +9,7 @@ import { queryClient } from '../../services/queryClient';
 import { showErrorToast, showToast } from '../../services/toast';
 import { useSessionStore } from '../../stores/sessionStore';
 import { runAsMember } from '../../stores/signInIntentStore';
-import { isPermanentRefusal, refreshPaymentData, reportPayment, sendReport } from './paymentOutbox';
+import { isReportRefused, refreshPaymentData, reportPayment, sendReport } from './paymentOutbox';
 
 const BILLING_MUTATION_KEY = ['billing'];
 
@@ -73,7 +73,7 @@ export function useRestorePurchases(): BillingAction<void> {
         if ((await sendReport(userId, { receipt })).state === 'paid') paidCount += 1;
       } catch (error) {
         // The store account can also hold the purchases of other members.
-        if (!isPermanentRefusal(error)) throw error;
+        if (!isReportRefused(error)) throw error;
       }
     }
     refreshPaymentData();

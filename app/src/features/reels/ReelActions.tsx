@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../config/tokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PostActions } from '../feed/usePostActions';
 
@@ -15,7 +16,12 @@ function ActionButton({ count, ...buttonProps }: ActionButtonProps): ReactElemen
     <View className="items-center">
       <IconButton {...buttonProps} variant="overMedia" />
       {count !== undefined && (
-        <Text variant="label" color="onMedia" className="-mt-0.5">
+        <Text
+          variant="label"
+          color="onMedia"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          className="-mt-0.5"
+        >
           {formatNumber(count)}
         </Text>
       )}

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { Text } from '../../components/Text';
 import { routes } from '../../config/routes';
+import { MAX_COMPACT_FONT_SCALE } from '../../config/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { runAsMember } from '../../stores/signInIntentStore';
@@ -49,6 +50,7 @@ export const ReelHeader = memo(function ReelHeader(
           color="onMedia"
           role="heading"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           className="shrink px-2"
         >
           {t('common:menu.reels')}

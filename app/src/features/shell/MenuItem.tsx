@@ -8,9 +8,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { DESTINATION_ICONS, type Destination } from '../../config/destinations';
 import { routes } from '../../config/routes';
+import { MAX_COMPACT_FONT_SCALE } from '../../config/tokens';
 import { openTab } from '../../lib/navigation';
-
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface MenuItemProps {
   destination: Destination;
@@ -49,7 +48,7 @@ export function MenuItem({
         variant="micro"
         color={color}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="text-center"
       >
         {label}

@@ -3,11 +3,9 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CountBadge } from '../../components/CountBadge';
-import { IconTile } from '../../components/IconTile';
 import { Sheet } from '../../components/Sheet';
+import { ShortcutGrid } from '../../components/ShortcutGrid';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { DESTINATION_ICONS, type Destination } from '../../config/destinations';
 import { routes } from '../../config/routes';
 import { openTab } from '../../lib/navigation';
@@ -36,26 +34,16 @@ function DestinationGrid({ title, destinations, onSelect }: DestinationGridProps
       <Text variant="label" color="muted">
         {title}
       </Text>
-      <View className="-mx-2 flex-row flex-wrap">
-        {destinations.map((destination) => (
-          <Touchable
-            key={destination}
-            aria-label={t(`menu.${destination}`)}
-            onPress={() => onSelect(routes[destination])}
-            className="w-1/4 items-center gap-1.5 px-0.5 py-2.5"
-          >
-            <View>
-              <IconTile icon={DESTINATION_ICONS[destination]} size={50} />
-              {destination === 'messages' && (
-                <CountBadge count={unreadCounts.messages} className="absolute -right-1 -top-1" />
-              )}
-            </View>
-            <Text variant="micro" color="body" className="text-center">
-              {t(`menu.${destination}`)}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      <ShortcutGrid
+        tileSize={50}
+        shortcuts={destinations.map((destination) => ({
+          icon: DESTINATION_ICONS[destination],
+          label: t(`menu.${destination}`),
+          badgeCount: destination === 'messages' ? unreadCounts.messages : 0,
+          onPress: () => onSelect(routes[destination]),
+        }))}
+        className="-mx-2"
+      />
     </View>
   );
 }

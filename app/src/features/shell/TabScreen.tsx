@@ -8,6 +8,7 @@ import { Page } from '../../components/layout/Page';
 import { Text } from '../../components/Text';
 import type { Destination } from '../../config/destinations';
 import { routes } from '../../config/routes';
+import { MAX_COMPACT_FONT_SCALE } from '../../config/tokens';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { usePreference } from '../../stores/preferenceStore';
 import { useCurrentUser } from '../../stores/sessionStore';
@@ -38,10 +39,15 @@ export function TabScreen({ destination, action, children }: TabScreenProps): Re
       <View className="flex-1 flex-row items-center gap-2.5 pl-2">
         <BrandMark />
         <View className="flex-1">
-          <Text variant="micro" color="accent">
+          <Text variant="micro" color="accent" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('appName')}
           </Text>
-          <Text variant="heading" role="heading" numberOfLines={1}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t(`menu.${destination}`)}
           </Text>
         </View>

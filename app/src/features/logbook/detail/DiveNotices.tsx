@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { describeFieldReason } from '../../../lib/errorMessages';
 import { logRoutes } from '../logRoutes';
-import { joinTexts } from '../useDiveTexts';
 
 export function DiveNotices({ dive }: { dive: LocalDive }): ReactElement {
   const { t } = useTranslation('logbook');
@@ -15,7 +14,8 @@ export function DiveNotices({ dive }: { dive: LocalDive }): ReactElement {
   function describeRefusal({ code, fields = {} }: DiveRefusal): string {
     const fieldReasons = Object.entries(fields).map(([path, reason]) => {
       const group = findFieldGroup(path);
-      return joinTexts([group && t(`fields.${group}`), describeFieldReason(reason)], ': ');
+      const message = describeFieldReason(reason);
+      return group ? `${t(`fields.${group}`)}: ${message}` : message;
     });
     return [...new Set(fieldReasons)].join('\n') || describeFieldReason(code);
   }

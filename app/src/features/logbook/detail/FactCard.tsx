@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 
 export interface Fact {
   icon: IconName;
@@ -15,6 +16,7 @@ export interface Fact {
 
 /** A card of tiles, two to a row. Without any recorded fact it renders nothing. */
 export function FactCard({ title, facts }: { title: string; facts: Fact[] }): ReactElement | null {
+  const isTextLarge = useIsTextLarge();
   const recordedFacts = facts.filter((fact) => fact.value !== null);
   if (recordedFacts.length === 0) return null;
   return (
@@ -26,7 +28,7 @@ export function FactCard({ title, facts }: { title: string; facts: Fact[] }): Re
             accessible
             className={clsx(
               'grow gap-1 rounded-control bg-inset px-3 py-2.5',
-              isWide ? 'basis-full' : 'basis-[40%]',
+              isWide || isTextLarge ? 'basis-full' : 'basis-[40%]',
             )}
           >
             <View className="flex-row items-center gap-1.5">

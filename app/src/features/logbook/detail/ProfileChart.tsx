@@ -8,6 +8,7 @@ import { Circle, Line } from 'react-native-svg';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../config/tokens';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { useSliderProps } from '../../../hooks/useSliderProps';
 import { useTheme } from '../../../hooks/useTheme';
@@ -31,7 +32,7 @@ function Reading({
   color: ColorName;
 }): ReactElement {
   return (
-    <View className="min-w-14 grow basis-0">
+    <View className={useIsTextLarge() ? 'w-1/2' : 'min-w-14 grow basis-0'}>
       <Text variant="micro">{label}</Text>
       <Text variant="label" color={color}>
         {text}

@@ -5,8 +5,9 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Text } from '../../../components/Text';
+import { joinFacts } from '../../../lib/joinFacts';
 import { DiveFigures } from '../DiveFigures';
-import { joinTexts, useDiveTexts } from '../useDiveTexts';
+import { useDiveTexts } from '../useDiveTexts';
 import type { DiveDraft } from './diveDraft';
 import { parseNumberInput } from './numberInput';
 
@@ -48,7 +49,7 @@ export function DraftChoice({ draft, onResume, onDiscard }: DraftChoiceProps): R
         <View>
           <Text variant="heading">{formatTitle({ siteId, placeName })}</Text>
           <Text variant="caption">
-            {joinTexts([
+            {joinFacts([
               formatStart(draft.values),
               addedPhotos.length > 0 && t('photos.count', { count: addedPhotos.length }),
             ])}

@@ -26,7 +26,7 @@ function SyncSummary({ active }: { active: ActiveLogbook }): ReactElement {
   const idleState = unsyncedCount > 0 ? 'waiting' : 'complete';
   const state = isRunning ? 'running' : idleState;
   return (
-    <View role="status" className="min-w-24 flex-1 flex-row items-center gap-1.5">
+    <View role="status" className="min-h-12 max-w-full grow flex-row items-center gap-1.5">
       <Icon name={SYNC_ICONS[state]} size={16} color="onMedia" />
       <Text variant="caption" color="onMedia" className="shrink">
         {t(`sync.${state}`, { count: unsyncedCount })}

@@ -1,9 +1,9 @@
-import { ApiError } from '@sumbi/core/contract/errors';
 import { MAX_DIVE_PHOTOS } from '@sumbi/core/dives/dive';
 import type { LocalDive } from '@sumbi/core/dives/localDive';
 import { DELETED_DIVE_RETENTION_DAYS } from '@sumbi/core/dives/sync';
 import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import { DAY_MS } from '@sumbi/core/time/calendar';
+import { isPermanentRefusal } from '../../../services/api/isPermanentRefusal';
 import type { LocalMedia } from '../../../services/media/localMedia';
 import type { Logbook } from '../sync/logbook';
 
@@ -27,8 +27,6 @@ export interface PhotoUploadDependencies {
   deletePhotos(photoIds: string[]): Promise<void>;
 }
 
-const PERMANENT_FAILURE_STATUSES = [403, 404, 409, 413, 422];
-
 function getDive({ logbook }: PhotoUploadDependencies, diveId: string): LocalDive | undefined {
   return logbook.store.getState().divesById.get(diveId);
 }
@@ -51,8 +49,7 @@ async function uploadFiles(
     try {
       uploads.push(await dependencies.uploadPhoto(media));
     } catch (error) {
-      if (!(error instanceof ApiError && PERMANENT_FAILURE_STATUSES.includes(error.status)))
-        throw error;
+      if (!isPermanentRefusal(error)) throw error;
       await dependencies.markFailed(media.id, error.code);
     }
   }

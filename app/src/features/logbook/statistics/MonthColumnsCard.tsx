@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../config/tokens';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLocale } from '../../../hooks/useLocale';
 
@@ -28,7 +29,13 @@ export function MonthColumnsCard({ monthCounts }: { monthCounts: number[] }): Re
               aria-label={`${monthName}: ${t('logbook:diveCount', { count })}`}
               className="flex-1 items-center gap-1"
             >
-              <Text variant="micro" color="title" numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant="micro"
+                color="title"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {count > 0 ? count : ''}
               </Text>
               <View
@@ -40,7 +47,9 @@ export function MonthColumnsCard({ monthCounts }: { monthCounts: number[] }): Re
                   height: Math.max(MIN_COLUMN_HEIGHT, (MAX_COLUMN_HEIGHT * count) / maxCount),
                 }}
               />
-              <Text variant="micro">{locale === 'en' ? monthName[0] : index + 1}</Text>
+              <Text variant="micro" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {locale === 'en' ? monthName[0] : index + 1}
+              </Text>
             </View>
           );
         })}

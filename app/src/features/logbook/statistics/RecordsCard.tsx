@@ -5,11 +5,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import type { IconName } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
 import { routes } from '../../../config/routes';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { joinTexts, useDiveTexts } from '../useDiveTexts';
+import { joinFacts } from '../../../lib/joinFacts';
+import { useDiveTexts } from '../useDiveTexts';
 import { useFieldFormatter } from '../useFieldFormatter';
 
 const RECORDS: Record<RecordName, { group: FieldGroup; icon: IconName }> = {
@@ -31,8 +32,8 @@ export function RecordsCard({ records }: Pick<DiveStatistics<LocalDive>, 'record
         <ListRow
           key={name}
           icon={RECORDS[name].icon}
-          title={joinTexts([t(`records.${name}`), formatField(RECORDS[name].group, fields)])}
-          subtitle={joinTexts([formatPlace(fields), formatDate(fields.date)])}
+          title={joinFacts([t(`records.${name}`), formatField(RECORDS[name].group, fields)])}
+          subtitle={joinFacts([formatPlace(fields), formatDate(fields.date)])}
           onPress={() => router.push(routes.dive(id))}
         />
       ))}

@@ -10,16 +10,17 @@ import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { joinFacts } from '../../../lib/joinFacts';
 import { FIELD_ICONS } from '../fieldIcons';
 import { logRoutes } from '../logRoutes';
-import { joinTexts, useDiveTexts } from '../useDiveTexts';
+import { useDiveTexts } from '../useDiveTexts';
 
 export function TripCard({ trip }: { trip: Trip<LocalDive> }): ReactElement {
   const { t } = useTranslation('logbook');
   const { formatMeasurement } = useFormatters();
   const { formatDateRange, formatDuration, formatPlace } = useDiveTexts();
   const { diveCount, totalBottomMin, deepestM } = computeTotals(trip.dives);
-  const placeNames = joinTexts([...new Set(trip.dives.map((dive) => formatPlace(dive.fields)))]);
+  const placeNames = joinFacts([...new Set(trip.dives.map((dive) => formatPlace(dive.fields)))]);
   return (
     <Card onPress={() => router.push(logRoutes.trip(trip.name))}>
       <View className="flex-row items-center gap-3">

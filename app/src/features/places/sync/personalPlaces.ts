@@ -1,10 +1,10 @@
-import { ApiError } from '@sumbi/core/contract/errors';
 import { placeEndpoints, type PersonalPlaces } from '@sumbi/core/places/endpoints';
 import { applyPersonalEdit, type PersonalEdit } from '@sumbi/core/places/personalEdits';
 import { onlineManager, replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { createSerialQueue } from '../../../lib/serialQueue';
 import { callApi } from '../../../services/api/api';
+import { isPermanentRefusal } from '../../../services/api/isPermanentRefusal';
 import { createAccountValue } from '../../../services/storage/storedValue';
 import { showErrorToast } from '../../../services/toast';
 import { useCurrentUser } from '../../../stores/sessionStore';
@@ -20,8 +20,6 @@ const EMPTY_RECORD: PersonalRecord = {
   places: { privateSites: [], wishListIds: [] },
   pendingEdits: [],
 };
-/** Statuses for which resending the same edit cannot succeed. */
-const FINAL_REFUSAL_STATUSES = [403, 404, 409, 413, 422];
 
 const usePersonalStore = create<{ recordsByUser: Record<string, PersonalRecord | undefined> }>(
   () => ({ recordsByUser: {} }),
@@ -91,7 +89,7 @@ function sendEdit(userId: string, edit: PersonalEdit): Promise<unknown> {
 }
 
 function reportFinalRefusal(error: unknown): void {
-  if (!(error instanceof ApiError && FINAL_REFUSAL_STATUSES.includes(error.status))) throw error;
+  if (!isPermanentRefusal(error)) throw error;
   // A missing site has been deleted already, so the edit has nothing left to do.
   if (error.code !== 'not_found') showErrorToast(error);
 }

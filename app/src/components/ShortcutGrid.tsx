@@ -1,0 +1,43 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
+import { CountBadge } from './CountBadge';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ShortcutGridProps {
+  shortcuts: { icon: IconName; label: string; badgeCount?: number; onPress(): void }[];
+  tileSize?: number;
+  className?: string;
+}
+
+/** Labelled icon tiles, four to a row, or two with large text. */
+export function ShortcutGrid({ shortcuts, tileSize, className }: ShortcutGridProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View className={clsx('flex-row flex-wrap', className)}>
+      {shortcuts.map(({ icon, label, badgeCount = 0, onPress }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          onPress={() => onPress()}
+          className={clsx(
+            'items-center gap-1.5 rounded-control py-2.5',
+            isTextLarge ? 'w-1/2' : 'w-1/4',
+          )}
+        >
+          <View>
+            <IconTile icon={icon} size={tileSize} />
+            <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
+          </View>
+          <Text variant="micro" color="body" className="max-w-full px-0.5 text-center">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -74,7 +74,7 @@ function SheetPanel({
             <SectionTitle
               title={title}
               accessory={<IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
-              className="pl-5 pr-2 pt-2"
+              className="pl-5 pr-2 pt-3"
             />
             {contentLayout === 'fill' ? (
               <View className="flex-1">{children}</View>

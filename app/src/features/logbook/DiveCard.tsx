@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { DiveFigures } from './DiveFigures';
 import { SyncBadge } from './SyncBadge';
 import { useDiveTexts } from './useDiveTexts';
@@ -17,7 +17,7 @@ interface DiveCardProps {
 
 export function DiveCard({ dive, diveNo, onPress, selected }: DiveCardProps): ReactElement {
   const { formatTitle, formatStart } = useDiveTexts();
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsNarrow();
   return (
     <Card testID="dive-card" selected={selected} onPress={onPress}>
       <View className="flex-row items-center gap-3">
@@ -29,13 +29,13 @@ export function DiveCard({ dive, diveNo, onPress, selected }: DiveCardProps): Re
             <Text variant="heading" numberOfLines={2} className="flex-1">
               {formatTitle(dive.fields)}
             </Text>
-            {!isTextLarge && <SyncBadge dive={dive} />}
+            {!isNarrow && <SyncBadge dive={dive} />}
           </View>
           <Text variant="caption">{formatStart(dive.fields)}</Text>
         </View>
       </View>
       <DiveFigures fields={dive.fields} hasProfile={dive.sampleCount > 0} />
-      {isTextLarge && <SyncBadge dive={dive} />}
+      {isNarrow && <SyncBadge dive={dive} />}
     </Card>
   );
 }

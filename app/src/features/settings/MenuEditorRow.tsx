@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import { useFontScale } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { DESTINATION_ICONS } from '../../config/destinations';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { playSelectionHaptic } from '../../services/haptics';
 import type { MenuEntry } from './menuDraft';
 
 const LONG_PRESS_DELAY_MS = 250;
-// In a narrower window, or with larger text, the label needs the space of the feature's icon.
-const MIN_WIDTH_WITH_ICON = 360;
 
 interface MenuEditorRowProps {
   entry: MenuEntry;
@@ -28,7 +26,7 @@ interface MenuEditorRowProps {
 export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
   const { entry, canToggle, isFirst, isLast, onToggle, onMove } = props;
   const { t } = useTranslation(['settings', 'common']);
-  const showsIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_WITH_ICON;
+  const showsIcon = !useIsNarrow();
   const drag = useReorderableDrag();
   const label = t(`common:menu.${entry.feature}`);
 
@@ -38,7 +36,7 @@ export function MenuEditorRow(props: MenuEditorRowProps): ReactElement {
   }
 
   return (
-    <View className="mb-2 min-h-14 flex-row items-center rounded-2xl border border-border bg-card pr-3">
+    <View className="mb-2 min-h-14 flex-row items-center rounded-2xl border border-border bg-card pr-2">
       {/* Keyboards and screen readers use the two buttons instead of dragging. */}
       <Pressable
         aria-hidden

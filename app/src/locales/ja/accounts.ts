@@ -69,7 +69,7 @@ export const accounts: Translation<typeof english> = {
   },
   handoff: {
     title: 'アプリで続ける',
-    subtitle: 'Sumbiアプリからリクエストされたリンクです。',
+    subtitle: 'Sumbiアプリで受け取るリンクです。',
     openApp: 'Sumbiアプリを開く',
     stay: 'このブラウザで続ける',
   },

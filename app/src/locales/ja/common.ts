@@ -21,7 +21,7 @@ export const common: Translation<typeof english> = {
     stamps: 'スタンプ',
     training: '講習・Cカード',
     membership: '会員・寄付',
-    moderation: 'モデレーション',
+    moderation: '運営管理',
     settings: '設定',
     notifications: 'お知らせ',
     withUnread: '{{label}}、未読{{count}}件',

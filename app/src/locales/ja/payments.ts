@@ -6,7 +6,7 @@ export const payments: Translation<typeof english> = {
     none: 'サポーターになる',
     active: 'サポーターとして参加中',
     lapsed: 'メンバーシップは終了しました',
-    invitation: 'メンバーシップがSumbiの運営を支えます。',
+    invitation: '会費がSumbiの運営を支えます。',
     activeUntil: '{{date}}まで有効です。ありがとうございます。',
     endedOn: '{{date}}に終了しました。アップロード済みのファイルは残ります。',
   },

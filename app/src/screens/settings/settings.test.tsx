@@ -2,7 +2,7 @@ import { diveFieldsSchema } from '@sumbi/core/dives/dive';
 import { privacyEndpoints } from '@sumbi/core/privacy/endpoints';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { stubEndpoint } from '../../../../test/phone/apiStubs';
 import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import {
@@ -13,12 +13,10 @@ import { usePreferenceStore } from '../../stores/preferenceStore';
 import MenuEditorScreen from './MenuEditorScreen';
 import SettingsScreen from './SettingsScreen';
 
-const DISABLED_SWITCH_PROPS = Platform.OS === 'ios' ? { disabled: true } : { enabled: false };
-
 const getPreferences = () => usePreferenceStore.getState().preferences;
 
-function setSwitch(label, value) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+function toggleSwitch(name) {
+  fireEvent.press(screen.getByRole('switch', { name }));
 }
 
 function pressButton(name) {
@@ -34,21 +32,21 @@ describe('the menu editor', () => {
   });
 
   test('applies a menu only when it has four features again', () => {
-    setSwitch('Guides', false);
+    toggleSwitch('Guides');
     expect(screen.getByText('Turn on 1 more feature to apply this menu.')).toBeOnTheScreen();
     expect(getPreferences().menuOrder).toContain('guides');
-    setSwitch('Reels', true);
+    toggleSwitch('Reels');
     expect(getPreferences().menuOrder).toEqual(['feed', 'map', 'log', 'reels']);
   });
 
   test('takes no sixth feature', () => {
-    setSwitch('Reels', true);
-    expect(screen.getByLabelText('Messages').props).toMatchObject(DISABLED_SWITCH_PROPS);
+    toggleSwitch('Reels');
+    expect(screen.getByLabelText('Messages')).toBeDisabled();
   });
 
   test('keeps the last feature on', () => {
-    for (const label of ['Feed', 'Map', 'Guides']) setSwitch(label, false);
-    expect(screen.getByLabelText('Log').props).toMatchObject(DISABLED_SWITCH_PROPS);
+    for (const label of ['Feed', 'Map', 'Guides']) toggleSwitch(label);
+    expect(screen.getByLabelText('Log')).toBeDisabled();
   });
 });
 
@@ -66,7 +64,7 @@ describe('Settings', () => {
   }
 
   test('mutes a notification category', () => {
-    setSwitch('Likes', false);
+    toggleSwitch('Likes');
     expect(getPreferences().mutedNotifications).toEqual(['likes']);
   });
 

@@ -23,7 +23,7 @@ export function PillRow(props: PillRowProps): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-4 -mb-1"
+      className="-mx-4 -mb-1 grow-0"
     >
       {row}
     </ScrollView>

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
+import { formatRangeParts } from '../../lib/formatRangeParts';
 import { joinFacts } from '../../lib/joinFacts';
 import { formatPosition } from '../places/formatPosition';
 import { usePlaceLookup } from '../places/placeStore';
@@ -49,7 +50,8 @@ export function useDiveTexts(): DiveTexts {
         formatPlace(fields) || formatDivePosition(fields) || t('untitledDive'),
       formatStart: ({ date, entryTime }) => joinFacts([formatDate(date, 'weekday'), entryTime]),
       formatDateRange(firstDate, lastDate) {
-        return [...new Set([firstDate, lastDate])].map((date) => formatDate(date)).join(' – ');
+        if (firstDate === lastDate) return formatDate(firstDate);
+        return formatRangeParts({ startDate: firstDate, endDate: lastDate }, locale).join('');
       },
       formatDuration(minutes) {
         if (minutes < 60) return formatMinutes(minutes);

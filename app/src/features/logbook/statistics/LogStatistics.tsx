@@ -4,9 +4,8 @@ import { computeTotals } from '@sumbi/core/dives/totals';
 import { getUnitSymbol, type Quantity } from '@sumbi/core/dives/units';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { Pill } from '../../../components/Pill';
+import { PillFilter } from '../../../components/PillFilter';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePreference } from '../../../stores/preferenceStore';
 import { SeaCard, SeaCardFigures } from '../SeaCard';
@@ -39,24 +38,12 @@ export function LogStatistics({ allDives }: { allDives: readonly LocalDive[] }):
 
   return (
     <ScrollContent>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('period')}
-        showsHorizontalScrollIndicator={false}
-        className="-my-2 grow-0"
-        contentContainerClassName="gap-2"
-      >
-        {['', ...years].map((option) => (
-          <Pill
-            key={option}
-            role="radio"
-            label={option || t('allYears')}
-            selected={option === year}
-            onPress={() => setChosenYear(option)}
-          />
-        ))}
-      </ScrollView>
+      <PillFilter
+        label={t('period')}
+        options={['', ...years].map((value) => ({ value, label: value || t('allYears') }))}
+        value={year}
+        onChange={setChosenYear}
+      />
       <SeaCard>
         <SeaCardFigures
           stats={[

@@ -3,7 +3,6 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FadeInView } from '../../components/FadeInView';
-import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { LikeBurst } from '../feed/LikeBurst';
 import { usePostActions } from '../feed/usePostActions';
@@ -28,7 +27,6 @@ export function ReelSlide(props: ReelSlideProps): ReactElement {
   const { reel, frame, bottomInset, isActive, isSettled, ...sheetHandlers } = props;
   const { post, media } = reel;
   const { isSplit } = useWindowLayout();
-  const isTextLarge = useIsTextLarge();
   const actions = usePostActions(post);
   const [burstCount, setBurstCount] = useState(0);
   const isCompact = frame.height < MIN_COLUMN_LAYOUT_HEIGHT;
@@ -54,7 +52,7 @@ export function ReelSlide(props: ReelSlideProps): ReactElement {
             className={clsx('pl-4 pr-2', !isCompact && 'flex-row items-end justify-between gap-3')}
           >
             <View className={clsx('max-w-[460px]', !isCompact && 'flex-1')}>
-              <ReelDetails post={post} hasCaption={!isCompact && !isSplit && !isTextLarge} />
+              <ReelDetails post={post} hasCaption={!isCompact && !isSplit} />
             </View>
             <ReelActions
               {...sheetHandlers}

@@ -32,5 +32,8 @@ for (const fileName of await readdir(OUTPUT_DIRECTORY, { recursive: true })) {
   const filePath = join(OUTPUT_DIRECTORY, fileName);
   const content = await readFile(filePath);
   await writeFile(`${filePath}.gz`, gzipSync(content, { level: 9 }));
-  await writeFile(`${filePath}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
+  // Brotli is slow to compress, and gains little on the other types.
+  if (fileName.endsWith('.js')) {
+    await writeFile(`${filePath}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
+  }
 }

@@ -51,7 +51,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{api,core,dev,test}/**/*.{ts,tsx}'],
+    files: ['{api,bench,core,dev,test}/**/*.{ts,tsx}'],
     rules: { 'import/no-relative-packages': 'error' },
   },
   restrictImports(['core/src/**'], ['node:*', 'react', 'react-native', 'expo*', '@sumbi/*']),

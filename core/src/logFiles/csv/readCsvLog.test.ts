@@ -309,11 +309,11 @@ test("reads Shearwater Cloud's row with its table of samples", async () => {
 });
 
 test.each([
-  ['euc-kr', '날짜,수심,시간,장소', '문섬'],
-  ['shift_jis', '日付,水深,時間,場所', '富戸'],
-  ['gbk', '日期,深度,时长,潜点', '西岛'],
-  ['big5', '日期,深度,時間,潛點', '綠島'],
-])('the headers settle that a one-row sheet is in %s', async (encoding, header, placeName) => {
+  ['euc-kr', '날짜,최대수심,잠수시간,장소', '문섬'],
+  ['shift_jis', '日付,最大水深,潜水時間,ポイント', '富戸'],
+  ['gbk', '日期,最大深度,潜水时间,潜点', '西岛'],
+  ['big5', '日期,最大深度,潛水時間,潛點', '綠島'],
+])('reads a one-row sheet in %s', async (encoding, header, placeName) => {
   const bytes = createMultibyteEncoder(encoding)(`${header}\n2024-03-15,18,45,${placeName}\n`);
   expect((await readLogContent(bytes)).dives).toMatchObject([{ fields: { placeName } }]);
 });

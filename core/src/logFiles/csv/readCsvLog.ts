@@ -1,3 +1,4 @@
+import { decodeText } from '../../text/decodeText';
 import { assertDiveCount } from '../limits';
 import type { ImportedDive, LogFile, LogProblem, ReadOptions } from '../logFile';
 import { mapInSlices, scaleProgress } from '../slices';
@@ -10,7 +11,6 @@ import { resolveUnits } from './columnUnits';
 import { hasSampleTable, readSampleTable } from './csvProfiles';
 import { parseCsvTable, type CsvRow, type CsvTable } from './csvTable';
 import { resolveDateOrder, type AmbiguousDate } from './dateOrder';
-import { decodeCsv } from './decodeCsv';
 import { groupColumnsByField, readCsvRow } from './readCsvRow';
 import { recognizeColumns } from './recognizeColumns';
 import { applyUnitColumns, findStatedUnitSystem } from './statedUnits';
@@ -96,7 +96,7 @@ function inheritDate(
 export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promise<LogFile> {
   const { onProgress } = options;
   const problems: LogProblem[] = [];
-  const text = decodeCsv(bytes, options.encoding);
+  const text = decodeText(bytes, options.encoding);
   if (typeof text !== 'string') {
     return { format: 'csv', dives: [], problems, question: { kind: 'encoding', choices: text } };
   }

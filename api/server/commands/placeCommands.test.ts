@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { addResort } from './addResort';
 import { importFile } from './importFile';
 
@@ -214,5 +214,26 @@ describe('add-resort', async () => {
     [{ colour: 'blue' }, 'Unknown option --colour'],
   ])('refuses %j', async (overrides, expectedMessage) => {
     await expect(runAddResort(overrides)).rejects.toThrow(expectedMessage);
+  });
+});
+
+describe('a species file that is not Unicode', () => {
+  const filePath = join(inputDirectory, 'species.csv');
+  // The name is 문어 in EUC-KR.
+  beforeAll(() =>
+    writeFile(filePath, 'scientificName,ko\nOctopus exemplum,\xb9\xae\xbe\xee\n', 'latin1'),
+  );
+
+  test('is refused with the encodings that fit', async () => {
+    await expect(importFile(db, [filePath])).rejects.toThrow('--encoding euc-kr (문어)');
+  });
+
+  test('is imported with --encoding', async () => {
+    await importFile(db, [filePath, '--encoding', 'euc-kr']);
+    const species = db
+      .selectFrom('species')
+      .select('commonNames')
+      .where('scientificName', '=', 'Octopus exemplum');
+    expect(await species.execute()).toEqual([{ commonNames: { ko: '문어' } }]);
   });
 });

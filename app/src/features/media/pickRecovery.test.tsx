@@ -9,7 +9,6 @@ jest.mock('expo-image-picker');
 preloadRoutes(['(tabs)/feed', 'compose']);
 
 const PHOTO = { uri: 'file:///cache/ImagePicker/reef.jpg', type: 'image' };
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 let standIn;
 let member;
@@ -30,6 +29,7 @@ function emitAppState(state) {
 }
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   standIn = startStandIn();
   member = standIn.createMember();
   fileSizes.set(PHOTO.uri, 4_000_000);
@@ -38,14 +38,14 @@ beforeEach(() => {
   ImagePicker.getPendingResultAsync.mockReset().mockResolvedValue(null);
 });
 
-testOnAndroid('a photo picked while the activity was destroyed arrives in its form', async () => {
+test('a photo picked while the activity was destroyed arrives in its form', async () => {
   await interruptPick();
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [PHOTO] });
   await renderRoutes('/', { member });
   expect(await screen.findByRole('button', { name: /Photo 1/ })).toBeOnTheScreen();
 });
 
-testOnAndroid('a result that is delivered after the first render is recovered too', async () => {
+test('a result that is delivered after the first render is recovered too', async () => {
   await interruptPick();
   await renderRoutes('/', { member });
   await waitFor(() => expect(ImagePicker.getPendingResultAsync).toHaveBeenCalled());
@@ -54,14 +54,14 @@ testOnAndroid('a result that is delivered after the first render is recovered to
   expect(await screen.findByRole('button', { name: /Photo 1/ })).toBeOnTheScreen();
 });
 
-testOnAndroid('a failed result is reported', async () => {
+test('a failed result is reported', async () => {
   await interruptPick();
   ImagePicker.getPendingResultAsync.mockRejectedValueOnce(new Error('Failed to read a file'));
   await renderRoutes('/', { member });
   expect(await screen.findByText(/file couldn’t be opened/)).toBeOnTheScreen();
 });
 
-testOnAndroid("another account does not receive the member's photo", async () => {
+test("another account does not receive the member's photo", async () => {
   await interruptPick();
   ImagePicker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [PHOTO] });
   expect(await takeInterruptedPick('another-user-id')).toBeNull();

@@ -17,7 +17,7 @@ export interface EncodingChoice {
   words: string[];
 }
 
-const EXAMPLE_LENGTH = 12;
+const EXAMPLE_LENGTH = 20;
 const CONTROL_CHARACTERS = /[\x7f-\x9f]/g;
 
 /** Returns the start of the words that only `choice` decodes that way. */

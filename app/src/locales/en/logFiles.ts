@@ -30,7 +30,8 @@ export const logFiles = {
     remove: 'Remove {{name}}',
     showAll: 'Show all {{total}} files',
     moreProblems: '{{total}} more',
-    encodingQuestion: 'Which of these is the text in your file?',
+    encodingQuestion:
+      'This file’s letters can be read in more than one way. Choose the text that looks right.',
     dateOrderQuestion: 'Which date is “{{value}}”?',
     changeDateOrder: 'Change the date order',
   },

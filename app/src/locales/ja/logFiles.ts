@@ -13,7 +13,7 @@ export const logFiles: Translation<typeof english> = {
   },
   import: {
     title: 'ログを取り込む',
-    headline: 'これまでのログを引き継ぐ',
+    headline: '過去のログを引き継ぐ',
     hint: 'ファイルはオフラインでもこの端末で読み込みます。保存前にすべてのログを確認でき、あとから取り消せます。',
     chooseFiles: 'ファイルを選択',
     formatsTitle: '読み込めるファイル',
@@ -32,7 +32,8 @@ export const logFiles: Translation<typeof english> = {
     remove: '{{name}} を外す',
     showAll: '{{total}}件のファイルをすべて表示',
     moreProblems: 'ほか{{total}}件',
-    encodingQuestion: '文字化けしていないものはどれですか？',
+    encodingQuestion:
+      'このファイルの文字コードを特定できません。文字化けしていないものを選んでください。',
     dateOrderQuestion: '「{{value}}」はどの日付ですか？',
     changeDateOrder: '日付の順序を変更',
   },

@@ -32,7 +32,8 @@ export const logFiles: Translation<typeof english> = {
     remove: '{{name}} 빼기',
     showAll: '파일 {{total}}개 모두 보기',
     moreProblems: '{{total}}건 더 보기',
-    encodingQuestion: '글자가 깨지지 않은 것은 어느 것인가요?',
+    encodingQuestion:
+      '이 파일의 글자는 여러 방식으로 읽을 수 있어요. 깨지지 않은 것을 골라 주세요.',
     dateOrderQuestion: '“{{value}}”, 어느 날짜인가요?',
     changeDateOrder: '날짜 순서 바꾸기',
   },

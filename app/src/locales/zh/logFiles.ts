@@ -32,7 +32,7 @@ export const logFiles: Translation<typeof english> = {
     remove: '移除 {{name}}',
     showAll: '显示全部 {{total}} 个文件',
     moreProblems: '还有 {{total}} 条',
-    encodingQuestion: '哪一项不是乱码？',
+    encodingQuestion: '无法确定此文件的文字编码。请选择显示正常的一项。',
     dateOrderQuestion: '“{{value}}”是哪一天？',
     changeDateOrder: '更改日期顺序',
   },

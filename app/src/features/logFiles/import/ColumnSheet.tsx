@@ -46,19 +46,21 @@ function ColumnRow({
         onPress={onToggle}
         className="min-h-14 flex-row items-center gap-2 py-2"
       >
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {column.header || t('columns.unnamed')}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {column.example}
-          </Text>
-        </View>
-        <View className="max-w-[55%]">
-          <Badge
-            label={joinTexts([getLabel(column.field), column.unit])}
-            tone={column.field ? 'accent' : 'neutral'}
-          />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="min-w-[35%] flex-1">
+            <Text variant="strong" numberOfLines={2}>
+              {column.header || t('columns.unnamed')}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {column.example}
+            </Text>
+          </View>
+          <View className="max-w-full">
+            <Badge
+              label={joinTexts([getLabel(column.field), column.unit])}
+              tone={column.field ? 'accent' : 'neutral'}
+            />
+          </View>
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
       </Touchable>

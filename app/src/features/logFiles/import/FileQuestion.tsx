@@ -2,6 +2,8 @@ import { DATE_ORDERS, type CsvOptions, type CsvQuestion } from '@sumbi/core/logF
 import { getDistinctExample } from '@sumbi/core/text/encodings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { PillGroup } from '../../../components/PillGroup';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -21,16 +23,19 @@ export function FileQuestion({ question, onAnswer }: FileQuestionProps): ReactEl
     }
     case 'encoding':
       return (
-        <PillGroup
-          label={t('files.encodingQuestion')}
-          options={question.choices.map((choice) => ({
-            value: choice.encoding,
-            label:
-              getDistinctExample(choice, question.choices) || t(`encodings.${choice.encoding}`),
-          }))}
-          value={null}
-          onChange={(encoding) => onAnswer({ encoding })}
-        />
+        <>
+          <Notice icon="translate" message={t('files.encodingQuestion')} />
+          <View className="-mx-4">
+            {question.choices.map((choice) => (
+              <ListRow
+                key={choice.encoding}
+                title={getDistinctExample(choice, question.choices)}
+                subtitle={t(`encodings.${choice.encoding}`)}
+                onPress={() => onAnswer({ encoding: choice.encoding })}
+              />
+            ))}
+          </View>
+        </>
       );
     case 'date_order':
       return (

@@ -36,7 +36,7 @@ function SaveBar({ importFiles, review, onSave }: ImportPreviewProps): ReactElem
   const count = review.plan.additions.length + review.plan.merges.length;
   const hasQuestion = importFiles.files.some(({ logFile }) => logFile?.question);
   return (
-    <View className="items-center border-t border-border bg-pageBottom">
+    <View className="items-center border-t border-border bg-bar">
       <View className="w-full gap-2 px-4 py-3" style={{ maxWidth: layout.contentMaxWidth }}>
         {hasQuestion && (
           <Text variant="caption" className="text-center">

@@ -17,7 +17,7 @@ export const findDiveType = createVocabulary<(typeof DIVE_TYPES)[number]>({
 export const findCurrent = createVocabulary<(typeof CURRENTS)[number]>({
   none: 'none no no-current 없음 なし 無し 无 無 无流',
   light: 'light mild weak slight low very-mild-current mild-current 약 약함 弱 弱い 轻微 微流',
-  moderate: 'moderate medium moderate-current 중 중간 보통 中 普通 ふつう 中程度 中等',
+  moderate: 'moderate medium moderate-current 중 중간 보통 中 普通 ふつう 中程度 やや強い 中等',
   strong: 'strong hard heavy high hard-current very-hard-current 강 강함 強 強い 强 强流',
 });
 

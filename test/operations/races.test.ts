@@ -90,6 +90,20 @@ describe('a reference to a concurrently deleted row is refused', () => {
   });
 });
 
+test("a booking is refused after its member's concurrent deletion request", async () => {
+  const { diver, requestBooking } = await createBookingScenario(server);
+  const booking = runRace(server, {
+    takeLocks: (transaction) =>
+      transaction
+        .updateTable('users')
+        .set({ deletedRequestedAt: new Date() })
+        .where('id', '=', diver.id)
+        .execute(),
+    startWrite: () => requestBooking(),
+  });
+  await expect(booking).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
 test('a magic link does not open the account of a concurrent sign-up', async () => {
   const email = createTestEmail();
   const { token } = await issueChallenge(server.context, email, 'sign_in');

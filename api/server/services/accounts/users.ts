@@ -50,6 +50,17 @@ export async function getUser(db: Database, userId: string): Promise<User> {
   return { ...user, roles, emailConfirmed: emailConfirmedAt !== null };
 }
 
+/** Serializes a write with the member's deletion request, and refuses it after one. */
+export async function lockActiveUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletedRequestedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
+}
+
 /** Serializes changes to the member's row, and to what is derived from it, until commit. */
 export function lockUser(transaction: Database, userId: string): Promise<Pick<User, 'membership'>> {
   return transaction

@@ -13,6 +13,7 @@ import { getDateInZone } from '@sumbi/core/time/timeZone';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
+import { lockActiveUser } from '../accounts/users';
 import { listOperatorIds } from '../resorts/operators';
 import { lockResort, type OperatorScope } from '../resorts/resortLock';
 import { convertToBooking, lockBooking, selectBookings } from './bookingRows';
@@ -48,6 +49,7 @@ export function createBooking(
   const stay = getStay(input);
   return runBookingWrite(context, userId, async (write) => {
     const { transaction, now } = write;
+    await lockActiveUser(transaction, userId);
     const { timeZone } = await lockResort(transaction, resortId);
     const storedRow = await selectBookings(transaction, userId)
       .where('id', '=', id)

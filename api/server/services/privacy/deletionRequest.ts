@@ -6,6 +6,7 @@ import type { ServerContext } from '../../lib/context';
 import type { Database } from '../../lib/database';
 import { deleteUserChallenges } from '../accounts/mailChallenges';
 import { endSessions } from '../accounts/sessions';
+import { lockActiveUser } from '../accounts/users';
 import { cancelFutureBookings, cancelResortBookings } from '../bookings/accountRemoval';
 import { runBookingWrite } from '../bookings/bookingWrite';
 import { listOperatorIds } from '../resorts/operators';
@@ -47,6 +48,7 @@ export function requestDeletion(
 ): Promise<{ deletedRequestedAt: string }> {
   return runBookingWrite(context, userId, async (write) => {
     const { transaction, now } = write;
+    await lockActiveUser(transaction, userId);
     await lockAffectedResorts(transaction, userId);
     const soleOperatedResorts = await listSoleOperatedResorts(transaction, userId);
     if (soleOperatedResorts.length > 0 && !leavesResorts) throw new ApiError('handover_required');

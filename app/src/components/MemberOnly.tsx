@@ -1,6 +1,7 @@
 import type { User } from '@sumbi/core/accounts/user';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useCurrentUser } from '../stores/sessionStore';
 import { runAsMember } from '../stores/signInIntentStore';
 import type { IconName } from './Icon';
@@ -24,11 +25,13 @@ export function MemberOnly({
   // The key keeps one account's component state from reaching the next.
   if (user) return <Fragment key={user.id}>{children(user)}</Fragment>;
   return (
-    <EmptyState
-      icon={icon}
-      title={t('states.signInTitle')}
-      hint={hint}
-      action={{ label: t('actions.signIn'), onPress: () => runAsMember(() => undefined) }}
-    />
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState
+        icon={icon}
+        title={t('states.signInTitle')}
+        hint={hint}
+        action={{ label: t('actions.signIn'), onPress: () => runAsMember(() => undefined) }}
+      />
+    </ScrollView>
   );
 }

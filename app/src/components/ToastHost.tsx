@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-notifications';
 import { layout } from '../config/tokens';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { toastRef, type ToastData } from '../services/toast';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,9 +12,9 @@ import { Touchable } from './Touchable';
 
 const MAX_TOAST_WIDTH = 480;
 // Clears the bottom menu and a floating button above it.
-const BOTTOM_OFFSET = 148;
-// Clears a form's footer above the keyboard.
-const KEYBOARD_OFFSET = 80;
+const MENU_OFFSET = 148;
+// Clears a form's footer.
+const FOOTER_OFFSET = 80;
 
 interface ToastMessageProps extends ToastData {
   message: string;
@@ -56,6 +57,7 @@ function ToastMessage({ message, tone, action, onHide }: ToastMessageProps): Rea
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const restingOffset = useWindowLayout().hasRail ? FOOTER_OFFSET : MENU_OFFSET;
   const [isMotionReduced, setIsMotionReduced] = useState(false);
   useEffect(() => void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced), []);
   // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
@@ -68,7 +70,7 @@ export function ToastHost(): ReactElement {
       <Toast
         ref={toastRef}
         animationDuration={isMotionReduced ? 0 : undefined}
-        offsetBottom={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
+        offsetBottom={Math.max(insets.bottom + restingOffset, keyboardHeight + FOOTER_OFFSET)}
         renderToast={({ message, data, onHide }) => (
           <ToastMessage {...data} message={message} onHide={onHide} />
         )}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { SeaScene } from '../../components/SeaScene';
 import { Text } from '../../components/Text';
 import { layout } from '../../config/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { goBack } from '../../lib/navigation';
 
 const SEA_HEIGHT_FRACTION = 0.38;
@@ -38,6 +40,7 @@ export function AuthPage({
   const { t } = useTranslation(['common', 'accounts']);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { isShort } = useWindowLayout();
   const isOnline = useIsOnline();
   const seaHeight = Math.min(useWindowDimensions().height * SEA_HEIGHT_FRACTION, MAX_SEA_HEIGHT);
   return (
@@ -71,7 +74,7 @@ export function AuthPage({
             </View>
           </View>
           <View className={COLUMN_CLASSES}>
-            <View className="gap-1 px-2 pt-14">
+            <View className={clsx('gap-1 px-2', !isShort && 'pt-14')}>
               <Text variant="display" color="onMedia" role="heading">
                 {title}
               </Text>

@@ -28,7 +28,7 @@ export function PlaceLink({ post, color: colorOverride }: PlaceLinkProps): React
   const href = getPlaceHref(post);
   const linkColor = post.resortId ? 'resort' : 'accent';
   const color = colorOverride ?? (href ? linkColor : 'muted');
-  const className = 'min-h-12 shrink flex-row items-center gap-1';
+  const className = 'min-h-12 min-w-12 shrink flex-row items-center gap-1';
   const content = (
     <>
       <Icon

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyLog } from '../../features/logbook/list/EmptyLog';
 import { LogbookScreen } from '../../features/logbook/LogbookScreen';
 import { LogStatistics } from '../../features/logbook/statistics/LogStatistics';
@@ -10,7 +11,15 @@ export default function StatisticsScreen(): ReactElement {
   const { orderedDives } = useLogbookState();
   return (
     <LogbookScreen title={t('title')}>
-      {() => (orderedDives.length > 0 ? <LogStatistics allDives={orderedDives} /> : <EmptyLog />)}
+      {() =>
+        orderedDives.length > 0 ? (
+          <LogStatistics allDives={orderedDives} />
+        ) : (
+          <ScrollContent>
+            <EmptyLog />
+          </ScrollContent>
+        )
+      }
     </LogbookScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Columns } from '../../../components/layout/Columns';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Text } from '../../../components/Text';
 import { joinFacts } from '../../../lib/joinFacts';
@@ -32,10 +33,10 @@ export function DraftChoice({ draft, onResume, onDiscard }: DraftChoiceProps): R
   const { formatTitle, formatStart } = useDiveTexts();
   const { siteId, placeName, notes, addedPhotos } = draft.values;
   const footer = (
-    <View className="gap-2">
+    <Columns minColumnWidth={240}>
       <Button icon="pencil-outline" label={t('editor.draftChoice.resume')} onPress={onResume} />
       <Button variant="danger" label={t('editor.draftChoice.discard')} onPress={onDiscard} />
-    </View>
+    </Columns>
   );
   return (
     <ScrollContent footer={footer}>

@@ -11,6 +11,7 @@ import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { FormTextField } from '../../../components/fields/FormTextField';
 import { FormSheet, useSheetDiscardGuard } from '../../../components/FormSheet';
+import { Columns } from '../../../components/layout/Columns';
 import { Text } from '../../../components/Text';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { getDeviceDate } from '../../../lib/deviceDate';
@@ -61,16 +62,18 @@ function TripForm({ logbook, trip, onSaved, onClose }: TripSheetProps): ReactEle
   return (
     <>
       <FormTextField control={control} name="name" label={t('trips.name')} />
-      {(['firstDate', 'lastDate'] as const).map((name) => (
-        <DateTimeField
-          key={name}
-          mode="date"
-          label={t(`trips.${name}`)}
-          value={range[name]}
-          error={formState.errors[name]?.message}
-          onChange={(date) => setValue(name, date, { shouldDirty: true, shouldValidate: true })}
-        />
-      ))}
+      <Columns minColumnWidth={160}>
+        {(['firstDate', 'lastDate'] as const).map((name) => (
+          <DateTimeField
+            key={name}
+            mode="date"
+            label={t(`trips.${name}`)}
+            value={range[name]}
+            error={formState.errors[name]?.message}
+            onChange={(date) => setValue(name, date, { shouldDirty: true, shouldValidate: true })}
+          />
+        ))}
+      </Columns>
       <Text variant="caption" aria-live="polite">
         {t('trips.memberCount', { count: members.length })}
       </Text>

@@ -22,7 +22,11 @@ export default [
     name: 'member-posts',
     viewer: 'guest',
     path: '/members/umi',
-    prepare: (page, t) => page.getByRole('tab', { name: t('members:profile.posts') }).click(),
+    prepare: (page, t) =>
+      page
+        .getByRole('main')
+        .getByRole('tab', { name: t('members:profile.posts') })
+        .click(),
   },
   { name: 'followers', viewer: 'diver', path: '/members/freya/follows' },
   {

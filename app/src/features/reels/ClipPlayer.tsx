@@ -80,15 +80,7 @@ function PlaybackAttempt(props: PlaybackAttemptProps): ReactElement {
       {hasSpinner && (
         <ActivityIndicator aria-label={t('states.loading')} size="large" color={colors.onMedia} />
       )}
-      {isActive && problem && (
-        // Above the centre, clear of a reel's caption.
-        <View
-          pointerEvents="box-none"
-          className="absolute inset-x-0 top-0 min-h-[80%] items-center justify-center"
-        >
-          <ClipProblemNotice problem={problem} onRetry={onRetry} />
-        </View>
-      )}
+      {isActive && problem && <ClipProblemNotice problem={problem} onRetry={onRetry} />}
     </View>
   );
 }

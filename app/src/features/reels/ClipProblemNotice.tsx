@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { ClipProblem } from './useClipSource';
 
 const PROBLEM_ICONS: Record<ClipProblem, IconName> = {
@@ -18,20 +20,28 @@ interface ClipProblemNoticeProps {
   onRetry(): void;
 }
 
+/** Drawn above the centre of the clip, clear of a reel's author and caption. */
 export function ClipProblemNotice({ problem, onRetry }: ClipProblemNoticeProps): ReactElement {
   const { t } = useTranslation(['reels', 'common']);
+  const { isShort } = useWindowLayout();
   return (
     <View
-      role="status"
-      className="w-[62%] max-w-[280px] items-center gap-2 rounded-card bg-media p-4"
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0 min-h-[68%] items-center justify-center pt-2"
     >
-      <Icon name={PROBLEM_ICONS[problem]} size={26} color="onMedia" />
-      <Text variant="caption" color="onMedia" className="text-center">
-        {t(`problems.${problem}`)}
-      </Text>
-      {problem !== 'removed' && (
-        <Button label={t('common:actions.retry')} onPress={onRetry} className="mt-1 self-stretch" />
-      )}
+      <View
+        role="status"
+        className={clsx(
+          'w-[62%] max-w-[280px] items-center gap-2 rounded-card bg-media',
+          isShort ? 'flex-row p-3' : 'p-4',
+        )}
+      >
+        {!isShort && <Icon name={PROBLEM_ICONS[problem]} size={26} color="onMedia" />}
+        <Text variant="caption" color="onMedia" className={isShort ? 'flex-1' : 'text-center'}>
+          {t(`problems.${problem}`)}
+        </Text>
+        {problem !== 'removed' && <Button label={t('common:actions.retry')} onPress={onRetry} />}
+      </View>
     </View>
   );
 }

@@ -17,10 +17,12 @@ test('a follow raises a live notification that opens the follower', async ({
   await expect(minaPage.getByText(`@${mina.handle}`)).toBeVisible();
 
   await haneulPage.getByRole('button', { name: /^알림.*1/ }).click();
-  await haneulPage.getByRole('button', { name: '읽지 않음: Mina님이 나를 팔로우해요.' }).click();
+  await haneulPage.getByRole('button', { name: '읽지 않음: Mina 님이 나를 팔로우해요.' }).click();
   await expect(haneulPage.getByRole('heading', { name: 'Mina', exact: true })).toBeVisible();
   await haneulPage.goBack();
-  await expect(haneulPage.getByRole('button', { name: /^Mina님이 나를 팔로우해요/ })).toBeVisible();
+  await expect(
+    haneulPage.getByRole('button', { name: /^Mina 님이 나를 팔로우해요/ }),
+  ).toBeVisible();
 });
 
 test('blocking a member hides their posts until they are unblocked', async ({

@@ -45,7 +45,12 @@ test('decodes a UTF-8 file that ends inside a character', () => {
   expect(decodeText(Buffer.from('문섬,범섬').subarray(0, -1))).toBe('문섬,범\ufffd');
 });
 
+test('decodes an ASCII file that has a control character', () => {
+  expect(decodeText(Buffer.from(`${ENGLISH_ROW}\x1b`))).toBe(`${ENGLISH_ROW}\x1b`);
+});
+
 test.each([
+  ['latin1', ''],
   ['utf8', ''],
   ['utf8', '\ufeff'],
   ['utf16le', '\ufeff'],

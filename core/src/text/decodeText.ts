@@ -23,5 +23,7 @@ export function decodeText(bytes: Uint8Array, encoding?: Encoding): string | Enc
     ({ name, confidence }) => TRUSTED_MATCH_NAMES.test(name) && confidence >= MIN_CONFIDENCE,
   );
   const label = encoding ?? match?.name;
-  return label ? legacyHookDecode(bytes, label) : listEncodingChoices(sample);
+  if (label) return legacyHookDecode(bytes, label);
+  const choices = listEncodingChoices(sample);
+  return choices.length > 1 ? choices : legacyHookDecode(bytes, choices[0]?.encoding);
 }

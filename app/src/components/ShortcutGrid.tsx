@@ -33,7 +33,7 @@ export function ShortcutGrid({ shortcuts, tileSize, className }: ShortcutGridPro
             <IconTile icon={icon} size={tileSize} />
             <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
           </View>
-          <Text variant="micro" color="body" className="max-w-full px-0.5 text-center">
+          <Text variant="micro" color="body" className="max-w-full text-center">
             {label}
           </Text>
         </Touchable>

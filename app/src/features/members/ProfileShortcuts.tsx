@@ -11,7 +11,7 @@ const SHORTCUTS = ['saved', 'stamps', 'training', 'membership'] as const;
 export function ProfileShortcuts(): ReactElement {
   const { t } = useTranslation('members');
   return (
-    <Card flush className="p-1">
+    <Card flush className="py-1">
       <ShortcutGrid
         shortcuts={SHORTCUTS.map((destination) => ({
           icon: DESTINATION_ICONS[destination],

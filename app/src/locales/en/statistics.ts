@@ -3,7 +3,7 @@ export const statistics = {
   period: 'Period',
   allYears: 'All time',
   loggedDives: 'Logged',
-  averageTime: 'Average time',
+  averageTime: 'Average',
   byMonth: 'Dives by month',
   byYear: 'Dives by year',
   byDepth: 'Max depth',

@@ -3,16 +3,18 @@ import { getDateAtOffset, MAX_UTC_OFFSET_MIN } from '@sumbi/core/time/calendar';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
-import { Columns } from '../../../components/layout/Columns';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import type { DiveFormValues } from './diveFormValues';
 
 export function StartFields(): ReactElement {
   const { t } = useTranslation('logbook');
+  const isTextLarge = useIsTextLarge();
   const date = useController<DiveFormValues, 'date'>({ name: 'date' });
   const entryTime = useController<DiveFormValues, 'entryTime'>({ name: 'entryTime' });
   return (
-    <Columns minColumnWidth={154}>
+    <View className="flex-row flex-wrap gap-3">
       <DateTimeField
         mode="date"
         label={t('fields.date')}
@@ -21,6 +23,7 @@ export function StartFields(): ReactElement {
         error={date.fieldState.error?.message}
         minDate={MIN_DATE}
         maxDate={getDateAtOffset(new Date(), MAX_UTC_OFFSET_MIN)}
+        className={isTextLarge ? 'w-full' : 'grow basis-[168px]'}
       />
       <DateTimeField
         mode="time"
@@ -28,7 +31,8 @@ export function StartFields(): ReactElement {
         value={entryTime.field.value}
         onChange={entryTime.field.onChange}
         onClear={() => entryTime.field.onChange(null)}
+        className={isTextLarge ? 'w-full' : 'grow basis-[132px]'}
       />
-    </Columns>
+    </View>
   );
 }

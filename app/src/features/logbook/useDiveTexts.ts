@@ -27,11 +27,6 @@ export function formatDivePosition({ lat = null, lng = null }: PositionFields): 
   return lat === null || lng === null ? null : formatPosition({ lat, lng });
 }
 
-/** Joins the texts that are present. */
-export function joinTexts(texts: (string | null | false | undefined)[], separator = ' · '): string {
-  return texts.filter(Boolean).join(separator);
-}
-
 export function useDiveTexts(): DiveTexts {
   const { t } = useTranslation(['logbook', 'common']);
   const { formatDate, formatNumber } = useFormatters();

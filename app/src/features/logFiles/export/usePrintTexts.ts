@@ -1,14 +1,15 @@
 import type { FieldGroup } from '@sumbi/core/dives/conflict';
 import type { DiveFields } from '@sumbi/core/dives/dive';
 import { computeTotals } from '@sumbi/core/dives/totals';
-import type { ExportedDive } from '@sumbi/core/logFiles/writers/writerInput';
 import type { PrintedFact, PrintTexts } from '@sumbi/core/logFiles/writers/writePrintHtml';
+import type { ExportedDive } from '@sumbi/core/logFiles/writers/writerInput';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLocale } from '../../../hooks/useLocale';
 import { getDeviceDate } from '../../../lib/deviceDate';
 import { LANGUAGE_TAGS } from '../../../lib/formatters';
-import { joinTexts, useDiveTexts } from '../../logbook/useDiveTexts';
+import { joinFacts } from '../../../lib/joinFacts';
+import { useDiveTexts } from '../../logbook/useDiveTexts';
 import { useFieldFormatter } from '../../logbook/useFieldFormatter';
 
 const FIGURE_GROUPS: FieldGroup[] = ['maxDepthM', 'bottomMin', 'waterTempC', 'visibilityM'];
@@ -44,7 +45,7 @@ export function usePrintTexts(): (dives: ExportedDive[], diverName: string) => P
     return {
       languageTag: LANGUAGE_TAGS[locale],
       title: t('print.title'),
-      subtitle: joinTexts([diverName, formatDate(getDeviceDate())]),
+      subtitle: joinFacts([diverName, formatDate(getDeviceDate())]),
       totals: [
         [t('logbook:summary.dives'), formatNumber(diveCount)],
         [t('logbook:summary.totalTime'), formatDuration(totalBottomMin)],

@@ -18,7 +18,7 @@ import { PillGroup } from '../../../components/PillGroup';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { joinTexts } from '../../logbook/useDiveTexts';
+import { joinFacts } from '../../../lib/joinFacts';
 
 interface ColumnRowProps {
   column: CsvColumn;
@@ -57,7 +57,7 @@ function ColumnRow({
           </View>
           <View className="max-w-full">
             <Badge
-              label={joinTexts([getLabel(column.field), column.unit])}
+              label={joinFacts([getLabel(column.field), column.unit])}
               tone={column.field ? 'accent' : 'neutral'}
             />
           </View>

@@ -8,9 +8,10 @@ import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../components/tones';
+import { joinFacts } from '../../../lib/joinFacts';
 import { usePreference } from '../../../stores/preferenceStore';
 import { DiveFigures } from '../../logbook/DiveFigures';
-import { joinTexts, useDiveTexts } from '../../logbook/useDiveTexts';
+import { useDiveTexts } from '../../logbook/useDiveTexts';
 import { describeProblem } from './importTexts';
 import { describeIssues, getFieldLabel } from './repairValues';
 
@@ -27,10 +28,10 @@ function MatchedDive({ kind, fields, isLogged }: NonNullable<PlanEntry['match']>
   return (
     <View className="gap-1 rounded-control border border-border bg-inset p-3">
       <Text variant="label" color="accent">
-        {joinTexts([t(`matches.${kind}`), t(isLogged ? 'matches.inLog' : 'matches.inImport')])}
+        {joinFacts([t(`matches.${kind}`), t(isLogged ? 'matches.inLog' : 'matches.inImport')])}
       </Text>
       <Text variant="caption">
-        {joinTexts([formatStart(fields), formatPlace(fields), fields.computerModel])}
+        {joinFacts([formatStart(fields), formatPlace(fields), fields.computerModel])}
       </Text>
       <DiveFigures fields={fields} />
     </View>
@@ -60,7 +61,7 @@ export function EntryCard({ entry, onChoose, onRepair }: EntryCardProps): ReactE
           <Badge label={t(`outcomes.${action}`)} tone={ACTION_TONES[action]} />
         </View>
         <Text variant="caption">
-          {joinTexts([
+          {joinFacts([
             dive.diveNo !== null && `#${dive.diveNo}`,
             date && formatStart({ date, entryTime }),
             match && computerModel,

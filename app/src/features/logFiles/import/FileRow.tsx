@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { joinTexts } from '../../logbook/useDiveTexts';
+import { joinFacts } from '../../../lib/joinFacts';
 import { FORMAT_ICONS } from '../formatIcons';
 import { ColumnSheet } from './ColumnSheet';
 import { FileQuestion } from './FileQuestion';
@@ -61,7 +61,7 @@ export function FileRow({ file, onChangeOptions, onRemove }: FileRowProps): Reac
           </Text>
           {logFile && (
             <Text variant="caption">
-              {joinTexts([
+              {joinFacts([
                 t(`formats.${logFile.format}`),
                 !question && t('logbook:diveCount', { count: dives.length }),
               ])}

@@ -9,7 +9,8 @@ import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { useLocale } from '../../../hooks/useLocale';
-import { joinTexts, useDiveTexts } from '../../logbook/useDiveTexts';
+import { joinFacts } from '../../../lib/joinFacts';
+import { useDiveTexts } from '../../logbook/useDiveTexts';
 import type { ImportReview } from './useImportReview';
 
 function SiteLinkList({ review }: { review: ImportReview }): ReactElement {
@@ -29,7 +30,7 @@ function SiteLinkList({ review }: { review: ImportReview }): ReactElement {
         <View className="px-1">
           <SwitchRow
             label={[...new Set([formatTitle(fields), getPlaceName(site, locale)])].join(' → ')}
-            hint={joinTexts([
+            hint={joinFacts([
               t('logbook:diveCount', { count: diveCount }),
               t(isNearby ? 'siteLinks.nearby' : 'siteLinks.sameName'),
             ])}

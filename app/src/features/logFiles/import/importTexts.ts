@@ -1,14 +1,12 @@
 import type { LogProblem } from '@sumbi/core/logFiles/logFile';
 import { LogFileError } from '@sumbi/core/logFiles/logFileError';
+import { joinFacts } from '../../../lib/joinFacts';
 import { i18n } from '../../../locales/i18n';
-import { joinTexts } from '../../logbook/useDiveTexts';
 
 export function describeFileError(error: unknown): string {
   if (!(error instanceof LogFileError)) return i18n.t('logFiles:fileErrors.unreadable');
-  return joinTexts(
-    [i18n.t(`logFiles:fileErrors.${error.code}`), error.detail && `(${error.detail})`],
-    ' ',
-  );
+  const message = i18n.t(`logFiles:fileErrors.${error.code}`);
+  return error.detail ? `${message} (${error.detail})` : message;
 }
 
 export function describeProblem({ code, row, field, value }: LogProblem): string {
@@ -20,7 +18,7 @@ export function describeProblem({ code, row, field, value }: LogProblem): string
 }
 
 export function describeChanges(addedCount: number, mergedCount: number): string {
-  return joinTexts([
+  return joinFacts([
     addedCount > 0 && i18n.t('logFiles:result.added', { count: addedCount }),
     mergedCount > 0 && i18n.t('logFiles:result.merged', { count: mergedCount }),
   ]);

@@ -35,3 +35,17 @@ test('a reported message is hidden, its author is told, and it is restored', asy
   await expect(caseCard).toContainText(`Restored by ${moderator.handle}`);
   await expect(authorPage.getByTestId('message')).toContainText(text);
 });
+
+test('closing a report with typed details asks first', async ({ server, openDevice }) => {
+  const { handle } = await server.createMember();
+  const page = await openDevice(`/members/${handle}`, { member: await server.createMember() });
+  await page.getByRole('button', { name: 'options' }).click();
+  await page.getByRole('button', { name: 'Report member' }).click();
+  const detailsField = page.getByRole('textbox', { name: 'Details' });
+  await detailsField.fill('Sells fake cards');
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(detailsField).toHaveValue('Sells fake cards');
+});

@@ -58,6 +58,10 @@ test('a student sees the course state that the operator sets', async ({ server, 
   await operatorPage.getByRole('tab', { name: 'Students' }).click();
   await operatorPage.getByRole('radio', { name: 'Passed' }).click();
   await expect(studentPage.getByText('Passed')).toBeVisible();
+
+  await studentPage.goto('/notifications');
+  await studentPage.getByText('Your progress in').click();
+  await expect(studentPage.getByText('Passed')).toBeVisible();
 });
 
 test('an operator verifies a license once the guest shares it', async ({ server, openDevice }) => {

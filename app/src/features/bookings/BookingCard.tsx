@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinFacts } from '../../lib/joinFacts';
 import { OperatorActions } from './actions/OperatorActions';
 import { BookingStateBadge } from './BookingStateBadge';
 import { useBookingTexts } from './useBookingTexts';
@@ -44,7 +45,7 @@ export function BookingCard({
   onPress,
 }: BookingCardProps): ReactElement {
   const { t } = useTranslation('bookings');
-  const { getGuestName, getResortName, formatStay } = useBookingTexts();
+  const { getGuestName, getResortName, formatDateRange } = useBookingTexts();
   return (
     <Card testID="booking-card" selected={selected}>
       <Touchable onPress={() => onPress()} className="-m-4 flex-row items-center gap-3 p-4">
@@ -53,13 +54,15 @@ export function BookingCard({
           <Text variant="heading" numberOfLines={2}>
             {isIncoming ? getGuestName(booking) : getResortName(booking.resort)}
           </Text>
-          <Text variant="caption">{formatStay(booking)}</Text>
+          <Text variant="caption">{formatDateRange(booking)}</Text>
+          <Text variant="caption">
+            {joinFacts([t('diverCount', { count: booking.divers }), booking.course?.name])}
+          </Text>
           <View className="flex-row flex-wrap gap-1.5 pt-1.5">
             <BookingStateBadge state={booking.state} />
             {booking.pendingChange && !isIncoming && (
               <Badge tone="warning" label={t('change.pending')} />
             )}
-            {booking.course && <Badge icon="school-outline" label={booking.course.name} />}
           </View>
         </View>
         <Icon name="chevron-right" color="muted" />

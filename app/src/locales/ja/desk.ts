@@ -102,7 +102,7 @@ export const desk: Translation<typeof english> = {
     conditionsHint: 'すべて任意です。各ダイバーが自分のログで変更できます。',
     guests: '乗船したメンバー',
     submit: 'ゲストに送る',
-    noMembers: 'チェックイン済みのメンバーがいません',
+    noMembers: '対象のメンバーがいません',
     openDesk: 'フロントデスクを開く',
   },
   showAll: '{{total}}件すべて表示',

@@ -8,7 +8,6 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinFacts } from '../../lib/joinFacts';
 import { OperatorActions } from './actions/OperatorActions';
 import { BookingStateBadge } from './BookingStateBadge';
 import { useBookingTexts } from './useBookingTexts';
@@ -55,11 +54,13 @@ export function BookingCard({
             {isIncoming ? getGuestName(booking) : getResortName(booking.resort)}
           </Text>
           <Text variant="caption">{formatDateRange(booking)}</Text>
-          <Text variant="caption">
-            {joinFacts([t('diverCount', { count: booking.divers }), booking.course?.name])}
-          </Text>
+          {booking.course && <Text variant="caption">{booking.course.name}</Text>}
           <View className="flex-row flex-wrap gap-1.5 pt-1.5">
             <BookingStateBadge state={booking.state} />
+            <Badge
+              icon="account-multiple-outline"
+              label={t('diverCount', { count: booking.divers })}
+            />
             {booking.pendingChange && !isIncoming && (
               <Badge tone="warning" label={t('change.pending')} />
             )}

@@ -94,7 +94,7 @@ beforeEach(() => {
 test('a pin opens a preview that leads to the site', async () => {
   await renderMap();
   fireEvent.press(screen.getByLabelText('Home Reef, Dive site'));
-  fireEvent.press(await screen.findByText('View details'));
+  fireEvent.press(await screen.findByLabelText('View details'));
   expect(router.push).toHaveBeenCalledWith(`/sites/${HOME_REEF.id}`);
 });
 

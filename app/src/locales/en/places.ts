@@ -5,6 +5,7 @@ export const places = {
   },
   nameFilter: 'Filter by name or area',
   viewDetails: 'View details',
+  viewDetailsShort: 'Details',
   difficulties: {
     easy: 'Easy',
     moderate: 'Moderate',

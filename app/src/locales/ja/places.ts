@@ -8,6 +8,7 @@ export const places: Translation<typeof english> = {
   },
   nameFilter: '名前・エリアで絞り込む',
   viewDetails: '詳細を見る',
+  viewDetailsShort: '詳細',
   difficulties: {
     easy: '初級',
     moderate: '中級',

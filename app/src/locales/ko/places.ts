@@ -8,6 +8,7 @@ export const places: Translation<typeof english> = {
   },
   nameFilter: '이름·지역으로 찾기',
   viewDetails: '자세히 보기',
+  viewDetailsShort: '자세히',
   difficulties: {
     easy: '초급',
     moderate: '중급',

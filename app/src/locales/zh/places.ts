@@ -8,6 +8,7 @@ export const places: Translation<typeof english> = {
   },
   nameFilter: '按名称或地区筛选',
   viewDetails: '查看详情',
+  viewDetailsShort: '详情',
   difficulties: {
     easy: '初级',
     moderate: '中级',

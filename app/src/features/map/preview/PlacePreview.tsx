@@ -85,7 +85,8 @@ function PreviewCard({
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
-            label={t('viewDetails')}
+            label={t('viewDetailsShort')}
+            accessibilityLabel={t('viewDetails')}
             onPress={() => openPlace(place)}
             className="grow"
           />

@@ -4,6 +4,7 @@ import { placeEndpoints } from '@sumbi/core/places/endpoints';
 import { readOsmFeatures } from '@sumbi/core/places/osmFeatures';
 import type { Page } from 'playwright-core';
 import { goOffline, goOnline, VIEWPORTS } from '../support/browser';
+import { getButton } from '../support/controls';
 import { listServerDives, putTestDive } from '../support/diveFixtures';
 import { expect, test } from '../support/journey';
 import { openMapAt } from '../support/mapPage';
@@ -52,6 +53,16 @@ test('the keyboard opens a preview, and Escape returns to its pin', async ({ ope
 
   await expect(preview).toBeHidden();
   await expect(pin).toBeFocused();
+});
+
+test('beside the list, the map moves to a match that is out of view', async ({ openDevice }) => {
+  const page = await openDevice(BLANK_PATH, { viewport: VIEWPORTS.tablet });
+  await openMapAt(page, { lat: 7.2, lng: 134.3, zoom: 10 });
+  await expect(getPin(page, 'Ulong Channel')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('thistlegorm');
+
+  await expect(getPin(page, 'SS Thistlegorm')).toBeInViewport();
 });
 
 test('Locate me moves the map to the diver and lists the nearest site first', async ({

@@ -1,5 +1,6 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
 
 const TOOLING_IMPORTS = ['**/dev/**', '**/test/**', '**/bench/**'];
 
@@ -31,10 +32,11 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
-  { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
+      'import/no-relative-packages': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-require-imports': 'off',
       '@typescript-eslint/no-unused-vars': [
@@ -51,8 +53,10 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{api,bench,core,dev,test}/**/*.{ts,tsx}'],
-    rules: { 'import/no-relative-packages': 'error' },
+    // The compiler does not check tests.
+    files: ['**/*.test.{ts,tsx}'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { 'no-undef': 'error' },
   },
   restrictImports(['core/src/**'], ['node:*', 'react', 'react-native', 'expo*', '@sumbi/*']),
   restrictImports(['api/**'], ['@sumbi/app/**']),

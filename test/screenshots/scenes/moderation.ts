@@ -1,30 +1,33 @@
 import { moderationEndpoints } from '@sumbi/core/moderation/endpoints';
+import { placeEndpoints } from '@sumbi/core/places/endpoints';
+import { resortEndpoints } from '@sumbi/core/resorts/endpoints';
+import { reloadWithEmptyLists } from '../reloadWithEmptyLists';
 import type { Scene } from '../scene';
 
-function createTabScene(tab: string): Scene {
+const TABS = ['reports', 'sites', 'resorts', 'history'];
+const LIST_ENDPOINTS = [
+  moderationEndpoints.listReportCases,
+  moderationEndpoints.listModerationActions,
+  placeEndpoints.listSiteProposals,
+  placeEndpoints.listSites,
+  resortEndpoints.listOpenResortApplications,
+];
+
+function createTabScene(tab: string, { isEmpty }: { isEmpty: boolean }): Scene {
   return {
-    name: tab,
+    name: isEmpty ? `${tab}-empty` : tab,
     viewer: 'moderator',
     path: '/moderation',
-    prepare: (page, t) => page.getByRole('tab', { name: t(`moderation:tabs.${tab}`) }).click(),
+    async prepare(page, t) {
+      if (isEmpty) await reloadWithEmptyLists(page, LIST_ENDPOINTS);
+      await page.getByRole('tab', { name: t(`moderation:tabs.${tab}`) }).click();
+    },
   };
 }
 
 export default [
-  ...['reports', 'sites', 'resorts', 'history'].map(createTabScene),
-  {
-    name: 'reports-empty',
-    viewer: 'moderator',
-    path: '/moderation',
-    async prepare(page) {
-      // All moderators share one queue, which the sample content fills.
-      await page.route(
-        (url) => url.pathname.endsWith(moderationEndpoints.listReportCases.path),
-        (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
-      );
-      await page.reload();
-    },
-  },
+  ...TABS.map((tab) => createTabScene(tab, { isEmpty: false })),
+  ...TABS.map((tab) => createTabScene(tab, { isEmpty: true })),
   { name: 'not-moderator', viewer: 'newcomer', path: '/moderation' },
   {
     name: 'report-sheet',

@@ -1,4 +1,5 @@
 import { trainingEndpoints } from '@sumbi/core/training/endpoints';
+import { reloadWithEmptyLists } from '../reloadWithEmptyLists';
 import type { Scene } from '../scene';
 
 export default [
@@ -26,6 +27,15 @@ export default [
     viewer: 'operator',
     path: '/training',
     prepare: (page, t) => page.getByRole('tab', { name: t('training:students.title') }).click(),
+  },
+  {
+    name: 'students-empty',
+    viewer: 'operator',
+    path: '/training',
+    async prepare(page, t) {
+      await reloadWithEmptyLists(page, [trainingEndpoints.listEnrollments]);
+      await page.getByRole('tab', { name: t('training:students.title') }).click();
+    },
   },
   { name: 'stamps-empty', viewer: 'newcomer', path: '/stamps' },
   { name: 'stamps', viewer: 'diver', path: '/stamps' },

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { renderApp } from '@sumbi/test/phone/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { renderApp } from '../../../../test/phone/renderApp';
 import { DateTimeField } from './DateTimeField';
 
 async function pickOnIos(date) {

@@ -1,5 +1,5 @@
+import { renderApp } from '@sumbi/test/phone/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../../../../test/phone/renderApp';
 import GuideMarkdown from './GuideMarkdown';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

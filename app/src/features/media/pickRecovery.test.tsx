@@ -1,8 +1,8 @@
+import { fileSizes } from '@sumbi/test/phone/fileSystemDouble';
+import { preloadRoutes, renderRoutes, startStandIn } from '@sumbi/test/phone/renderRoutes';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { AppState, Platform } from 'react-native';
-import { fileSizes } from '../../../../test/phone/fileSystemDouble';
-import { preloadRoutes, renderRoutes, startStandIn } from '../../../../test/phone/renderRoutes';
 import { takeInterruptedPick } from '../../services/media/interruptedPick';
 
 jest.mock('expo-image-picker');

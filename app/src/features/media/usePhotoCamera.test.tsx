@@ -1,7 +1,7 @@
+import { fileSizes } from '@sumbi/test/phone/fileSystemDouble';
+import { renderApp } from '@sumbi/test/phone/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
-import { fileSizes } from '../../../../test/phone/fileSystemDouble';
-import { renderApp } from '../../../../test/phone/renderApp';
 import { MediaPickerSheet } from './MediaPickerSheet';
 
 async function openCamera(permission) {

@@ -1,10 +1,10 @@
 import { ApiError } from '@sumbi/core/contract/errors';
 import { messageEndpoints } from '@sumbi/core/messages/endpoints';
+import { stubEndpoint } from '@sumbi/test/phone/apiStubs';
+import { preloadRoutes, renderRoutes, startStandIn } from '@sumbi/test/phone/renderRoutes';
+import { openTestThread, sendTestMessage } from '@sumbi/test/support/messageFixtures';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { stubEndpoint } from '../../../../test/phone/apiStubs';
-import { preloadRoutes, renderRoutes, startStandIn } from '../../../../test/phone/renderRoutes';
-import { openTestThread, sendTestMessage } from '../../../../test/support/messageFixtures';
 import './MessageList';
 
 preloadRoutes(['threads/[id]']);

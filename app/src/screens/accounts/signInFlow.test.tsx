@@ -1,12 +1,12 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
 import { ApiError } from '@sumbi/core/contract/errors';
+import { stubEndpoint } from '@sumbi/test/phone/apiStubs';
+import { buildUser, renderApp } from '@sumbi/test/phone/renderApp';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { randomUUID } from 'node:crypto';
-import { stubEndpoint } from '../../../../test/phone/apiStubs';
-import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import { Button } from '../../components/Button';
 import { sendSessionRevocations, signOut } from '../../features/accounts/sessionRevocation';
 import { updatePreferences } from '../../stores/preferenceStore';

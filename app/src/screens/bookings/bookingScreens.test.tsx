@@ -1,14 +1,14 @@
 import { bookingEndpoints } from '@sumbi/core/bookings/endpoints';
 import { ApiError } from '@sumbi/core/contract/errors';
 import { trainingEndpoints } from '@sumbi/core/training/endpoints';
+import { stubEndpoint } from '@sumbi/test/phone/apiStubs';
+import { buildUser, renderApp } from '@sumbi/test/phone/renderApp';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { useLocalSearchParams } from 'expo-router';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
-import { stubEndpoint } from '../../../../test/phone/apiStubs';
-import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import { BookingForm } from '../../features/bookings/form/BookingForm';
 import { printHtml, shareFile } from '../../services/files/fileOutput';
 import BookingScreen from './BookingScreen';

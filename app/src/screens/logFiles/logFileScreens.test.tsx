@@ -1,10 +1,10 @@
+import { buildUser, renderApp } from '@sumbi/test/phone/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import {
   openActiveLogbook,
   useActiveLogbookStore,

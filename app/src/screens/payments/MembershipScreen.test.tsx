@@ -1,10 +1,10 @@
 import { ApiError } from '@sumbi/core/contract/errors';
 import { paymentEndpoints } from '@sumbi/core/payments/endpoints';
 import { getListPrices } from '@sumbi/core/payments/prices';
+import { stubEndpoint } from '@sumbi/test/phone/apiStubs';
+import { buildUser, renderApp } from '@sumbi/test/phone/renderApp';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { stubEndpoint } from '../../../../test/phone/apiStubs';
-import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import { flushPaymentOutbox } from '../../features/payments/paymentOutbox';
 import MembershipScreen from './MembershipScreen';
 

@@ -1,10 +1,10 @@
 import { diveFieldsSchema } from '@sumbi/core/dives/dive';
 import { privacyEndpoints } from '@sumbi/core/privacy/endpoints';
+import { stubEndpoint } from '@sumbi/test/phone/apiStubs';
+import { buildUser, renderApp } from '@sumbi/test/phone/renderApp';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
-import { stubEndpoint } from '../../../../test/phone/apiStubs';
-import { buildUser, renderApp } from '../../../../test/phone/renderApp';
 import {
   openActiveLogbook,
   useActiveLogbookStore,

@@ -1,9 +1,9 @@
 import { LOCALES } from '@sumbi/core/contract/fields';
 import { CURRENTS, DIVE_TYPES } from '@sumbi/core/dives/dive';
 import { writeCsv } from '@sumbi/core/logFiles/writers/writeCsv';
+import { createExportedLog } from '@sumbi/dev/tools/createExportedLog';
+import { readLogContent, readLogFixture } from '@sumbi/test/support/logFileFixtures';
 import { expect, test } from 'vitest';
-import { createExportedLog } from '../../../../../dev/tools/createExportedLog';
-import { readLogContent, readLogFixture } from '../../../../../test/support/logFileFixtures';
 import { activateLocale } from '../../../locales/i18n';
 import { createCsvFormat } from './csvFormat';
 

@@ -1,7 +1,7 @@
+import { buildUser } from '@sumbi/test/phone/renderApp';
+import { buildLocalDive, renderLogbook } from '@sumbi/test/phone/renderLogbook';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildUser } from '../../../../../test/phone/renderApp';
-import { buildLocalDive, renderLogbook } from '../../../../../test/phone/renderLogbook';
 import { LogbookGate } from '../LogbookGate';
 import { DiveEditor } from './DiveEditor';
 

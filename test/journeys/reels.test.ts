@@ -148,3 +148,19 @@ test('a clip from Compose plays in the feed and opens in Reels', async ({ server
   await expect(page.getByRole('slider')).toBeVisible();
   await expectPlaying(page, media.key);
 });
+
+test('with reduced motion, a clip in the feed plays only when opened', async ({
+  server,
+  openDevice,
+}) => {
+  const [{ key }] = await postReels(server, 1);
+  const page = await openDevice('/feed', { reducedMotion: 'reduce' });
+  const watchButton = page.getByLabel('Watch in Reels').first();
+  await expect(watchButton).toBeVisible();
+  // An ordinary device, opened later, shows that autoplay would have started by now.
+  await expectPlaying(await openDevice('/feed'), key);
+  await expectNothingPlaying(page);
+
+  await watchButton.click();
+  await expectPlaying(page, key);
+});

@@ -1,9 +1,12 @@
 // Test doubles for the native modules that every screen uses.
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import './apiStubs';
 
 configure({ asyncUtilTimeout: 15_000 });
+// React Native's preset has a font scale of 2, which would select the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button, type ButtonProps } from '../Button';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -15,6 +15,7 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Scrolls only where it does not fit, as with large text in landscape. */
 export function EmptyState({
   icon,
   title,
@@ -24,7 +25,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-10">
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-2 px-6 py-10"
+    >
       <IconTile icon={icon} tone={tone} size={68} />
       <Text variant="heading" role="heading" aria-level={2} className="mt-2 text-center">
         {title}
@@ -36,6 +41,6 @@ export function EmptyState({
       ) : null}
       {action && <Button {...action} className="mt-3 min-w-40 max-w-full" />}
       {children}
-    </View>
+    </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Notice } from '../../components/Notice';
 import { LoadingState } from '../../components/states/LoadingState';
 import { QueryContent } from '../../components/states/QueryContent';
+import { layout } from '../../config/tokens';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { setReportingThread, useIsReportingThread } from './reportingThreadStore';
 import { ThreadComposer } from './ThreadComposer';
@@ -14,6 +15,13 @@ import { useMarkThreadRead } from './useMarkThreadRead';
 
 // Keeps the chat library out of the first-load bundle.
 const MessageList = lazy(async () => ({ default: (await import('./MessageList')).MessageList }));
+
+const COLUMN_STYLE = {
+  flex: 1,
+  width: '100%',
+  maxWidth: layout.contentMaxWidth,
+  alignSelf: 'center',
+} as const;
 
 interface ThreadViewProps {
   viewerId: string;
@@ -36,7 +44,7 @@ export function ThreadView({ viewerId, threadId }: ThreadViewProps): ReactElemen
   }
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={COLUMN_STYLE}>
       {isReporting && (
         <View className="p-3">
           <Notice

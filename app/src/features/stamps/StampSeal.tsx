@@ -89,7 +89,7 @@ export function StampSeal({ slot }: { slot: StampSlot }): ReactElement {
     >
       <Seal {...slot} />
       <Text
-        variant="label"
+        variant="caption"
         color={slot.earnedAt ? 'title' : 'muted'}
         numberOfLines={3}
         className="text-center"

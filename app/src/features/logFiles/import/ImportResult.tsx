@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/layout/Columns';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { routes } from '../../../config/routes';
@@ -17,10 +18,10 @@ interface ImportResultProps {
 export function ImportResult({ receipt, onChooseFiles, onUndo }: ImportResultProps): ReactElement {
   const { t } = useTranslation('logFiles');
   const footer = (
-    <>
+    <Columns minColumnWidth={240}>
       <Button label={t('result.openLog')} onPress={() => openTab(routes.log)} />
-      <Button variant="text" label={t('result.importMore')} onPress={onChooseFiles} />
-    </>
+      <Button variant="secondary" label={t('result.importMore')} onPress={onChooseFiles} />
+    </Columns>
   );
   return (
     <ScrollContent footer={footer}>

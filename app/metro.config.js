@@ -6,6 +6,8 @@ const { copyLandShapes } = require('./scripts/copyLandShapes');
 const config = getDefaultConfig(process.cwd());
 config.resolver.assetExts.push('woff2', 'topojson');
 config.transformer.assetPlugins = [require.resolve('./scripts/omitUnusedFont')];
+// On two cores, Metro's default is one worker.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 copyLandShapes();
 
 module.exports = withNativeWind(config, {

@@ -5,10 +5,10 @@ import {
   type LogFile,
   type LogProblem,
 } from '@sumbi/core/logFiles/logFile';
-import { describeEncodingChoices, ENCODINGS } from '@sumbi/core/text/encodings';
+import { describeEncodingChoices, ENCODINGS, findEncoding } from '@sumbi/core/text/encodings';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { readLogPath } from './readLogPath';
+import { readLogPath, type LogPathResult } from './readLogPath';
 
 const USAGE = `Usage: npm run -s logbook -- FILE [--date-order ${DATE_ORDERS.join('|')}] [--encoding ${ENCODINGS.join('|')}]`;
 
@@ -41,20 +41,26 @@ function describeQuestion(question: CsvQuestion, { columns = [] }: LogFile): str
   return `Row ${question.row}: the day and month order of the date "${question.value}" is ambiguous. Pass --date-order ${options.join(' or ')}.`;
 }
 
-function formatLogFile({ dives, problems }: LogFile): string {
+function formatLogFile({ dives, problems, encoding, encodingChoices }: LogPathResult): string {
+  const encodingProblem = encodingChoices && {
+    code: 'assumed_encoding',
+    value: encoding,
+    message: `The text was read as ${encoding}. ${describeEncodingChoices(encodingChoices)}`,
+  };
   const diveProblems = dives.flatMap((dive, diveIndex) =>
     dive.problems.map((problem) => ({ ...problem, diveIndex })),
   );
+  const describedProblems = [...problems, ...diveProblems].map((problem) => ({
+    ...problem,
+    message: describeProblem(problem),
+  }));
   const output = {
     dives: dives.map(({ diveNo, fields, profile }) => ({
       diveNo,
       ...fields,
       sampleCount: profile?.timeSec.length ?? 0,
     })),
-    problems: [...problems, ...diveProblems].map((problem) => ({
-      ...problem,
-      message: describeProblem(problem),
-    })),
+    problems: encodingProblem ? [encodingProblem, ...describedProblems] : describedProblems,
   };
   return JSON.stringify(output, null, 2);
 }
@@ -65,8 +71,9 @@ async function printLogbook(): Promise<void> {
     options: { 'date-order': { type: 'string' }, encoding: { type: 'string' } },
   });
   const dateOrder = DATE_ORDERS.find((order) => order === values['date-order']);
-  const encoding = ENCODINGS.find((label) => label === values.encoding);
-  const hasValidOptions = dateOrder === values['date-order'] && encoding === values.encoding;
+  const encoding = findEncoding(values.encoding);
+  const hasValidOptions =
+    dateOrder === values['date-order'] && encoding === values.encoding?.toLowerCase();
   const [path, ...otherPaths] = positionals;
   if (!path || otherPaths.length > 0 || !hasValidOptions) throw new Error(USAGE);
   // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.

@@ -1,6 +1,6 @@
 import { readOsmFeatures } from '@sumbi/core/places/osmFeatures';
 import { decodeText } from '@sumbi/core/text/decodeText';
-import { describeEncodingChoices, ENCODINGS } from '@sumbi/core/text/encodings';
+import { describeEncodingChoices, ENCODINGS, findEncoding } from '@sumbi/core/text/encodings';
 import { readFile } from 'node:fs/promises';
 import { extname, resolve } from 'node:path';
 import type { Database } from '../lib/database';
@@ -15,8 +15,8 @@ const MAX_PRINTED_PROBLEMS = 20;
 const KIND_LABELS = { site: 'Sites', resort: 'Dive centres' };
 
 async function readTextFile(filePath: string, encodingLabel: string | undefined): Promise<string> {
-  const encoding = ENCODINGS.find((label) => label === encodingLabel);
-  if (encoding !== encodingLabel) {
+  const encoding = findEncoding(encodingLabel);
+  if (encodingLabel !== undefined && !encoding) {
     throw new SetupError(`--encoding must be one of ${ENCODINGS.join(', ')}.`);
   }
   // npm runs scripts at the project root, and passes the caller's directory as INIT_CWD.
@@ -25,9 +25,9 @@ async function readTextFile(filePath: string, encodingLabel: string | undefined)
       throw new SetupError(`Cannot read ${filePath}: ${error.message}`);
     },
   );
-  const text = decodeText(bytes, encoding);
-  if (typeof text !== 'string') throw new SetupError(describeEncodingChoices(text));
-  return text;
+  const decoded = decodeText(bytes, encoding);
+  if ('choices' in decoded) throw new SetupError(describeEncodingChoices(decoded.choices));
+  return decoded.text;
 }
 
 function parseJson(text: string): unknown {

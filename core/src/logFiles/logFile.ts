@@ -63,6 +63,8 @@ export interface LogFile {
   /** The problems that belong to no dive. */
   problems: LogProblem[];
   columns?: CsvColumn[];
+  /** What a CSV was decoded as, unless it is ASCII or UTF-16. */
+  encoding?: Encoding;
   question?: CsvQuestion;
 }
 

@@ -1,25 +1,33 @@
-import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { ENCODINGS, type EncodingChoice } from './encodings';
+import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import type { AnalyseResult } from 'chardet';
+import { ENCODINGS, findEncoding, type Encoding, type EncodingChoice } from './encodings';
 
+const EXAMPLE_LENGTH = 20;
 const NON_ASCII_WORD = /[A-Za-z]*[^\0-\x7f][^\0-?]*/g;
-const NON_ASCII_RUN = /[\x80-\xff][^ ]?[\x80-\xff]/;
-const LATIN_ENCODINGS = ['windows-1252', 'windows-1250'] as const;
+const UNPRINTABLE_CHARACTER = /[\x7f-\x9f\ufffd]/g;
 
-/** Allows a damaged character in 20, and a truncated one at the end. */
-function isMostlyValid(text: string): boolean {
-  return (text.slice(0, -1).match(/\ufffd/g)?.length ?? 0) * 20 <= text.length;
+function listNonAsciiWords(sample: Uint8Array, encoding: Encoding): string[] {
+  // `stream` holds back a character that the end of the sample cuts in two.
+  const text = new TextDecoder(encoding).decode(sample, { stream: true });
+  return [...new Set(text.match(NON_ASCII_WORD))];
 }
 
-/** Returns how each encoding reads the non-ASCII words of `sample`, without invalid or equal readings. */
-export function listEncodingChoices(sample: Uint8Array): EncodingChoice[] {
-  // A lone byte, as in °C or Curaçao, cannot be a word of another script.
-  const encodings = NON_ASCII_RUN.test(isomorphicDecode(sample)) ? ENCODINGS : LATIN_ENCODINGS;
-  const texts = encodings.map((encoding) =>
-    [...new Set(legacyHookDecode(sample, encoding).match(NON_ASCII_WORD))].join(' '),
+/** Starts with the words that are not in `otherWords`, since they tell two encodings apart. */
+function formatExample(words: string[], otherWords: Set<string>): string {
+  const sortedWords = new Set([...words.filter((word) => !otherWords.has(word)), ...words]);
+  const text = [...sortedWords].join(' ').replace(UNPRINTABLE_CHARACTER, '?');
+  return [...text].slice(0, EXAMPLE_LENGTH).join('').trim();
+}
+
+/** Returns every encoding with an example of how it decodes `sample`, in the order of `matches`. */
+export function listEncodingChoices(sample: Uint8Array, matches: AnalyseResult): EncodingChoice[] {
+  const matchedEncodings = matches.flatMap(
+    ({ name }) => findEncoding(normalizeEncoding(name)) ?? [],
   );
-  return encodings.flatMap((encoding, index) => {
-    const text = texts[index]!;
-    const isListed = isMostlyValid(text) && texts.indexOf(text) === index;
-    return isListed ? { encoding, words: text.split(' ') } : [];
+  const encodings = [...new Set([...matchedEncodings, ...ENCODINGS])];
+  const wordLists = encodings.map((encoding) => listNonAsciiWords(sample, encoding));
+  return wordLists.map((words, index) => {
+    const otherWords = new Set(wordLists.filter((other) => other !== words).flat());
+    return { encoding: encodings[index]!, example: formatExample(words, otherWords) };
   });
 }

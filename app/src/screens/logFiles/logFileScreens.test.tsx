@@ -124,6 +124,11 @@ test('reads a file from Korean Excel', async () => {
   expect(listDives()).toMatchObject([{ fields: { placeName: '문섬', maxDepthM: 18.5 } }]);
 });
 
+test('the preview names the detected encoding', async () => {
+  await chooseFile('korean-excel.csv');
+  expect(await screen.findByText(/Korean.*1 dive/)).toBeOnTheScreen();
+});
+
 test('asks which text is right if the file does not settle its encoding', async () => {
   await chooseFile('korean-names-only.csv');
   await pressButton(/문섬 김민수/);

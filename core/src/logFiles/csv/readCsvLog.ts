@@ -96,10 +96,11 @@ function inheritDate(
 export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promise<LogFile> {
   const { onProgress } = options;
   const problems: LogProblem[] = [];
-  const text = decodeText(bytes, options.encoding);
-  if (typeof text !== 'string') {
-    return { format: 'csv', dives: [], problems, question: { kind: 'encoding', choices: text } };
+  const decoded = decodeText(bytes, options.encoding);
+  if ('choices' in decoded) {
+    return { format: 'csv', dives: [], problems, question: { kind: 'encoding', ...decoded } };
   }
+  const { text, encoding } = decoded;
   await onProgress?.(0.05);
   const table = applyUnitColumns(await parseCsvTable(text, scaleProgress(onProgress, 0.05, 0.3)));
   await onProgress?.(0.3);
@@ -109,7 +110,7 @@ export async function readCsvLog(bytes: Uint8Array, options: ReadOptions): Promi
   assertDiveCount(table.rows.length);
   const rows = selectAlignedRows(table, problems);
   const columns = resolveColumns({ ...table, rows }, { ...options, defaultUnits }, problems);
-  const logFile: LogFile = { format: 'csv', dives: [], problems: [], columns };
+  const logFile: LogFile = { format: 'csv', dives: [], problems: [], columns, encoding };
 
   const hasTimeRange = columns.some(
     ({ field, example }) => field === 'entryTime' && splitTimeRange(example)[1],

@@ -1,5 +1,4 @@
 import { DATE_ORDERS, type CsvOptions, type CsvQuestion } from '@sumbi/core/logFiles/logFile';
-import { getDistinctExample } from '@sumbi/core/text/encodings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +28,7 @@ export function FileQuestion({ question, onAnswer }: FileQuestionProps): ReactEl
             {question.choices.map((choice) => (
               <ListRow
                 key={choice.encoding}
-                title={getDistinctExample(choice, question.choices)}
+                title={choice.example}
                 subtitle={t(`encodings.${choice.encoding}`)}
                 onPress={() => onAnswer({ encoding: choice.encoding })}
               />

@@ -42,7 +42,7 @@ function FileProblems({ problems }: { problems: LogProblem[] }): ReactElement {
 /** A chosen file with what was read from it, or why it was not. */
 export function FileRow({ file, onChangeOptions, onRemove }: FileRowProps): ReactElement {
   const { source, logFile, dives } = file;
-  const { question, columns, problems = [] } = logFile ?? {};
+  const { question, columns, encoding, problems = [] } = logFile ?? {};
   const { t } = useTranslation(['logFiles', 'logbook']);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const unusedHeaders = (columns ?? [])
@@ -63,6 +63,7 @@ export function FileRow({ file, onChangeOptions, onRemove }: FileRowProps): Reac
             <Text variant="caption">
               {joinFacts([
                 t(`formats.${logFile.format}`),
+                encoding && t(`encodings.${encoding}`),
                 !question && t('logbook:diveCount', { count: dives.length }),
               ])}
             </Text>
@@ -101,7 +102,7 @@ export function FileRow({ file, onChangeOptions, onRemove }: FileRowProps): Reac
       {columns && isSheetOpen && (
         <ColumnSheet
           columns={columns}
-          encoding={file.options.encoding}
+          encoding={encoding}
           onApply={onChangeOptions}
           onClose={() => setIsSheetOpen(false)}
         />

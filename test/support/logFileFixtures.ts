@@ -35,10 +35,15 @@ function createField(
 }
 
 /** An activity that starts on 2024-03-14 at 20:30 UTC, which is the 15th at 09:30 in UTC+13. */
-export function createFitFile({ sport = 53, hasSummary = true } = {}): Uint8Array {
+export function createFitFile({
+  sport = 53,
+  hasSummary = true,
+  manufacturer = 23,
+  product = 0,
+} = {}): Uint8Array {
   const start = FitEncoder.toFitTimestamp(new Date('2024-03-14T20:30:00Z'));
   const encoder = new FitEncoder()
-    .writeMessage(0, [createField(1, 'Uint16', 23)])
+    .writeMessage(0, [createField(1, 'Uint16', manufacturer), createField(2, 'Uint16', product)])
     .writeMessage(34, [
       createField(253, 'Uint32', start),
       createField(5, 'Uint32', start + 13 * 3600),

@@ -16,6 +16,14 @@ export type StatedValues = { [Name in keyof StatedFields]?: StatedFields[Name] |
   buddyNames?: (string | null | undefined)[];
 };
 
+export const BLANK_TANK: Tank = {
+  sizeL: null,
+  o2Percent: null,
+  hePercent: null,
+  startBar: null,
+  endBar: null,
+};
+
 /** Exporters write 0 for a size, pressure or gas share that they do not know. */
 function cleanTanks(tanks: Tank[]): Tank[] {
   return tanks

@@ -4,6 +4,15 @@ import type { LogProblem } from './logFile';
 // Computers write 0, or a code far above any tank's rating, when a transmitter is silent.
 const MAX_TANK_PRESSURE_BAR = 450;
 
+export interface PressureRange {
+  startBar: number;
+  endBar: number;
+}
+
+function isTankPressure(pressureBar: number): boolean {
+  return pressureBar > 0 && pressureBar <= MAX_TANK_PRESSURE_BAR;
+}
+
 function selectSamples(profile: DiveProfile, indexes: number[]): DiveProfile {
   const selectCells = <Cell>(column: Cell[]): Cell[] => indexes.map((index) => column[index]!);
   return {
@@ -28,8 +37,20 @@ export class ProfileBuilder {
   private skippedCount = 0;
   private isSorted = true;
   private lastTimeSec = 0;
+  private firstSensorId: string | undefined;
   /** The depth of a sample that omits it as unchanged. */
   lastDepthM = 0;
+  /** The first and last reading of each tank sensor. */
+  readonly pressuresBySensorId = new Map<string, PressureRange>();
+
+  /** Returns true if the profile's one pressure column follows `sensorId`: the first to report. */
+  addSensorReading(sensorId: string, pressureBar: number): boolean {
+    if (!isTankPressure(pressureBar)) return false;
+    const range = this.pressuresBySensorId.get(sensorId);
+    if (range) range.endBar = pressureBar;
+    else this.pressuresBySensorId.set(sensorId, { startBar: pressureBar, endBar: pressureBar });
+    return sensorId === (this.firstSensorId ??= sensorId);
+  }
 
   addSample(timeSec: number, depthM: number, tempC: number, pressureBar: number): void {
     if (!Number.isFinite(timeSec + depthM) || timeSec < 0) {
@@ -43,7 +64,7 @@ export class ProfileBuilder {
     this.timeSec.push(timeSec);
     this.depthM.push(Math.round(depthM * 1000) / 1000);
     if (Number.isFinite(tempC)) padColumn(this.tempC, index).push(Math.round(tempC * 100) / 100);
-    if (pressureBar > 0 && pressureBar <= MAX_TANK_PRESSURE_BAR) {
+    if (isTankPressure(pressureBar)) {
       padColumn(this.pressureBar, index).push(Math.round(pressureBar * 100) / 100);
     }
   }

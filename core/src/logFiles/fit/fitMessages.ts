@@ -75,14 +75,16 @@ function readInteger(message: FitRawMessage, fieldNumber: number): number | unde
   return value === type.invalid ? undefined : value;
 }
 
-function isTruncated(bytes: Uint8Array): boolean {
+/** A watch appends a heart-rate strap's download as further FIT files. The first is the activity. */
+function selectFirstFile(bytes: Uint8Array): Uint8Array {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const [headerBytes, dataBytes, checksumBytes] = [view.getUint8(0), view.getUint32(4, true), 2];
-  return bytes.length < headerBytes + dataBytes + checksumBytes;
+  const fileBytes = headerBytes + dataBytes + checksumBytes;
+  if (bytes.length < fileBytes) throw new LogFileError('truncated');
+  return bytes.subarray(0, fileBytes);
 }
 
 function readRawMessages(bytes: Uint8Array): FitRawMessage[] {
-  if (isTruncated(bytes)) throw new LogFileError('truncated');
   const messageNumbers = Object.values(FIT_PROFILE).map(({ number }) => number);
   try {
     return readFitMessages(bytes, { messageNumbers }).messages;
@@ -109,7 +111,7 @@ export async function decodeFitMessages(
   bytes: Uint8Array,
   onProgress?: ProgressListener,
 ): Promise<FitMessages> {
-  const rawMessages = readRawMessages(bytes);
+  const rawMessages = readRawMessages(selectFirstFile(bytes));
   const messages = await mapInSlices(rawMessages, decodeMessage, onProgress);
   const entries = Object.entries(FIT_PROFILE).map(([messageName, { number }]) => [
     messageName,

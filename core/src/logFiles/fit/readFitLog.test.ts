@@ -22,6 +22,20 @@ test('ends a dive without a summary at the final surfacing', async () => {
   expect(dives[0].fields).toMatchObject({ durationSec: 2700, maxDepthM: 21 });
 });
 
+test('reads a dive that has further FIT files chained to it', async () => {
+  const chain = Buffer.concat([createFitFile(), createFitFile({ sport: 17 })]);
+  expect(await readLogContent(chain)).toEqual(await readLogContent(createFitFile()));
+});
+
+test.each([
+  [4223, 'Garmin Descent Mk3i'],
+  [4132, 'Garmin Descent G1 Asia'],
+  [4536, 'Garmin Fenix 8'],
+])('names Garmin product %i %s', async (product, computerModel) => {
+  const { dives } = await readLogContent(createFitFile({ manufacturer: 1, product }));
+  expect(dives[0].fields.computerModel).toBe(computerModel);
+});
+
 test('reports another sport as not a dive', async () => {
   const logFile = await readLogContent(createFitFile({ sport: 17 }));
   expect(logFile).toMatchObject({ dives: [], problems: [{ code: 'not_a_dive' }] });

@@ -4,7 +4,7 @@ import type { Tank } from '../../dives/dive';
 import type { DiveProfile } from '../../dives/profile';
 import { roundToDigits } from '../../text/decimal';
 import { MINUTE_MS } from '../../time/calendar';
-import { createImportedDive, type StatedValues } from '../importedDive';
+import { BLANK_TANK, createImportedDive, type StatedValues } from '../importedDive';
 import type { ImportedDive, LogFile, LogProblem, ProgressListener } from '../logFile';
 import { LogFileError } from '../logFileError';
 import { getLowestTemperature, ProfileBuilder } from '../profileBuilder';
@@ -31,17 +31,24 @@ function getUtcOffsetMin([activity]: FitMessages['activity']): number | null {
   return Math.abs(offsetMin) <= 14 * 60 ? offsetMin : null;
 }
 
+/** The library spells the Descent Mk3i as "Descent Mk 3 I". */
+function joinModelNumber(product: string): string {
+  return product.replace(
+    /\b(Mk|G) (\d)(?: ([A-Z])\b)?/,
+    (_match, series, digit, variant = '') => `${series}${digit}${variant.toLowerCase()}`,
+  );
+}
+
 function getComputerModel([fileId]: FitMessages['fileId']): string | null {
   const manufacturer = getFitManufacturerName(fileId?.manufacturer);
   if (!manufacturer) return null;
   const brand = manufacturer.charAt(0).toUpperCase() + manufacturer.slice(1).replace(/_/g, ' ');
   const product = manufacturer === 'garmin' && getFitGarminProductDisplayName(fileId?.product);
-  return product ? `${brand} ${product}` : brand;
+  return product ? `${brand} ${joinModelNumber(product)}` : brand;
 }
 
 /** FIT does not say which transmitter is on which gas, so they are paired only for a single gas. */
 function readTanks({ gas, tankSummary }: FitMessages): Tank[] {
-  const emptyTank = { sizeL: null, o2Percent: null, hePercent: null, startBar: null, endBar: null };
   const gases = gas
     .filter(({ status }) => status !== DISABLED_GAS_STATUS)
     .map(({ o2Percent = null, hePercent = null }) => ({ o2Percent, hePercent }));
@@ -50,9 +57,9 @@ function readTanks({ gas, tankSummary }: FitMessages): Tank[] {
     endBar: scaleValue(endCentibar, 100),
   }));
   if (gases.length === 1 && pressures.length > 0) {
-    return pressures.map((pressure) => ({ ...emptyTank, ...gases[0], ...pressure }));
+    return pressures.map((pressure) => ({ ...BLANK_TANK, ...gases[0], ...pressure }));
   }
-  return [...gases, ...pressures].map((values) => ({ ...emptyTank, ...values }));
+  return [...gases, ...pressures].map((values) => ({ ...BLANK_TANK, ...values }));
 }
 
 function readProfile(

@@ -89,6 +89,54 @@ describe('Subsurface', () => {
   });
 });
 
+describe('Subsurface with two tank sensors', () => {
+  /** Each item of `readings` is the pressure attributes of one sample. */
+  function writeComputer(readings, mappings = '') {
+    const samples = readings.map(
+      (attributes, index) => `<sample time='${index}:00 min' depth='9.0 m' ${attributes} />\n`,
+    );
+    return `<divecomputer>${mappings}${samples.join('')}</divecomputer>`;
+  }
+
+  function readTwoTankDive(computers) {
+    return readFirstDive(wrapSubsurfaceDive(`<cylinder /><cylinder o2='50.0%' />${computers}`));
+  }
+
+  const numberedReadings = [
+    "pressure0='200.0 bar' pressure1='190.0 bar'",
+    "pressure1='110.0 bar'",
+    "pressure0='70.0 bar'",
+  ];
+  const switchedReadings = [
+    "pressure='200.0 bar'",
+    "pressure='190.0 bar' sensor='1'",
+    "pressure='110.0 bar'",
+    "pressure='70.0 bar' sensor='0'",
+  ];
+
+  test.each([
+    ['numbered attributes', writeComputer(numberedReadings)],
+    ['the sensor attribute of version 2', writeComputer(switchedReadings)],
+    ['the second computer', writeComputer(['']) + writeComputer(numberedReadings)],
+  ])("takes each tank's pressures from %s", async (_source, computers) => {
+    expect((await readTwoTankDive(computers)).fields.tanks).toMatchObject([
+      { o2Percent: 21, startBar: 200, endBar: 70 },
+      { o2Percent: 50, startBar: 190, endBar: 110 },
+    ]);
+  });
+
+  test('follows the mapping of sensors to cylinders', async () => {
+    const mapping = "<tanksensormapping sensorid='0' cylinderindex='1' />";
+    const { fields } = await readTwoTankDive(writeComputer(numberedReadings, mapping));
+    expect(fields.tanks).toMatchObject([{ o2Percent: 50, startBar: 200, endBar: 70 }]);
+  });
+
+  test('keeps the second sensor out of the profile', async () => {
+    const { profile } = await readTwoTankDive(writeComputer(switchedReadings));
+    expect(profile.pressureBar).toEqual([200, null, null, 70]);
+  });
+});
+
 describe('UDDF', () => {
   test('resolves untyped links, converts SI units and skips the placeholder dive', async () => {
     const { dives } = await readLogContent(UDDF_LOG);
@@ -145,6 +193,55 @@ describe('UDDF', () => {
     const dive = await readFirstDive(log);
     expect(dive.profile.pressureBar).toEqual(LONG_PROFILE_INDEXES.map(() => 100));
     expect(await readFirstDive(log.replaceAll('<waypoint>', '<waypoint >'))).toEqual(dive);
+  });
+});
+
+describe('UDDF with gases and pressures only in its waypoints', () => {
+  async function readTanks(waypointContents, tankData = '') {
+    const waypoints = waypointContents.map(
+      (content, index) =>
+        `<waypoint><depth>9</depth><divetime>${index}</divetime>${content}</waypoint>`,
+    );
+    const { fields } = await readFirstDive(`<uddf>
+      <gasdefinitions><mix id="air"><o2>0.21</o2></mix><mix id="deco"><o2>0.5</o2></mix></gasdefinitions>
+      <profiledata><dive>${tankData}<samples>${waypoints.join('')}</samples></dive></profiledata></uddf>`);
+    return fields.tanks;
+  }
+
+  const gasSwitches = ['air', 'deco', 'air'].map((id) => `<switchmix ref="${id}"/>`);
+
+  test('has a tank for each gas that was breathed', async () => {
+    expect(await readTanks(gasSwitches)).toMatchObject([{ o2Percent: 21 }, { o2Percent: 50 }]);
+  });
+
+  test('does not repeat a gas that a tank already holds', async () => {
+    const tanks = await readTanks(gasSwitches, '<tankdata><link ref="deco"/></tankdata>');
+    expect(tanks).toMatchObject([{ o2Percent: 50 }, { o2Percent: 21 }]);
+  });
+
+  test('gives a single tank the readings of the first transmitter that reports', async () => {
+    const readings = [200, 60].map(
+      (bar) =>
+        `<tankpressure ref="1">0</tankpressure><tankpressure ref="2">${bar}E5</tankpressure>`,
+    );
+    expect(await readTanks(readings)).toMatchObject([{ startBar: 200, endBar: 60 }]);
+  });
+});
+
+describe("Shearwater Cloud's UDDF", () => {
+  const log = `<uddf><generator><name>Shearwater Cloud Desktop</name></generator>
+    <diver><buddy id="b"><personal><firstname>Mina Kim, Jun</firstname></personal></buddy></diver>
+    <profiledata><dive><link ref="b"/><greatestdepth>18</greatestdepth>
+      <notes><para>Summary:  </para><para>Gear: New fins </para><para>Issues:  </para></notes>
+    </dive></profiledata></uddf>`;
+
+  test('splits its one buddy into names', async () => {
+    const { fields } = await readFirstDive(log);
+    expect(fields).toMatchObject({ buddyName: 'Mina Kim', otherBuddies: [{ name: 'Jun' }] });
+  });
+
+  test('leaves out the headings of empty note sections', async () => {
+    expect((await readFirstDive(log)).fields.notes).toBe('Gear: New fins');
   });
 });
 

@@ -1,3 +1,4 @@
+import { MAX_TANK_COUNT } from '../../dives/dive';
 import type { ProfileBuilder } from '../profileBuilder';
 import { parseDuration, parseNumber, parseQuantity } from '../values/measurement';
 import { convertUddfPressure, convertUddfTemperature } from './uddfConventions';
@@ -24,18 +25,41 @@ export interface SampleReader {
 }
 
 const PLAIN_SUBSURFACE_SAMPLE =
-  /<sample time='(\d+):([0-5]\d) min' depth='(\d+(?:\.\d+)?) m'(?: temp='(-?\d+(?:\.\d+)?) C')?(?: pressure0?='(\d+(?:\.\d+)?) bar')?(?: (?!temp=|pressure0?=)\w+='[^'<]*')* ?\/>\s*/y;
+  /<sample time='(\d+):([0-5]\d) min' depth='(\d+(?:\.\d+)?) m'(?: temp='(-?\d+(?:\.\d+)?) C')?(?: pressure0?='(\d+(?:\.\d+)?) bar')?(?: (?!temp=|pressure\d*=|sensor=)\w+='[^'<]*')* ?\/>\s*/y;
+
+const PRESSURE_ATTRIBUTE = 'pressure';
+const FIRST_SENSOR_ID = '0';
 
 export function createSubsurfaceSampleReader(): SampleReader {
+  // Version 3 numbers the attribute, as in pressure1. Version 2 names the sensor when it changes.
+  let currentSensorId = FIRST_SENSOR_ID;
+  let currentProfile: ProfileBuilder | undefined;
+
+  /** Records every sensor's reading, and returns the one for the profile's pressure column. */
+  function readPressures(profile: ProfileBuilder, attributes: XmlAttributes): number {
+    if (profile !== currentProfile) currentSensorId = FIRST_SENSOR_ID;
+    currentProfile = profile;
+    currentSensorId = attributes.sensor ?? currentSensorId;
+    let profileBar = NaN;
+    for (const name in attributes) {
+      if (!name.startsWith(PRESSURE_ATTRIBUTE)) continue;
+      const sensorId = name.slice(PRESSURE_ATTRIBUTE.length) || currentSensorId;
+      const pressureBar = parseQuantity(attributes[name] ?? '', 'pressure') ?? NaN;
+      if (profile.addSensorReading(sensorId, pressureBar)) profileBar = pressureBar;
+    }
+    return profileBar;
+  }
+
   return {
     elementName: 'sample',
     startSample(profile, getAttributes) {
-      const { time = '', depth, temp, pressure0, pressure = pressure0 } = getAttributes();
+      const attributes = getAttributes();
+      const { time = '', depth, temp } = attributes;
       profile.addSample(
         parseDuration(time) ?? NaN,
         depth ? (parseQuantity(depth, 'length') ?? NaN) : profile.lastDepthM,
         temp ? (parseQuantity(temp, 'temperature') ?? NaN) : NaN,
-        pressure ? (parseQuantity(pressure, 'pressure') ?? NaN) : NaN,
+        readPressures(profile, attributes),
       );
     },
     readPlainSamples(text, startIndex, profile) {
@@ -46,7 +70,8 @@ export function createSubsurfaceSampleReader(): SampleReader {
         if (!match) return index;
         const timeSec = parseInt(match[1]!, 10) * 60 + parseInt(match[2]!, 10);
         const tempC = match[4] ? parseFloat(match[4]) : NaN;
-        const pressureBar = match[5] ? parseFloat(match[5]) : NaN;
+        const sensorBar = match[5] ? parseFloat(match[5]) : NaN;
+        const pressureBar = profile.addSensorReading(currentSensorId, sensorBar) ? sensorBar : NaN;
         profile.addSample(timeSec, parseFloat(match[3]!), tempC, pressureBar);
       }
     },
@@ -58,6 +83,7 @@ const WAYPOINT_START_TAG = '<waypoint>';
 const PLAIN_WAYPOINT_PART =
   /\s*<(?:\/waypoint>\s*|(\w+)(?: (\w+)="([^"<]*)"(?: \w+="[^"<]*")*)?(?:>([^<&]*)<\/\1>| ?\/>))/y;
 const WAYPOINT_VALUE_NAMES = ['divetime', 'depth', 'temperature', 'tankpressure'];
+const PRESSURE_INDEX = WAYPOINT_VALUE_NAMES.indexOf('tankpressure');
 
 class UddfSampleReader implements SampleReader {
   readonly elementName = 'waypoint';
@@ -65,11 +91,9 @@ class UddfSampleReader implements SampleReader {
   private readonly values: [number, number, number, number] = [NaN, NaN, NaN, NaN];
   private valueIndex = -1;
   private profile: ProfileBuilder | undefined;
-  /** A profile has one pressure column, which follows the first tank that reports. */
-  private tankRef: string | undefined;
+  private tankRef = '';
 
   startSample(profile: ProfileBuilder): void {
-    if (profile !== this.profile) this.tankRef = undefined;
     this.profile = profile;
     this.values[0] = this.values[2] = this.values[3] = NaN;
     this.values[1] = profile.lastDepthM;
@@ -77,28 +101,36 @@ class UddfSampleReader implements SampleReader {
 
   startChild(name: string, getAttributes: () => XmlAttributes, container: XmlElement): boolean {
     this.valueIndex = WAYPOINT_VALUE_NAMES.indexOf(name);
-    if (name === 'tankpressure') {
-      const ref = getAttributes().ref ?? '';
-      return ref === (this.tankRef ??= ref);
-    }
-    // The first of these describes the whole dive, so it becomes a child of <samples>.
+    if (name === 'tankpressure') this.tankRef = getAttributes().ref ?? '';
+    // The first mode and each gas describe the whole dive, so they become children of <samples>.
     if (name === 'switchmix' || name === 'divemode') {
-      const isFirst = !container.children.some((child) => child.name === name);
-      if (isFirst) container.children.push(createElement(name, getAttributes()));
+      const { children } = container;
+      const element = createElement(name, getAttributes());
+      const isNew = !children.some(
+        (child) => child.name === name && child.attributes.ref === element.attributes.ref,
+      );
+      if (isNew && children.length <= MAX_TANK_COUNT) children.push(element);
     }
     return this.valueIndex !== -1;
   }
 
   readChildText(text: string): void {
-    const value = Number(text);
-    if (value) this.values[this.valueIndex] = value;
-    else if (text.trim() !== '') this.values[this.valueIndex] = parseNumber(text) ?? NaN;
+    if (text.trim() === '') return;
+    const value = Number(text) || (parseNumber(text) ?? NaN);
+    if (this.valueIndex !== PRESSURE_INDEX) {
+      this.values[this.valueIndex] = value;
+      return;
+    }
+    const pressureBar = convertUddfPressure(value);
+    if (this.profile!.addSensorReading(this.tankRef, pressureBar)) {
+      this.values[PRESSURE_INDEX] = pressureBar;
+    }
   }
 
   endSample(profile: ProfileBuilder): void {
     const { values } = this;
     const tempC = convertUddfTemperature(values[2]);
-    profile.addSample(values[0], values[1], tempC, convertUddfPressure(values[3]));
+    profile.addSample(values[0], values[1], tempC, values[3]);
   }
 
   readPlainSamples(

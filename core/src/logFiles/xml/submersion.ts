@@ -8,10 +8,6 @@ import type { ValueReader } from '../values/valueReader';
 import type { UddfLinks } from './uddfLinks';
 import { createElement, findElements, findText, type XmlElement } from './xmlElement';
 
-export function isSubmersionExport(root: XmlElement): boolean {
-  return /^submersion/i.test(findText(root, 'generator', 'name') ?? '');
-}
-
 function listNames(elements: XmlElement[]): string[] {
   return elements.flatMap((element) => findText(element, 'name') ?? []);
 }

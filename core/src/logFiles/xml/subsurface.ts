@@ -1,12 +1,11 @@
 import { decodeHTML } from 'entities/decode';
 import type { DiveFields, Tank } from '../../dives/dive';
-import type { DiveProfile } from '../../dives/profile';
 import { roundToDigits } from '../../text/decimal';
 import { createImportedDive } from '../importedDive';
 import { assertDiveCount } from '../limits';
 import type { ImportedDive, LogProblem, ProgressListener } from '../logFile';
 import { LogFileError } from '../logFileError';
-import { getLowestTemperature } from '../profileBuilder';
+import { getLowestTemperature, type PressureRange } from '../profileBuilder';
 import { mapInSlices } from '../slices';
 import { parseClockTime } from '../values/clockTime';
 import { parseUnambiguousDate } from '../values/dates';
@@ -33,24 +32,35 @@ const parseLength = (text: string): number | undefined => parseQuantity(text, 'l
 const parsePressure = (text: string): number | undefined => parseQuantity(text, 'pressure');
 const parsePercent = (text: string): number | undefined => parseNumber(text.replace('%', ''));
 
-function readTanks(dive: XmlElement, profile: DiveProfile | null, readValue: ValueReader): Tank[] {
-  const tanks = findElements(dive, 'cylinder')
-    .filter(({ attributes }) => Object.keys(attributes).length > 0)
-    .map(({ attributes }) => ({
+/** Without a mapping, a sensor has the index of its cylinder. */
+function findSampledPressures(
+  recorder: XmlElement,
+  cylinderIndex: number,
+): PressureRange | undefined {
+  const mappings = findElements(recorder, 'tanksensormapping').map(({ attributes }) => attributes);
+  const sensorId =
+    mappings.length === 0
+      ? String(cylinderIndex)
+      : mappings.find(({ cylinderindex }) => Number(cylinderindex) === cylinderIndex)?.sensorid;
+  return sensorId ? recorder.samples?.pressuresBySensorId.get(sensorId) : undefined;
+}
+
+function readTanks(dive: XmlElement, recorders: XmlElement[], readValue: ValueReader): Tank[] {
+  return findElements(dive, 'cylinder').flatMap(({ attributes }, index) => {
+    const sampled = recorders
+      .map((recorder) => findSampledPressures(recorder, index))
+      .find(Boolean);
+    if (Object.keys(attributes).length === 0 && !sampled) return [];
+    // The format omits the gas if it is air, and the pressures that the samples already hold.
+    return {
       sizeL: readValue('tankSize', attributes.size, (text) => parseQuantity(text, 'volume')),
-      // The format omits the attribute for air.
       o2Percent: readValue('o2', attributes.o2, parsePercent) ?? 21,
       hePercent: readValue('he', attributes.he, parsePercent),
-      startBar: readValue('startPressure', attributes.start, parsePressure),
-      endBar: readValue('endPressure', attributes.end, parsePressure),
-    }));
-  // It also omits the pressures that the samples already hold.
-  if (tanks[0] && profile?.pressureBar) {
-    const pressures = profile.pressureBar.filter((pressure) => pressure !== null);
-    tanks[0].startBar ??= pressures[0] ?? null;
-    tanks[0].endBar ??= pressures.at(-1) ?? null;
-  }
-  return tanks;
+      startBar:
+        readValue('startPressure', attributes.start, parsePressure) ?? sampled?.startBar ?? null,
+      endBar: readValue('endPressure', attributes.end, parsePressure) ?? sampled?.endBar ?? null,
+    };
+  });
 }
 
 function readWeight(dive: XmlElement, readValue: ValueReader): number | null {
@@ -115,7 +125,7 @@ function readDive(
     buddyNames: ['buddy', 'divemaster', 'diveguide'].flatMap((name) =>
       splitList(findText(dive, name)),
     ),
-    tanks: readTanks(dive, profile, readValue),
+    tanks: readTanks(dive, recorders, readValue),
     weightKg: readWeight(dive, readValue),
     suit: findText(dive, 'suit'),
     diveType: getAttribute(computers[0], 'dctype') === 'Freedive' ? ('freedive' as const) : null,

@@ -1,6 +1,7 @@
 import type { Tank } from '../../dives/dive';
+import type { DiveProfile } from '../../dives/profile';
 import { roundToDigits } from '../../text/decimal';
-import { createImportedDive, type StatedValues } from '../importedDive';
+import { BLANK_TANK, createImportedDive, type StatedValues } from '../importedDive';
 import { assertDiveCount } from '../limits';
 import type { ImportedDive, LogProblem, ProgressListener } from '../logFile';
 import { getLowestTemperature } from '../profileBuilder';
@@ -11,7 +12,8 @@ import { parseDuration, parseMeasurement, parseNumber, parseQuantity } from '../
 import { parseCoordinate } from '../values/position';
 import { convertToBaseUnit, type Dimension } from '../values/units';
 import { createValueReader, type ValueReader } from '../values/valueReader';
-import { applySubmersionValues, isSubmersionExport } from './submersion';
+import { applyShearwaterValues } from './shearwater';
+import { applySubmersionValues } from './submersion';
 import {
   convertUddfPressure,
   convertUddfTemperature,
@@ -20,14 +22,7 @@ import {
   UNTIMED_ID_SUFFIX,
 } from './uddfConventions';
 import { UddfLinks } from './uddfLinks';
-import {
-  createElement,
-  findElement,
-  findElements,
-  findText,
-  getAttribute,
-  type XmlElement,
-} from './xmlElement';
+import { findElement, findElements, findText, getAttribute, type XmlElement } from './xmlElement';
 
 const MAX_TANK_CUBIC_METERS = 0.1;
 
@@ -67,29 +62,51 @@ function findDateTimeText(facts: XmlElement): string | undefined {
   return hour ? `${date} ${hour}:${findText(facts, 'time', 'minute')}` : date;
 }
 
+function readGas(
+  targets: XmlElement[],
+  readValue: ValueReader,
+): Pick<Tank, 'o2Percent' | 'hePercent'> {
+  const readShare = (gas: 'o2' | 'he'): number =>
+    convertToPercent(readValue(gas, findText(findByName(targets, 'mix'), gas), parseNumber) ?? 0);
+  return { o2Percent: readShare('o2'), hePercent: readShare('he') };
+}
+
 function readTank(tank: XmlElement, links: UddfLinks, readValue: ValueReader): Tank {
   const targets = links.resolveLinks(findElements(tank, 'link'));
-  const readGasShare = (gas: 'o2' | 'he'): number =>
-    convertToPercent(readValue(gas, findText(findByName(targets, 'mix'), gas), parseNumber) ?? 0);
   const volume =
     findText(tank, 'tankvolume') ?? findText(findByName(targets, 'tank'), 'tankvolume');
   return {
     sizeL: readValue('tankSize', volume, parseVolume),
-    o2Percent: readGasShare('o2'),
-    hePercent: readGasShare('he'),
+    ...readGas(targets, readValue),
     startBar: readValue('startPressure', findText(tank, 'tankpressurebegin'), parsePressure),
     endBar: readValue('endPressure', findText(tank, 'tankpressureend'), parsePressure),
   };
 }
 
-/** Shearwater and Diving Log name the first tank's gas only in the first waypoint. */
-function listTankElements(facts: XmlElement): XmlElement[] {
-  const tanks = findElements(facts, 'tankdata');
-  const gasSwitch = findElement(facts, 'samples', 'switchmix');
-  if (!gasSwitch) return tanks;
-  const [firstTank = createElement('tankdata', {}), ...otherTanks] = tanks;
-  const children = [...firstTank.children, createElement('link', gasSwitch.attributes)];
-  return [{ ...firstTank, children }, ...otherTanks];
+/** Shearwater and Diving Log name the gases, and Diving Log the pressures, only in waypoints. */
+function readTanks(
+  facts: XmlElement,
+  profile: DiveProfile | null,
+  links: UddfLinks,
+  readValue: ValueReader,
+): Tank[] {
+  const tanks = findElements(facts, 'tankdata').map((tank) => readTank(tank, links, readValue));
+  const firstTank = (tanks[0] ??= { ...BLANK_TANK });
+  for (const gasSwitch of findElements(facts, 'samples', 'switchmix')) {
+    const gas = readGas(links.resolveLinks([gasSwitch]), readValue);
+    const isListed = tanks.some(
+      ({ o2Percent, hePercent }) => o2Percent === gas.o2Percent && hePercent === gas.hePercent,
+    );
+    if (isListed) continue;
+    if (firstTank.o2Percent) tanks.push({ ...BLANK_TANK, ...gas });
+    else Object.assign(firstTank, gas);
+  }
+  if (tanks.length === 1 && !firstTank.startBar && !firstTank.endBar && profile?.pressureBar) {
+    const pressures = profile.pressureBar.filter((pressure) => pressure !== null);
+    firstTank.startBar = pressures[0]!;
+    firstTank.endBar = pressures.at(-1)!;
+  }
+  return tanks;
 }
 
 function readSite(site: XmlElement | undefined, readValue: ValueReader): StatedValues {
@@ -130,7 +147,7 @@ function readNotes(facts: XmlElement): string | undefined {
   return paragraphs.join('\n') || findText(facts, 'notes');
 }
 
-function readDive(dive: XmlElement, links: UddfLinks, isSubmersion: boolean): ImportedDive | null {
+function readDive(dive: XmlElement, links: UddfLinks, generatorName: string): ImportedDive | null {
   // Exporters disagree on which section holds a value, and version 2 has no sections.
   const children = dive.children.flatMap((child) =>
     child.name.startsWith('information') ? child.children : child,
@@ -153,7 +170,7 @@ function readDive(dive: XmlElement, links: UddfLinks, isSubmersion: boolean): Im
     parseTemperature,
   );
   const rating = readValue('rating', findText(facts, 'rating', 'ratingvalue'), parseNumber);
-  const values: StatedValues = {
+  let values: StatedValues = {
     ...readSite(findByName(targets, 'site'), readValue),
     ...readEquipment(facts, links, readValue),
     date: start?.date,
@@ -169,7 +186,7 @@ function readDive(dive: XmlElement, links: UddfLinks, isSubmersion: boolean): Im
     waterTempC: getLowestTemperature(Number.isNaN(statedTempC) ? null : statedTempC, profile),
     visibilityM: readValue('visibility', findText(facts, 'visibility'), parseLength) || null,
     buddyNames: [...targets, ...children].filter(({ name }) => name === 'buddy').map(getPersonName),
-    tanks: listTankElements(facts).map((tank) => readTank(tank, links, readValue)),
+    tanks: readTanks(facts, profile, links, readValue),
     diveType: [
       getAttribute(findElement(facts, 'samples', 'divemode'), 'type'),
       findText(facts, 'purpose'),
@@ -185,8 +202,11 @@ function readDive(dive: XmlElement, links: UddfLinks, isSubmersion: boolean): Im
     importedNo: readValue('diveNo', findText(facts, 'divenumber'), parseNumber),
   };
   if (findText(facts, 'isplanned') === 'true') problems.push({ code: 'planned_dive' });
-  const allValues = isSubmersion ? applySubmersionValues(values, facts, links, readValue) : values;
-  return createImportedDive(allValues, profile, problems);
+  if (/^submersion/i.test(generatorName)) {
+    values = applySubmersionValues(values, facts, links, readValue);
+  }
+  if (/^shearwater/i.test(generatorName)) values = applyShearwaterValues(values);
+  return createImportedDive(values, profile, problems);
 }
 
 /** Reads UDDF 2 and 3. Few real files pass the schema, so it is not required. */
@@ -200,10 +220,10 @@ export async function readUddfDives(
   ];
   assertDiveCount(elements.length);
   const links = new UddfLinks(root);
-  const isSubmersion = isSubmersionExport(root);
+  const generatorName = findText(root, 'generator', 'name') ?? '';
   const dives = await mapInSlices(
     elements,
-    (dive) => readDive(dive, links, isSubmersion),
+    (dive) => readDive(dive, links, generatorName),
     onProgress,
   );
   return dives.filter((dive) => dive !== null);

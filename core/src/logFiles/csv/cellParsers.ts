@@ -32,7 +32,10 @@ export function parseDurationCell(text: string, unit?: Unit): number | undefined
 
 /** Parses a measurement that can be an estimate. "10-15 m" and "10m+" give their lower bound. */
 export function parseEstimate(text: string, dimension: Dimension, unit?: Unit): number | undefined {
-  const estimate = normalizeNumberText(text).replace(/^[~>] ?|\+$|(\d)\+/g, '$1');
+  const estimate = normalizeNumberText(text).replace(
+    /^[~>약約约] ?|\+$|(\d)\+| ?(?:이상|以上)$/g,
+    '$1',
+  );
   const [, first, second, unitText] = /^([\d.,]+) ?[~〜–-] ?([\d.,]+)(\D*)$/.exec(estimate) ?? [];
   if (!first) return parseQuantity(estimate, dimension, unit);
   const bounds = [first, second].map(

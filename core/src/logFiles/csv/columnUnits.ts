@@ -45,12 +45,10 @@ function collectEvidence({ field, unit }: ColumnAssignment, values: string[]): C
   const median = bareValues[Math.floor((bareValues.length - 1) / 2)];
   const threshold = UNIT_THRESHOLDS[dimension]?.find(([limit]) => (median ?? 0) > limit);
   const cellUnits = measurements.flatMap((measurement) => measurement.unit ?? []);
-  return {
-    // A unit on a minority of the cells marks the exceptions.
-    statedUnit: cellUnits.length > bareValues.length ? cellUnits[0]! : null,
-    impliedUnit: threshold?.[1] ?? (dimension === 'duration' ? findColonUnit(values) : null),
-    median,
-  };
+  const impliedUnit = threshold?.[1] ?? (dimension === 'duration' ? findColonUnit(values) : null);
+  // A unit on a minority of the cells marks the exceptions, and "45 min" says nothing of "1:05".
+  const isUnitStated = cellUnits.length > bareValues.length && impliedUnit !== 'h:mm';
+  return { statedUnit: isUnitStated ? cellUnits[0]! : null, impliedUnit, median };
 }
 
 /**

@@ -16,7 +16,7 @@ export const OTHER_MEASUREMENT_QUALIFIERS =
 export const HEADER_NAMES: Record<ColumnField, string[]> = {
   diveNo: [
     'divenumber diveno dive# divenr divenum lognumber logno log#',
-    '로그번호 다이빙번호 다이브번호 다이빙횟수 회차 로그수 번호 순번 횟수',
+    '로그번호 로그no 다이빙번호 다이브번호 다이빙횟수 회차 로그수 번호 순번 횟수',
     'ダイブ番号 ダイブナンバー ダイブno ログ番号 累計本数 経験本数 本数 番号',
     '潜水编号 潜水次数 潜次 潛次 编号 編號 序号 瓶数',
     'tauchgangnr tgnr number nummer no nr #nr # dive',
@@ -33,7 +33,7 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
     '입수시간 입수시각 입수 시작시간 시작시각 시각',
     'エントリー時刻 エントリー時間 エントリータイム 開始時刻 開始時間 潜水開始時刻 潜水開始時間 潜降時刻 入水時刻 入水時間 in時間 in時刻 時刻',
     '入水时间 下水时间 下水時間 开始时间',
-    'einstiegszeit einstieg startzeit uhrzeit heure hora',
+    'einstiegszeit einstieg startzeit uhrzeit heure hora ora',
     'start entry in en エントリー 開始 入水',
     AMBIGUOUS_TIME_NAMES,
   ],
@@ -48,11 +48,12 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
     '잠수시간 다이빙시간 다이브타임 다이빙타임 바텀타임 소요시간 수중시간',
     '潜水時間 ダイブタイム ダイブ時間 ダイビング時間 ボトムタイム',
     '潜水时长 潜水时间 潛水時間 潛水時長 时长 持续时间 水下时间 水底时间',
-    'tauchzeit dauer durée duración durata duur dyktid',
+    'tauchzeit dauer durée duración tiempodefondo durata duur dyktid',
   ],
   maxDepth: [
     'maxdepth maximumdepth depthmax greatestdepth 최대수심 최고수심 최대깊이 수심최대',
-    '最大水深 最大深度 水深最大 深度最大 maxtiefe maximaletiefe profondeurmax profundidadmáxima',
+    '最大水深 最大深度 水深最大 深度最大 maxtiefe maximaletiefe',
+    'profondeurmax profmax profundidadmáxima profundidadmáx profonditàmax profonditàmassima',
     'depth deep 수심 깊이 水深 深度 深さ tiefe profondeur profundidad profondità diepte maxdjup djup',
   ],
   avgDepth: [
@@ -64,6 +65,7 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
     'bottomtemp bottomtemperature depthtemperature depthtemp watertempmaxdepth',
     '최저수온 바닥수온 最低水温 水底水温 水底温度',
     'watertemp watertemperature 수온 물온도 온도수온 温度水温 水温 水溫 wassertemperatur wassertemp',
+    'températureeau tempeau temperaturadelagua temperaturaacqua',
     'temp temperature temperatur temperatura 온도 温度',
   ],
   visibility: [
@@ -73,15 +75,15 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
     'divesite divesitename sitename site divespot spottitle spotname spot divepoint pointname point place placename',
     '포인트 다이빙포인트 다이브포인트 포인트명 사이트 다이브사이트',
     'ポイント ポイント名 ダイブポイント ダイビングポイント ダイブサイト スポット',
-    '潜点 潛點 潜点名称 潜水点 潜水地点 潛水地點 tauchplatz dykplats duikplaats',
+    '潜点 潛點 潜点名称 潜水点 潜水地点 潛水地點 tauchplatz dykplats duikplaats sito',
     'location divelocation 장소 다이빙장소 위치 場所 潜水地 潜水場所 地点 地點 位置 ort lieu lugar 지역 エリア title',
   ],
   lat: ['latitude lat spotlatitude sitelatitude gpslatitude 위도 緯度 纬度'],
   lng: ['longitude lng lon long spotlongitude sitelongitude gpslongitude 경도 経度 经度 經度'],
   position: ['gps coordinates gpscoordinates position 좌표 座標 坐标'],
   buddies: [
-    'buddy buddies divebuddy divebuddies buddyname partner divepartner divebuddy/instructor',
-    '버디 동행 バディ バディー 同行者 潜伴 潛伴 tauchpartner binôme',
+    'buddy buddies divebuddy divebuddies buddyname partner divepartner divebuddy/instructor buddy/guide',
+    '버디 버디/가이드 동행 バディ バディー 同行者 潜伴 潛伴 tauchpartner binôme compañero compagno',
   ],
   guide: [
     'divemaster diveguide guide instructor 가이드 강사 ガイド インストラクター 潜导 导潜 教练',
@@ -91,19 +93,19 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
     'タンク容量 タンクサイズ 气瓶容量 气瓶容积 flaschengröße tank cylinder 탱크 공기통 タンク 气瓶',
   ],
   o2: [
-    'o2 o2percent oxygen fo2 nitrox ean eanx gas gasmix tankgas mix',
+    'o2 o2percent oxygen fo2 nitrox ean eanx gas gasmix gastype tankgas mix',
     '산소 산소농도 나이트록스 기체 酸素 酸素濃度 ガス 氧气 氧含量 氧浓度 气体',
   ],
   he: ['he hepercent helium fhe 헬륨 ヘリウム 氦气'],
   startPressure: [
-    'startpressure startingpressure pressurestart pressurein tankin airin airstart startair press start',
-    '시작압력 시작압 입수압력 시작잔압 시작공기 시작공기량 開始圧 開始圧力 開始残圧 初期圧',
-    '起始压力 开始压力 初始压力 开始气压 起始气压 入水气压 anfangsdruck startdruck',
+    'startpressure startingpressure pressurestart pressurein tankin airin gasin airstart startair press start',
+    '시작압력 시작압 입수압력 시작잔압 시작공기 시작공기량 공기in 開始圧 開始圧力 開始残圧 初期圧',
+    '起始压力 开始压力 初始压力 开始气压 起始气压 入水气压 anfangsdruck startdruck druckanfang',
   ],
   endPressure: [
-    'endpressure endingpressure pressureend pressureout tankout airout airend endair prese end',
-    '종료압력 종료압 출수압력 종료잔압 종료공기 종료공기량 잔압 終了圧 終了圧力 終了残圧 残圧',
-    '结束压力 结束气压 出水气压 剩余压力 残压 enddruck',
+    'endpressure endingpressure pressureend pressureout tankout airout gasout airend endair prese end',
+    '종료압력 종료압 출수압력 종료잔압 종료공기 종료공기량 공기out 잔압 終了圧 終了圧力 終了残圧 残圧',
+    '结束压力 结束气压 出水气压 剩余压力 残压 enddruck druckende',
   ],
   tanks: ['ballons tanks'],
   weight: ['weight weights ballast lead 웨이트 납 ウェイト ウエイト 配重 blei gewicht lestage'],
@@ -128,7 +130,7 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
   ],
   notes: [
     'notes note divenotes comments comment remarks memo description 메모 노트 비고 특이사항 후기',
-    'メモ ノート 備考 コメント 感想 备注 備註 笔记 notizen bemerkungen kommentar',
+    'メモ ノート 備考 コメント 感想 备注 備註 笔记 notizen bemerkungen kommentar commentaires notas',
   ],
   profile: ['diveprofiledata'],
 };

@@ -1,7 +1,13 @@
 import { parseClockTime } from '../values/clockTime';
 import { parseDate } from '../values/dates';
+import { parseDuration } from '../values/measurement';
 import { splitTimeRange } from './cellParsers';
-import { REPEATABLE_FIELDS, type ColumnAssignment, type ColumnField } from './columnFields';
+import {
+  listMissingFields,
+  REPEATABLE_FIELDS,
+  type ColumnAssignment,
+  type ColumnField,
+} from './columnFields';
 import { AMBIGUOUS_TIME_NAMES } from './headerNames';
 import { findFieldUnit, matchHeader, splitHeader, type HeaderMatch } from './headers';
 
@@ -11,8 +17,23 @@ const GRADED_VISIBILITY_SIGNATURES = [
   ['press', 'prese', 'uwcurrent'],
 ];
 
+const MIN_TOTAL_STEP_SEC = 10 * 60;
+const MIN_TOTAL_STEP_SHARE = 0.8;
+
 function isMostly(values: string[], isValid: (value: string) => unknown): boolean {
   return values.filter(isValid).length * 2 > values.length;
+}
+
+/** True for a "Total time" that grows by a dive's length with each row, downwards or upwards. */
+function isRunningTotal(header: string, values: string[]): boolean {
+  if (!/total/i.test(header)) return false;
+  const totalsSec = values.flatMap((value) => parseDuration(value, 'h:mm') ?? []);
+  const stepsSec = totalsSec.slice(1).map((totalSec, index) => totalSec - totalsSec[index]!);
+  const stepCount = Math.max(
+    stepsSec.filter((stepSec) => stepSec >= MIN_TOTAL_STEP_SEC).length,
+    stepsSec.filter((stepSec) => stepSec <= -MIN_TOTAL_STEP_SEC).length,
+  );
+  return stepCount > 1 && stepCount >= stepsSec.length * MIN_TOTAL_STEP_SHARE;
 }
 
 /** Rules out a field that the header allows but the values contradict. */
@@ -70,17 +91,22 @@ function assignTimeColumns(
     if (field === 'entryTime' && !hasField('date') && isMostly(valuesByColumn[index]!, parseDate)) {
       assignments[index] = { field: 'date', unit: null };
     }
-    if (field === null && !hasField('duration') && timeNames.includes(name)) {
+    // Without an exit time, "0:45" under "Time" is the only source of the duration.
+    const hasDurationValues =
+      field === 'entryTime' &&
+      !hasField('exitTime') &&
+      isMostly(valuesByColumn[index]!, (value) => /^0?[01](:\d\d){1,2}$/.test(value));
+    if (
+      (field === null || hasDurationValues) &&
+      !hasField('duration') &&
+      timeNames.includes(name)
+    ) {
       assignments[index] = { field: 'duration', unit: findFieldUnit('duration', annotations) };
     }
   });
 }
 
-/** Chooses each column's field. `valuesByColumn` holds a sample of its values that are not blank. */
-export function recognizeColumns(
-  headers: string[],
-  valuesByColumn: string[][],
-): ColumnAssignment[] {
+function assignColumns(headers: string[], valuesByColumn: string[][]): ColumnAssignment[] {
   const candidates = headers.flatMap((header, index) => {
     const values = valuesByColumn[index]!;
     return matchHeader(header)
@@ -115,4 +141,18 @@ export function recognizeColumns(
     assignments[bottomTime.index] = { field: 'duration', unit: bottomTime.unit };
   }
   return assignments;
+}
+
+/** Chooses each column's field. `valuesByColumn` holds a sample of its values that are not blank. */
+export function recognizeColumns(
+  headers: string[],
+  valuesByColumn: string[][],
+): ColumnAssignment[] {
+  const headersWithoutTotals = headers.map((header, index) =>
+    isRunningTotal(header, valuesByColumn[index]!) ? '' : header,
+  );
+  const assignments = assignColumns(headersWithoutTotals, valuesByColumn);
+  // A few dives that each last longer than the one before also look like a running total.
+  const lacksDuration = listMissingFields(assignments).includes('duration');
+  return lacksDuration ? assignColumns(headers, valuesByColumn) : assignments;
 }

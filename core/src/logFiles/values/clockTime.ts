@@ -4,8 +4,8 @@ export interface ClockTime {
   utcOffsetMin: number | null;
 }
 
-const MERIDIEM = '[ap]\\.? ?m\\.?|오전|오후|午前|午後|上午|下午|晚上';
-const AFTERNOON = /^(p|오후|午後|下午|晚上)/i;
+const MERIDIEM = '[ap]\\.? ?m\\.?|오전|오후|午前|午後|上午|下午|早上|中午|晚上';
+const AFTERNOON = /^(p|오후|午後|下午|中午|晚上)/i;
 const ZONE = 'z|utc|gmt|(?:utc|gmt)?[+-]\\d{2}(?::?\\d{2})?';
 const CLOCK_TIME = new RegExp(
   `^(${MERIDIEM})? ?(\\d{1,2})(?:(?:[:.h]|[시時时点] ?)(\\d{1,2})[분分]?(?:[: ]?\\d{2}(?:[.,]\\d+)?[초秒]?)?|([시時时点h]))? ?(${MERIDIEM})? ?(?:uhr|h)?(${ZONE})?$`,
@@ -34,9 +34,13 @@ export function formatDayFraction(fraction: number): string {
   return `${padTwoDigits(Math.floor(minuteOfDay / 60))}:${padTwoDigits(minuteOfDay % 60)}`;
 }
 
-/** Parses "9:30", "0930", "2:05:10 PM", "오후 2시 5분", "09:30:00+09:00" or a spreadsheet's 0.39583. */
+/** Parses "9:30", "0930", "2:05:10 PM", "오후 2시 반", "09:30:00+09:00" or a spreadsheet's 0.39583. */
 export function parseClockTime(text: string): ClockTime | undefined {
-  const time = text.normalize('NFKC').trim().replace(/\s+/g, ' ');
+  const time = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/[반半]$/, '30');
   if (/^0[.,]\d{3,}$/.test(time)) {
     return { entryTime: formatDayFraction(Number(time.replace(',', '.'))), utcOffsetMin: null };
   }
@@ -49,7 +53,10 @@ export function parseClockTime(text: string): ClockTime | undefined {
   if (!minuteText && !hourSuffix && !meridiem) return undefined;
   let hour = Number(hourText);
   const minute = Number(minuteText ?? 0);
-  if (meridiem && hour <= 12) hour = (hour % 12) + (AFTERNOON.test(meridiem) ? 12 : 0);
+  // 中午 is the hours around noon, so it also goes with 11.
+  const isBeforeNoon = meridiem === '中午' && hour === 11;
+  if (meridiem && hour <= 12 && !isBeforeNoon)
+    hour = (hour % 12) + (AFTERNOON.test(meridiem) ? 12 : 0);
   if (hour > 23 || minute > 59) return undefined;
   return {
     entryTime: `${padTwoDigits(hour)}:${padTwoDigits(minute)}`,

@@ -66,7 +66,7 @@ function parseCalendarDate(text: string): ParsedDate['date'] | undefined {
     .trim()
     .replace(/^(\d{4}|\d{2})(\d{2})(\d{2})T?$/, '$1-$2-$3')
     .replace(/(\d)(st|nd|rd|th|T$)/gi, '$1')
-    .split(/[\s./,년월일年月日-]+/)
+    .split(/[\s./,'’년월일年月日-]+/)
     .filter((part) => part !== '' && part !== 'at');
   if (parts.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = parts;

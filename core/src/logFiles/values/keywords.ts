@@ -26,11 +26,15 @@ export function convertToPercent(share: number): number {
   return roundToDigits(share <= 1 ? share * 100 : share, 2);
 }
 
+/** A bare 1 is a yes under "Nitrox". "Air/EAN50", "EAN32+Air" and "EAN32/50" are two gases. */
+const NOT_ONE_GAS = /^1$|^\D*[/+]|[/+]\D*$|^(ean|nitrox|nx).*\//i;
+
 /** Parses "Air", "EAN32", "Nitrox (32)", "32%", "0.32" or "18/45". */
 export function parseGas(text: string): Pick<Tank, 'o2Percent' | 'hePercent'> | undefined {
   const gas = text.normalize('NFKC').trim();
   if (/^(air|luft|공기|에어|空気|エアー?|空气)$/i.test(gas))
     return { o2Percent: 21, hePercent: null };
+  if (NOT_ONE_GAS.test(gas)) return undefined;
   const match = /^\D*(\d+(?:[.,]\d+)?)(?:\s*\/\s*(\d+))?\D*$/.exec(gas.replace(/\bo2\b/i, ''));
   if (!match) return undefined;
   return {

@@ -66,6 +66,23 @@ describe('Subsurface', () => {
     expect(fields).toMatchObject({ maxDepthM: 28.29, placeName: 'Ari Atoll', bottomMin: 62 });
   });
 
+  test('keeps two trips to one location apart', async () => {
+    const trips = [
+      ['Cebu', '2023-02-10'],
+      ['Jeju', '2023-08-01'],
+      ['Cebu', '2024-02-16'],
+    ].map(
+      ([location, date]) =>
+        `<trip date='${date}' location='${location}'><dive date='${date}'/></trip>`,
+    );
+    const { dives } = await readLogContent(`<dives>${trips.join('')}</dives>`);
+    expect(dives.map(({ fields }) => fields.tripName)).toEqual([
+      'Cebu (2023-02-10)',
+      'Jeju',
+      'Cebu (2024-02-16)',
+    ]);
+  });
+
   test('decodes character references beyond the basic plane', async () => {
     const { fields } = await readFirstDive(wrapSubsurfaceDive('<notes>&#x1F419; &amp;lt;</notes>'));
     expect(fields.notes).toBe('🐙 &lt;');

@@ -84,7 +84,7 @@ function convertNotesToText(notes = ''): string {
 
 function readDive(
   dive: XmlElement,
-  trip: XmlElement | undefined,
+  tripName: string | undefined,
   sitesById: Map<string | undefined, XmlElement>,
 ): ImportedDive {
   const problems: LogProblem[] = [];
@@ -132,12 +132,28 @@ function readDive(
     current: CURRENTS_BY_STARS[Number(attributes.current)],
     tags: splitList(getAttribute(dive, 'tags')),
     rating: readValue('rating', attributes.rating, parseNumber),
-    tripName: getAttribute(trip, 'location'),
+    tripName,
     notes: convertNotesToText(findText(dive, 'notes')),
     importedNo: readValue('diveNo', attributes.number, parseNumber),
     computerModel: model === PLANNED_MODEL || model === MANUAL_MODEL ? null : model,
   };
   return createImportedDive(values, profile, problems);
+}
+
+/** The log tells trips apart by name, so each of several trips to one location gets its date. */
+function buildTripNames(trips: XmlElement[]): Map<XmlElement | undefined, string | undefined> {
+  const tripCounts = new Map<string | undefined, number>();
+  for (const trip of trips) {
+    const location = getAttribute(trip, 'location');
+    tripCounts.set(location, (tripCounts.get(location) ?? 0) + 1);
+  }
+  return new Map(
+    trips.map((trip) => {
+      const [location, date] = [getAttribute(trip, 'location'), getAttribute(trip, 'date')];
+      const needsDate = location && date && tripCounts.get(location)! > 1;
+      return [trip, needsDate ? `${location} (${date})` : location];
+    }),
+  );
 }
 
 /** Reads versions 1 to 3 of Subsurface's own format. */
@@ -160,5 +176,10 @@ export async function readSubsurfaceDives(
   if (!isSubsurface) throw new LogFileError('foreign_format', `XML <${root.name}>`);
   const sites = findElements(root, 'divesites', 'site').filter((site) => site.attributes.uuid);
   const sitesById = new Map(sites.map((site) => [getAttribute(site, 'uuid'), site]));
-  return mapInSlices(entries, ({ dive, trip }) => readDive(dive, trip, sitesById), onProgress);
+  const tripNames = buildTripNames([...new Set(entries.flatMap(({ trip }) => trip ?? []))]);
+  return mapInSlices(
+    entries,
+    ({ dive, trip }) => readDive(dive, tripNames.get(trip), sitesById),
+    onProgress,
+  );
 }

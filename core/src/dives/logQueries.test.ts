@@ -66,6 +66,18 @@ test.each([
   expect(listIndexes(matches)).toEqual(expectedIndexes);
 });
 
+test.each([
+  ['jun', [0]],
+  ['ju', [0, 1]],
+])('the buddy filter %s finds the dives %j of Jun and Junko', (buddy, expectedIndexes) => {
+  const buddyDives = ['Jun', 'Junko'].map((buddyName, index) => ({
+    index,
+    fields: { ...dives[2].fields, buddyName },
+  }));
+  const matches = filterDives(buddyDives, { ...EMPTY_DIVE_FILTER, buddy }, SITE_TEXTS);
+  expect(listIndexes(matches)).toEqual(expectedIndexes);
+});
+
 describe('statistics', () => {
   const statistics = computeStatistics(dives, 'metric');
 

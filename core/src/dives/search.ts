@@ -28,13 +28,14 @@ export const EMPTY_DIVE_FILTER: DiveFilter = {
 
 interface SearchTexts {
   place: string;
-  buddies: string;
-  tags: string;
+  buddies: string[];
+  tags: string[];
   all: string;
 }
 
 // Stored text cannot contain NUL, and normalization keeps it.
 const SECTION_SEPARATOR = '\0';
+const ITEM_SEPARATOR = '\x1f';
 
 // An edit replaces the fields object, which invalidates its entry.
 const searchTextCache = new WeakMap<DiveFields, SearchTexts>();
@@ -45,14 +46,14 @@ function buildSearchTexts(fields: DiveFields): SearchTexts {
     placeName,
     listBuddies(fields)
       .map((buddy) => buddy.name)
-      .join(' '),
-    fields.tags.join(' '),
+      .join(ITEM_SEPARATOR),
+    fields.tags.join(ITEM_SEPARATOR),
     [tripName, resortName, suit, ...equipment, notes].join(' '),
   ];
   // One call per dive, because normalization is the slow step on Hermes.
   const all = normalizeSearchText(sections.join(SECTION_SEPARATOR));
   const [place = '', buddies = '', tags = ''] = all.split(SECTION_SEPARATOR, 3);
-  return { place, buddies, tags, all };
+  return { place, buddies: buddies.split(ITEM_SEPARATOR), tags: tags.split(ITEM_SEPARATOR), all };
 }
 
 function getSearchTexts(fields: DiveFields): SearchTexts {
@@ -68,6 +69,19 @@ export function cacheSearchTexts(dives: readonly { fields: DiveFields }[]): void
 
 function isInRange<Value>(value: Value, min: Value | null, max: Value | null): boolean {
   return value >= (min ?? value) && value <= (max ?? value);
+}
+
+/** A `query` that is a whole name in `dives` matches only that name, so "Jun" leaves out "Junko". */
+function createNameMatcher(
+  dives: readonly { fields: DiveFields }[],
+  listName: 'buddies' | 'tags',
+  query: string,
+): (texts: SearchTexts) => boolean {
+  const name = normalizeSearchText(query);
+  if (name === '') return () => true;
+  const hasWholeName = (texts: SearchTexts): boolean => texts[listName].includes(name);
+  if (dives.some(({ fields }) => hasWholeName(getSearchTexts(fields)))) return hasWholeName;
+  return (texts) => texts[listName].some((item) => item.includes(name));
 }
 
 export function countActiveCriteria(filter: DiveFilter): number {
@@ -86,8 +100,8 @@ export function filterDives<Dive extends { fields: DiveFields }>(
 ): readonly Dive[] {
   const words = normalizeSearchText(filter.text).split(' ');
   const place = normalizeSearchText(filter.place);
-  const buddy = normalizeSearchText(filter.buddy);
-  const tag = normalizeSearchText(filter.tag);
+  const matchesBuddy = createNameMatcher(dives, 'buddies', filter.buddy);
+  const matchesTag = createNameMatcher(dives, 'tags', filter.tag);
   const searchesText = hasTextCriteria(filter);
   return dives.filter(({ fields }) => {
     if (!isInRange(fields.date, filter.fromDate, filter.toDate)) return false;
@@ -97,8 +111,8 @@ export function filterDives<Dive extends { fields: DiveFields }>(
     const siteText = siteTexts.get(fields.siteId) ?? '';
     return (
       (texts.place.includes(place) || siteText.includes(place)) &&
-      texts.buddies.includes(buddy) &&
-      texts.tags.includes(tag) &&
+      matchesBuddy(texts) &&
+      matchesTag(texts) &&
       words.every((word) => texts.all.includes(word) || siteText.includes(word))
     );
   });

@@ -8,6 +8,7 @@ import {
   downsamplePoints,
   findPointAt,
   listProfilePoints,
+  listTemperaturePoints,
 } from './profileAnalysis';
 import { getSurfaceIntervalMin } from './timing';
 
@@ -89,6 +90,14 @@ describe('profiles', () => {
       18,
       18,
     ]);
+  });
+
+  test('the temperature curve holds each reading until the next', () => {
+    const points = listTemperaturePoints({
+      timeSec: [0, 10, 20, 30, 40],
+      tempC: [null, 0, null, 2, null],
+    });
+    expect(points.map(({ value }) => value)).toEqual([0, 0, 2, 2]);
   });
 
   test('the average depth is weighted by time and ignores the surface', () => {

@@ -17,6 +17,13 @@ export function listProfilePoints(
   return points.sort((left, right) => left.timeSec - right.timeSec);
 }
 
+/** Returns a point for each sample from the first reading on. Files omit an unchanged temperature. */
+export function listTemperaturePoints(profile: DiveProfile): ProfilePoint[] {
+  let latestC: number | null = null;
+  const tempC = profile.tempC?.map((value) => (latestC = value ?? latestC)) ?? null;
+  return listProfilePoints({ ...profile, tempC }, 'tempC');
+}
+
 /** Keeps both ends and the minimum and maximum of each bucket, so that no peak is lost. */
 export function downsamplePoints(points: ProfilePoint[], bucketCount: number): ProfilePoint[] {
   const bucketSize = Math.ceil(points.length / bucketCount);

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../hooks/useTheme';
 import type { TaskStatus } from './useSlicedTask';
 
 const BAR_HEIGHT = 8;
@@ -16,6 +17,7 @@ export function TaskProgress({
   onCancel,
 }: TaskStatus & { onCancel(): void }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <ScrollContent>
       <EmptyState icon="file-sync-outline" title={label}>
@@ -24,7 +26,11 @@ export function TaskProgress({
             aria-label={label}
             indeterminate={fraction === null}
             progress={fraction ?? 0}
-            style={{ height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 }}
+            style={{
+              height: BAR_HEIGHT,
+              borderRadius: BAR_HEIGHT / 2,
+              backgroundColor: colors.border,
+            }}
           />
         </View>
         <View className="min-h-20 items-center gap-2">

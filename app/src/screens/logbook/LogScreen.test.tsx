@@ -2,9 +2,13 @@ import { buildUser } from '@sumbi/test/phone/renderApp';
 import { buildLocalDive, renderLogbook } from '@sumbi/test/phone/renderLogbook';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
+import { Dimensions } from 'react-native';
+import { Text as SvgText } from 'react-native-svg';
 import ConflictScreen from './ConflictScreen';
+import DeletedDivesScreen from './DeletedDivesScreen';
 import DiveScreen from './DiveScreen';
 import LogScreen from './LogScreen';
+import StatisticsScreen from './StatisticsScreen';
 import TripsScreen from './TripsScreen';
 
 jest.mock('expo-router', () => ({
@@ -101,6 +105,14 @@ test('a deletion is undone from its toast', async () => {
   await waitFor(() => expect(listDives(logbook)).toHaveLength(1));
 });
 
+test('dives that were deleted together are listed newest first', async () => {
+  const deletedAt = new Date().toISOString();
+  const dives = DIVES.map((dive, index) => ({ ...dive, id: `dive-${index}`, deletedAt }));
+  await renderLogbook(<DeletedDivesScreen />, { dives });
+  const [firstTitle] = await screen.findAllByText(/Munseom|Osezaki/);
+  expect(firstTitle).toHaveTextContent('Osezaki');
+});
+
 test("an edit can be kept against another device's deletion", async () => {
   const [dive] = DIVES;
   const logbook = await renderWithDive(<ConflictScreen />, {
@@ -125,4 +137,26 @@ test('a new trip takes the dives between its dates', async () => {
   await waitFor(() =>
     expect(listDives(logbook).map((dive) => dive.fields.tripName)).toEqual([null, 'Izu']),
   );
+});
+
+describe('with text at 200%', () => {
+  function setFontScale(fontScale) {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  }
+
+  beforeAll(() => setFontScale(2));
+  afterAll(() => setFontScale(1));
+
+  test('chart labels are twice their size', async () => {
+    await renderLogbook(<LogScreen />, { dives: DIVES });
+    await fireEventAsync(await screen.findByRole('img', { name: /^Depth chart/ }), 'layout', {
+      nativeEvent: { layout: { width: 320 } },
+    });
+    expect(screen.UNSAFE_getAllByType(SvgText)[0].props.fontSize).toBe(22);
+  });
+
+  test('statistics name each month in a row of its own', async () => {
+    await renderLogbook(<StatisticsScreen />, { dives: DIVES });
+    expect(await screen.findByText('Sep')).toBeOnTheScreen();
+  });
 });

@@ -25,7 +25,7 @@ export function DiveHeader({ dive, diveNo }: DiveHeaderProps): ReactElement {
   return (
     <SeaCard>
       <View>
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="mb-1 flex-row items-center justify-between gap-2">
           <Text variant="label" color="onMedia">
             {diveNo !== null && t('detail.diveNumber', { number: diveNo })}
           </Text>

@@ -14,8 +14,8 @@ import { useSliderProps } from '../../../hooks/useSliderProps';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatPlaybackTime } from '../../../lib/playbackTime';
 import { usePreference } from '../../../stores/preferenceStore';
-import { ChartCanvas } from '../charts/ChartCanvas';
-import { buildProfileLayout, getPlotWidth, getTimeX, PLOT_LEFT, PLOT_TOP } from './profileLayout';
+import { ChartCanvas, useLabelScale } from '../charts/ChartCanvas';
+import { buildProfileLayout, getPlotWidth, getTimeX } from './profileLayout';
 import { ProfilePlot } from './ProfilePlot';
 
 /** How far a screen reader's action or a key moves the cursor. */
@@ -47,19 +47,19 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
   const { colors } = useTheme();
   const { formatMeasurement } = useFormatters();
   const units = usePreference('units');
-  const layout = useMemo(() => buildProfileLayout(profile, units), [profile, units]);
+  const labelScale = useLabelScale();
+  const layout = useMemo(
+    () => buildProfileLayout(profile, units, labelScale),
+    [profile, units, labelScale],
+  );
   const [cursorSec, setCursorSec] = useState(layout.deepestPoint.timeSec);
   const [chartWidth, measureChartWidth] = useMeasuredWidth();
   const sliderRef = useRef<View>(null);
   // The cursor snaps to a sample, so that it never shows a depth that was not recorded.
   const sampleSec = findPointAt(layout.depthLane.points, cursorSec)?.timeSec ?? cursorSec;
   const readings = layout.lanes.map((lane) => {
-    const value = findPointAt(lane.points, sampleSec)?.value;
-    return {
-      lane,
-      value,
-      text: value === undefined ? '–' : formatMeasurement(value, lane.quantity),
-    };
+    const point = findPointAt(lane.points, sampleSec);
+    return { lane, point, text: point ? formatMeasurement(point.value, lane.quantity) : '–' };
   });
 
   function moveCursor(timeSec: number): void {
@@ -67,31 +67,32 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
   }
 
   function followPointer({ x }: { x: number }): void {
-    moveCursor(((x - PLOT_LEFT) / getPlotWidth(chartWidth)) * layout.durationSec);
+    moveCursor(((x - layout.plotLeft) / getPlotWidth(layout, chartWidth)) * layout.durationSec);
   }
 
   const sliderProps = useSliderProps(sliderRef, (direction) =>
     moveCursor(cursorSec + direction * STEP_SEC),
   );
 
-  function renderCursor(x: number): ReactElement {
+  function renderCursor(width: number): ReactElement {
+    const x = getTimeX(sampleSec, layout, width);
     return (
       <>
         <Line
           x1={x}
           x2={x}
-          y1={PLOT_TOP}
+          y1={layout.plotTop}
           y2={layout.plotBottom}
           stroke={colors.inputBorder}
           strokeDasharray="3 3"
         />
         {readings.map(
-          ({ lane, value }) =>
-            value !== undefined && (
+          ({ lane, point }) =>
+            point && (
               <Circle
                 key={lane.name}
-                cx={x}
-                cy={lane.getY(value)}
+                cx={getTimeX(point.timeSec, layout, width)}
+                cy={lane.getY(point.value)}
                 r={5}
                 fill={colors[lane.color]}
                 stroke={colors.card}
@@ -138,14 +139,13 @@ export function ProfileChart({ profile }: { profile: DiveProfile }): ReactElemen
           aria-valuetext={[formatPlaybackTime(sampleSec), ...readings.map(({ text }) => text)].join(
             ', ',
           )}
-
           onLayout={measureChartWidth}
         >
           <ChartCanvas label={t('profile.title')} height={layout.height}>
             {(width) => (
               <>
                 <ProfilePlot layout={layout} width={width} />
-                {renderCursor(getTimeX(sampleSec, layout, width))}
+                {renderCursor(width)}
               </>
             )}
           </ChartCanvas>

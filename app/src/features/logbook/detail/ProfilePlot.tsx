@@ -8,13 +8,7 @@ import { usePreference } from '../../../stores/preferenceStore';
 import { listAxisTicks } from '../charts/axisTicks';
 import { ChartLabel } from '../charts/ChartCanvas';
 import { useDiveTexts } from '../useDiveTexts';
-import {
-  getTimeX,
-  PLOT_LEFT,
-  PLOT_RIGHT_MARGIN,
-  type ProfileLane,
-  type ProfileLayout,
-} from './profileLayout';
+import { getTimeX, type ProfileLane, type ProfileLayout } from './profileLayout';
 
 interface ProfilePlotProps {
   layout: ProfileLayout;
@@ -31,7 +25,7 @@ export const ProfilePlot = memo(function ProfilePlot({
   const { formatMinutes } = useDiveTexts();
   const units = usePreference('units');
   const gradientId = useId();
-  const { depthLane, lanes, durationSec, plotBottom } = layout;
+  const { depthLane, lanes, durationSec, labelScale, plotLeft, plotBottom } = layout;
   const formatPoints = (lane: ProfileLane, points = lane.drawnPoints): string =>
     points
       .map((point) => `${getTimeX(point.timeSec, layout, width)},${lane.getY(point.value)}`)
@@ -41,7 +35,7 @@ export const ProfilePlot = memo(function ProfilePlot({
     ...depthLane.drawnPoints,
     { timeSec: durationSec, value: 0 },
   ];
-  const minuteTicks = listAxisTicks(durationSec / 60, 7).filter(
+  const minuteTicks = listAxisTicks(durationSec / 60, 7 / labelScale).filter(
     (minute) => minute * 60 <= durationSec,
   );
 
@@ -53,23 +47,24 @@ export const ProfilePlot = memo(function ProfilePlot({
           return (
             <Fragment key={tick}>
               <Line
-                x1={PLOT_LEFT}
-                x2={width - PLOT_RIGHT_MARGIN}
+                x1={plotLeft}
+                x2={getTimeX(durationSec, layout, width)}
                 y1={y}
                 y2={y}
                 stroke={colors.border}
               />
-              <ChartLabel x={PLOT_LEFT - 5} y={y + 4} textAnchor="end" fill={colors[lane.color]}>
+              <ChartLabel
+                x={plotLeft - 5}
+                y={y + 4 * labelScale}
+                textAnchor="end"
+                fill={colors[lane.color]}
+              >
                 {formatMeasurementValue(tick, lane.quantity)}
               </ChartLabel>
             </Fragment>
           );
         })}
-        <ChartLabel
-          x={PLOT_LEFT + 2}
-          y={lane.getY(lane.ticks.at(-1)!) - 4}
-          fill={colors[lane.color]}
-        >
+        <ChartLabel x={plotLeft + 2} y={lane.getY(lane.unitTick) - 5} fill={colors[lane.color]}>
           {getUnitSymbol(lane.quantity, units)}
         </ChartLabel>
         <Polyline
@@ -98,7 +93,7 @@ export const ProfilePlot = memo(function ProfilePlot({
         <ChartLabel
           key={minute}
           x={getTimeX(minute * 60, layout, width)}
-          y={plotBottom + 19}
+          y={plotBottom + 19 * labelScale}
           textAnchor="middle"
         >
           {minute === 0 ? formatMinutes(0) : minute}

@@ -3,6 +3,7 @@ import {
   downsamplePoints,
   findMaximumPoint,
   listProfilePoints,
+  listTemperaturePoints,
   type ProfilePoint,
 } from '@sumbi/core/dives/profileAnalysis';
 import {
@@ -16,12 +17,13 @@ import { listAxisTicks } from '../charts/axisTicks';
 
 const BUCKET_COUNT = 200;
 const DEPTH_LANE_HEIGHT = 168;
+// These hold labels, so they are multiplied by `labelScale`.
 const SIDE_LANE_HEIGHT = 36;
 const LANE_GAP = 26;
 const TIME_AXIS_HEIGHT = 24;
-export const PLOT_TOP = 8;
-export const PLOT_LEFT = 34;
-export const PLOT_RIGHT_MARGIN = 8;
+const PLOT_TOP = 8;
+const PLOT_LEFT = 38;
+const PLOT_RIGHT_MARGIN = 8;
 
 const SIDE_SERIES = [
   { name: 'tempC', quantity: 'temperature', color: 'resort' },
@@ -37,6 +39,8 @@ export interface ProfileLane {
   drawnPoints: ProfilePoint[];
   /** The metric values of the grid lines. */
   ticks: number[];
+  /** The grid line that the unit is written above, clear of the curve. */
+  unitTick: number;
   getY(value: number): number;
 }
 
@@ -46,11 +50,19 @@ export interface ProfileLayout {
   lanes: ProfileLane[];
   deepestPoint: ProfilePoint;
   durationSec: number;
+  labelScale: number;
+  plotTop: number;
+  plotLeft: number;
   plotBottom: number;
   height: number;
 }
 
-function buildDepthLane(points: ProfilePoint[], maxDepthM: number, units: UnitSystem): ProfileLane {
+function buildDepthLane(
+  points: ProfilePoint[],
+  maxDepthM: number,
+  units: UnitSystem,
+  top: number,
+): ProfileLane {
   const ticks = listAxisTicks(convertFromMetric(maxDepthM, 'length', units), 6).map((tick) =>
     convertToMetric(tick, 'length', units),
   );
@@ -61,7 +73,8 @@ function buildDepthLane(points: ProfilePoint[], maxDepthM: number, units: UnitSy
     points,
     drawnPoints: downsamplePoints(points, BUCKET_COUNT),
     ticks,
-    getY: (depthM) => PLOT_TOP + (Math.max(0, depthM) / ticks.at(-1)!) * DEPTH_LANE_HEIGHT,
+    unitTick: ticks.at(-1)!,
+    getY: (depthM) => top + (Math.max(0, depthM) / ticks.at(-1)!) * DEPTH_LANE_HEIGHT,
   };
 }
 
@@ -69,6 +82,7 @@ function buildSideLane(
   series: (typeof SIDE_SERIES)[number],
   points: ProfilePoint[],
   top: number,
+  height: number,
 ): ProfileLane {
   const drawnPoints = downsamplePoints(points, BUCKET_COUNT);
   const values = drawnPoints.map((point) => point.value);
@@ -79,21 +93,33 @@ function buildSideLane(
     points,
     drawnPoints,
     ticks: [...new Set([max, min])],
-    getY: (value) => top + SIDE_LANE_HEIGHT * (max === min ? 0.5 : (max - value) / (max - min)),
+    unitTick: max,
+    getY: (value) => top + height * (max === min ? 0.5 : (max - value) / (max - min)),
   };
 }
 
-export function buildProfileLayout(profile: DiveProfile, units: UnitSystem): ProfileLayout {
+export function buildProfileLayout(
+  profile: DiveProfile,
+  units: UnitSystem,
+  labelScale: number,
+): ProfileLayout {
   const depthPoints = listProfilePoints(profile, 'depthM');
   const deepestPoint = findMaximumPoint(depthPoints);
-  const depthLane = buildDepthLane(depthPoints, deepestPoint.value, units);
+  const plotTop = PLOT_TOP * labelScale;
+  const depthLane = buildDepthLane(depthPoints, deepestPoint.value, units, plotTop);
   const lanes = [depthLane];
-  let plotBottom = PLOT_TOP + DEPTH_LANE_HEIGHT;
+  let plotBottom = plotTop + DEPTH_LANE_HEIGHT;
+  const pointsByName = {
+    tempC: listTemperaturePoints(profile),
+    pressureBar: listProfilePoints(profile, 'pressureBar'),
+  };
   for (const series of SIDE_SERIES) {
-    const points = listProfilePoints(profile, series.name);
+    const points = pointsByName[series.name];
     if (points.length === 0) continue;
-    lanes.push(buildSideLane(series, points, plotBottom + LANE_GAP));
-    plotBottom += LANE_GAP + SIDE_LANE_HEIGHT;
+    const laneTop = plotBottom + LANE_GAP * labelScale;
+    const laneHeight = SIDE_LANE_HEIGHT * labelScale;
+    lanes.push(buildSideLane(series, points, laneTop, laneHeight));
+    plotBottom = laneTop + laneHeight;
   }
   const durationSec = Math.max(1, depthPoints.at(-1)!.timeSec);
   return {
@@ -101,15 +127,19 @@ export function buildProfileLayout(profile: DiveProfile, units: UnitSystem): Pro
     lanes,
     deepestPoint,
     durationSec,
+    labelScale,
+    plotTop,
+    plotLeft: PLOT_LEFT * labelScale,
     plotBottom,
-    height: plotBottom + TIME_AXIS_HEIGHT,
+    height: plotBottom + TIME_AXIS_HEIGHT * labelScale,
   };
 }
 
-export function getPlotWidth(chartWidth: number): number {
-  return chartWidth - PLOT_LEFT - PLOT_RIGHT_MARGIN;
+export function getPlotWidth(layout: ProfileLayout, chartWidth: number): number {
+  return chartWidth - layout.plotLeft - PLOT_RIGHT_MARGIN * layout.labelScale;
 }
 
 export function getTimeX(timeSec: number, layout: ProfileLayout, chartWidth: number): number {
-  return PLOT_LEFT + (Math.max(0, timeSec) / layout.durationSec) * getPlotWidth(chartWidth);
+  const fraction = Math.max(0, timeSec) / layout.durationSec;
+  return layout.plotLeft + fraction * getPlotWidth(layout, chartWidth);
 }

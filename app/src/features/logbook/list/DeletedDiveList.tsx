@@ -1,4 +1,5 @@
 import type { LocalDive } from '@sumbi/core/dives/localDive';
+import { sortDives } from '@sumbi/core/dives/order';
 import { DELETED_DIVE_RETENTION_DAYS } from '@sumbi/core/dives/sync';
 import { DAY_MS } from '@sumbi/core/time/calendar';
 import type { ReactElement } from 'react';
@@ -18,6 +19,10 @@ import { useLogbookState } from '../useLogbook';
 
 type DeletedDive = LocalDive & { deletedAt: string };
 
+function isDeleted(dive: LocalDive): dive is DeletedDive {
+  return dive.deletedAt !== null;
+}
+
 function getExpiryTimestamp({ deletedAt }: DeletedDive): string {
   return new Date(Date.parse(deletedAt) + DELETED_DIVE_RETENTION_DAYS * DAY_MS).toISOString();
 }
@@ -26,8 +31,10 @@ export function DeletedDiveList({ logbook }: { logbook: Logbook }): ReactElement
   const { t } = useTranslation('logbook');
   const { formatDate } = useFormatters();
   const { formatTitle, formatStart } = useDiveTexts();
-  const deletedDives = [...useLogbookState().divesById.values()]
-    .filter((dive): dive is DeletedDive => dive.deletedAt !== null)
+  const allDives = [...useLogbookState().divesById.values()];
+  // An undone import deletes its dives at one instant, and they keep the order of the log.
+  const deletedDives = sortDives(allDives.filter(isDeleted))
+    .reverse()
     .sort((left, right) => Date.parse(right.deletedAt) - Date.parse(left.deletedAt));
   if (deletedDives.length === 0) {
     return (

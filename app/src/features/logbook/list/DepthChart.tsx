@@ -8,12 +8,12 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../hooks/useTheme';
 import { usePreference } from '../../../stores/preferenceStore';
 import { listAxisTicks } from '../charts/axisTicks';
-import { ChartCanvas, ChartLabel } from '../charts/ChartCanvas';
+import { ChartCanvas, ChartLabel, useLabelScale } from '../charts/ChartCanvas';
 
 const MAX_BAR_COUNT = 30;
-const HEIGHT = 104;
 const SURFACE_Y = 8;
-const PLOT_HEIGHT = HEIGHT - SURFACE_Y - 8;
+const PLOT_HEIGHT = 88;
+const BOTTOM_MARGIN = 8;
 const AXIS_WIDTH = 40;
 const MAX_SLOT_WIDTH = 22;
 const BAR_WIDTH_FRACTION = 0.6;
@@ -32,10 +32,13 @@ export function DepthChart({ dives }: { dives: readonly LocalDive[] }): ReactEle
   const color = useTheme().colors.onMedia;
   const units = usePreference('units');
   const gradientId = useId();
+  const labelScale = useLabelScale();
+  const plotHeight = PLOT_HEIGHT * labelScale;
+  const axisWidth = AXIS_WIDTH * labelScale;
   const recentDives = dives.slice(-MAX_BAR_COUNT);
   const { deepestM } = computeTotals(recentDives);
   const ticks = listAxisTicks(convertFromMetric(deepestM, 'length', units), 4);
-  const getLength = (depth: number): number => (depth / ticks.at(-1)!) * PLOT_HEIGHT;
+  const getLength = (depth: number): number => (depth / ticks.at(-1)!) * plotHeight;
   const label = t('summary.chartLabel', {
     count: recentDives.length,
     depth: formatMeasurement(deepestM, 'length'),
@@ -58,7 +61,7 @@ export function DepthChart({ dives }: { dives: readonly LocalDive[] }): ReactEle
   }
 
   return (
-    <ChartCanvas label={label} height={HEIGHT}>
+    <ChartCanvas label={label} height={SURFACE_Y + plotHeight + BOTTOM_MARGIN * labelScale}>
       {(width) => (
         <>
           <Defs>
@@ -80,19 +83,19 @@ export function DepthChart({ dives }: { dives: readonly LocalDive[] }): ReactEle
               <Fragment key={tick}>
                 <Line
                   x1={0}
-                  x2={width - AXIS_WIDTH}
+                  x2={width - axisWidth}
                   y1={y}
                   y2={y}
                   stroke={color}
                   strokeOpacity={0.16}
                 />
-                <ChartLabel x={width} y={y + 4} textAnchor="end" fill={color}>
+                <ChartLabel x={width} y={y + 4 * labelScale} textAnchor="end" fill={color}>
                   {`${tick} ${getUnitSymbol('length', units)}`}
                 </ChartLabel>
               </Fragment>
             );
           })}
-          {renderBars(width - AXIS_WIDTH)}
+          {renderBars(width - axisWidth)}
         </>
       )}
     </ChartCanvas>

@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../config/tokens';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { useTheme } from '../../../hooks/useTheme';
 
 export interface BarRow {
@@ -30,7 +31,10 @@ export function BarRowsCard({
   const { t } = useTranslation('logbook');
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   if (rows.length === 0) return null;
+  const nameClass = isTextLarge ? 'w-full' : 'w-[44%]';
+  const figureClass = isTextLarge ? 'w-[44%] max-w-48' : 'w-[29%] max-w-28';
   const maxCount = Math.max(...rows.map((row) => row.count));
   return (
     <Card title={title}>
@@ -41,13 +45,13 @@ export function BarRowsCard({
             accessible
             role="group"
             aria-label={`${label}: ${t('diveCount', { count })}`}
-            className="flex-row items-center gap-2"
+            className="flex-row flex-wrap items-center gap-x-2"
           >
             <Text
               variant="caption"
               color="body"
               numberOfLines={2}
-              className={hasLongLabels ? 'w-[44%]' : 'w-[29%] max-w-28'}
+              className={hasLongLabels ? nameClass : figureClass}
             >
               {label}
             </Text>

@@ -61,7 +61,7 @@ export const HEADER_NAMES: Record<ColumnField, string[]> = {
     '平均水深 平均深度 水深平均 深度平均 mittleretiefe durchschnittstiefe',
   ],
   waterTemp: [
-    'minwatertemp minwatertemperature mintemp mintemperature lowtemp templow lowesttemperature',
+    'minwatertemp minwatertemperature mintemp tempmin mintemperature lowtemp templow lowesttemperature',
     'bottomtemp bottomtemperature depthtemperature depthtemp watertempmaxdepth',
     '최저수온 바닥수온 最低水温 水底水温 水底温度',
     'watertemp watertemperature 수온 물온도 온도수온 温度水温 水温 水溫 wassertemperatur wassertemp',

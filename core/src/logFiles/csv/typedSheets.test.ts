@@ -88,6 +88,7 @@ test('reads a year that is shortened with an apostrophe', async () => {
 });
 
 test.each([
+  'datetime;maxdepth_m;divetime_min;temp_min_c',
   'Date;Prof. max (m);Durée;Temp. eau',
   'Fecha;Profundidad máx.;Tiempo de fondo;Temperatura del agua',
   'Data;Profondità max;Durata;Temperatura acqua',

@@ -120,6 +120,13 @@ export default [
     },
   },
   {
+    name: 'dive-profile',
+    viewer: 'diver',
+    path: getLatestDivePath,
+    prepare: (page, t) =>
+      scrollToTop(page.getByRole('heading', { name: t('logbook:profile.title') })),
+  },
+  {
     name: 'dive-facts',
     viewer: 'diver',
     path: getLatestDivePath,

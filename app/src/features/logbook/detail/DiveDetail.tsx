@@ -6,6 +6,7 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { LoadingState } from '../../../components/states/LoadingState';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { usePreference } from '../../../stores/preferenceStore';
 import { DiveObservations } from '../../marineLife/DiveObservations';
 import { DiveGate } from '../DiveGate';
@@ -36,6 +37,8 @@ function DiveContent({
   const earlierDiveCount = usePreference('earlierDiveCount');
   const { data: profile = null, error, isPending, refetch } = useDiveProfile(active, dive);
   const logIndex = orderedDives.findIndex(({ id }) => id === dive.id);
+  const isTextLarge = useIsTextLarge();
+  const profileHint = <Text variant="caption">{t('profile.hint')}</Text>;
   return (
     <ScrollContent
       footer={<DiveActions logbook={active.logbook} dive={dive} onDeleted={onDeleted} />}
@@ -43,13 +46,11 @@ function DiveContent({
       <DiveNotices dive={dive} />
       <DiveHeader dive={dive} diveNo={dive.deletedAt ? null : earlierDiveCount + logIndex + 1} />
       {dive.sampleCount > 0 && (
-        <Card
-          title={t('profile.title')}
-          titleAccessory={<Text variant="caption">{t('profile.hint')}</Text>}
-        >
+        <Card title={t('profile.title')} titleAccessory={!isTextLarge && profileHint}>
           {isPending && <LoadingState />}
           {error && <ErrorState error={error} onRetry={refetch} />}
           {profile && <ProfileChart profile={profile} />}
+          {isTextLarge && profileHint}
         </Card>
       )}
       <DivePhotosCard userId={active.userId} diveId={dive.id} />

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,7 +35,7 @@ export function BarRowsCard({
   const isTextLarge = useIsTextLarge();
   if (rows.length === 0) return null;
   const nameClass = isTextLarge ? 'w-full' : 'w-[44%]';
-  const figureClass = isTextLarge ? 'w-[44%] max-w-48' : 'w-[29%] max-w-28';
+  const figureClass = isTextLarge ? 'w-[38%] max-w-48' : 'w-[29%] max-w-28';
   const maxCount = Math.max(...rows.map((row) => row.count));
   return (
     <Card title={title}>
@@ -61,7 +62,10 @@ export function BarRowsCard({
                 style={{ width: `${(100 * count) / maxCount}%`, backgroundColor: colors[color] }}
               />
             </View>
-            <Text variant="label" className="min-w-9 text-right">
+            <Text
+              variant="label"
+              className={clsx('text-right', isTextLarge ? 'min-w-14' : 'min-w-9')}
+            >
               {formatNumber(count)}
             </Text>
           </View>

@@ -161,6 +161,22 @@ test('an undo takes back the values and the profile that a merge filled in', asy
   expect((await active.logbook.storage.readProfiles([id])).size).toBe(0);
 });
 
+test('an undo restores a tank that a merge completed', async () => {
+  await importFile('korean-excel.csv');
+  const tanks = [{ sizeL: 11, o2Percent: null, hePercent: null, startBar: null, endBar: null }];
+  await act(() =>
+    active.logbook.updateFields([listDives()[0].id], (fields) => ({
+      ...fields,
+      maxDepthM: 31.7,
+      tanks,
+    })),
+  );
+  await importFile('jeju.ssrf');
+  expect(listDives()[0].fields.tanks).toMatchObject([{ sizeL: 11, o2Percent: 32, startBar: 210 }]);
+  await undoImport();
+  expect(listDives()[0].fields.tanks).toEqual(tanks);
+});
+
 test('a failed save changes nothing and can be repeated', async () => {
   jest.spyOn(active.logbook.storage, 'updateDives').mockRejectedValueOnce(new Error('disk full'));
   await chooseFile('jeju.ssrf');

@@ -16,6 +16,8 @@ const FIELDS = diveFieldsSchema.parse({
   bottomMin: 45,
   maxDepthM: 18,
 });
+const TYPED_TANK = { sizeL: 12, o2Percent: 32, hePercent: null, startBar: null, endBar: null };
+const RECORDED_TANK = { sizeL: null, o2Percent: 21, hePercent: 0, startBar: 200, endBar: 60 };
 const PROFILE = { timeSec: [0, 60], depthM: [0, 18], tempC: null, pressureBar: null };
 
 function checkDives(dives, sourceId = 'file') {
@@ -105,9 +107,27 @@ describe('merging', () => {
         id: 'logged-0',
         fields: { ...FIELDS, notes: 'Mine', waterTempC: 20 },
         fillValues: { waterTempC: 20 },
+        previousTanks: [],
         profile: PROFILE,
       },
     ]);
+  });
+
+  test('adds pressures to a single tank and keeps its gas', async () => {
+    const file = buildFile({ tanks: [RECORDED_TANK], profile: PROFILE });
+    const { merges } = await planImport(file, buildLog({ tanks: [TYPED_TANK] }));
+    expect(merges[0].fields.tanks).toEqual([{ ...TYPED_TANK, startBar: 200, endBar: 60 }]);
+  });
+
+  test('leaves several tanks unchanged', async () => {
+    const file = buildFile({ tanks: [RECORDED_TANK], profile: PROFILE });
+    const { merges } = await planImport(file, buildLog({ tanks: [TYPED_TANK, TYPED_TANK] }));
+    expect(merges[0].fields.tanks).toEqual([TYPED_TANK, TYPED_TANK]);
+  });
+
+  test('is reverted to no tanks if the receipt has no previousTanks', () => {
+    const tanks = [RECORDED_TANK];
+    expect(removeFillValues({ ...FIELDS, tanks }, { tanks })).toEqual(FIELDS);
   });
 
   test('is reverted except where the diver has edited since', () => {

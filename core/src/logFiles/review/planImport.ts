@@ -1,4 +1,4 @@
-import type { DiveFields } from '../../dives/dive';
+import type { DiveFields, Tank } from '../../dives/dive';
 import type { LocalDive } from '../../dives/localDive';
 import type { DiveProfile } from '../../dives/profile';
 import { DAY_MS } from '../../time/calendar';
@@ -33,6 +33,7 @@ export interface DiveMerge {
   id: string;
   fields: DiveFields;
   fillValues: Partial<DiveFields>;
+  previousTanks: Tank[];
   /** Set only if the logged dive had none. */
   profile: DiveProfile | null;
 }
@@ -177,8 +178,10 @@ export async function planImport(
     additions: targets
       .filter(({ sourceId }) => sourceId !== null)
       .map(({ key, fields, profile, diveNo }) => ({ key, fields, profile, diveNo })),
-    merges: targets.flatMap(({ key, sourceId, fields, fillValues, profile }) =>
-      sourceId === null && fillValues ? { id: key, fields, fillValues, profile } : [],
+    merges: targets.flatMap(({ key, sourceId, fields, originalFields, fillValues, profile }) =>
+      sourceId === null && fillValues
+        ? { id: key, fields, fillValues, previousTanks: originalFields.tanks, profile }
+        : [],
     ),
   };
 }

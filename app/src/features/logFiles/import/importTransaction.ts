@@ -1,4 +1,4 @@
-import type { DiveFields } from '@sumbi/core/dives/dive';
+import type { DiveFields, Tank } from '@sumbi/core/dives/dive';
 import { applyLocalEdit, type LocalDive } from '@sumbi/core/dives/localDive';
 import { removeFillValues } from '@sumbi/core/logFiles/review/mergeFields';
 import type { DiveAddition, DiveMerge } from '@sumbi/core/logFiles/review/planImport';
@@ -17,7 +17,12 @@ export interface ImportChanges {
 export interface ImportReceipt {
   importedAt: string;
   addedIds: string[];
-  merges: { id: string; fillValues: Partial<DiveFields>; hasAddedProfile: boolean }[];
+  merges: {
+    id: string;
+    fillValues: Partial<DiveFields>;
+    previousTanks?: Tank[];
+    hasAddedProfile: boolean;
+  }[];
   earlierDiveCount: { before: number; after: number } | null;
 }
 
@@ -41,9 +46,10 @@ export async function saveImport(logbook: Logbook, changes: ImportChanges): Prom
   return {
     importedAt: new Date().toISOString(),
     addedIds: additions.map(({ id }) => id),
-    merges: changes.merges.map(({ id, fillValues, profile }) => ({
+    merges: changes.merges.map(({ id, fillValues, previousTanks, profile }) => ({
       id,
       fillValues,
+      previousTanks,
       hasAddedProfile: profile !== null,
     })),
     earlierDiveCount: after === null ? null : { before, after },
@@ -60,7 +66,9 @@ export async function undoImport(logbook: Logbook, receipt: ImportReceipt): Prom
       const merge = mergesById.get(id);
       const edit = {
         editId: randomUUID(),
-        fields: merge ? removeFillValues(dive.fields, merge.fillValues) : dive.fields,
+        fields: merge
+          ? removeFillValues(dive.fields, merge.fillValues, merge.previousTanks)
+          : dive.fields,
         deletedAt: merge ? dive.deletedAt : (dive.deletedAt ?? now),
         sampleCount: merge?.hasAddedProfile ? 0 : undefined,
       };

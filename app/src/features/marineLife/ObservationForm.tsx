@@ -1,4 +1,3 @@
-import { collectFieldErrors } from '@sumbi/core/contract/fieldErrors';
 import {
   getObservationDate,
   getObservationName,
@@ -6,54 +5,59 @@ import {
 } from '@sumbi/core/marineLife/observation';
 import { getPlaceName } from '@sumbi/core/places/placeName';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { DateTimeField } from '../../components/fields/DateTimeField';
+import { FormTextField } from '../../components/fields/FormTextField';
 import { SelectField } from '../../components/fields/SelectField';
-import { TextField } from '../../components/fields/TextField';
 import { routes } from '../../config/routes';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocale } from '../../hooks/useLocale';
-import { reportInvalidInput } from '../../hooks/useSchemaForm';
+import { reportInvalidInput, useSchemaForm } from '../../hooks/useSchemaForm';
 import { getDeviceDate } from '../../lib/deviceDate';
 import { goBack } from '../../lib/navigation';
 import { playSuccessHaptic } from '../../services/haptics';
 import { DivePickerSheet } from '../logbook/DivePickerSheet';
 import { PhotoField } from '../media/PhotoField';
 import { PhotoFormContent } from '../media/PhotoFormContent';
+import { useFormRecovery } from '../media/useFormRecovery';
 import { PlacePickerSheet } from '../places/PlacePickerSheet';
 import { usePlace } from '../places/placeStore';
-import { getDiveContext, parseDraft, type ObservationDraft } from './observationDraft';
+import { getDiveContext, observationDraftSchema, type ObservationDraft } from './observationDraft';
 import { useSaveObservation } from './observationQueries';
 import { SpeciesPickerSheet } from './SpeciesPickerSheet';
 import { useDiveLabel } from './useDiveLabel';
 
-export function ObservationForm({
-  id,
-  initialDraft,
-}: {
+interface ObservationFormProps {
   id: string;
+  /** Names the form across restarts, which the random `id` of a new observation cannot. */
+  formKey: string;
   initialDraft: ObservationDraft;
-}): ReactElement {
+}
+
+export function ObservationForm({ id, formKey, initialDraft }: ObservationFormProps): ReactElement {
   const { t } = useTranslation(['marineLife', 'common']);
   const locale = useLocale();
   const [isPhotoPending, setIsPhotoPending] = useState(false);
-  const [draft, setDraft] = useState(initialDraft);
-  const [isEdited, setIsEdited] = useState(false);
-  const [showsErrors, setShowsErrors] = useState(false);
   const [openPicker, setOpenPicker] = useState<'dive' | 'site' | 'species' | null>(null);
+  const form = useSchemaForm(observationDraftSchema, initialDraft);
+  const { control } = form;
+  const { errors, isDirty, isSubmitted } = form.formState;
+  const draft = useWatch({ control, compute: (values: ObservationDraft) => values });
+  const photo = draft.photoKey ? { key: draft.photoKey } : null;
   const site = usePlace(draft.siteId);
   const diveLabel = useDiveLabel(draft.diveLogId);
-  const releaseGuard = useDiscardGuard(isEdited || isPhotoPending);
+  const updateStoredInput = useFormRecovery(`observation:${formKey}`, form);
+  const releaseGuard = useDiscardGuard(isDirty || isPhotoPending);
   const save = useSaveObservation(id);
-  const parsed = parseDraft(draft);
-  const errors = showsErrors && parsed.error ? collectFieldErrors(parsed.error) : {};
   const closePicker = (): void => setOpenPicker(null);
 
   function updateDraft(changes: Partial<ObservationDraft>): void {
-    setDraft((current) => ({ ...current, ...changes }));
-    setIsEdited(true);
+    form.setValues(changes, { shouldDirty: true });
+    // `shouldValidate` would skip these fields, because no input registers them.
+    if (isSubmitted) void form.trigger();
   }
 
   function applyChoice(changes: Partial<ObservationDraft>): void {
@@ -61,17 +65,17 @@ export function ObservationForm({
     closePicker();
   }
 
-  function submitForm(): void {
-    setShowsErrors(true);
-    if (!parsed.success) return reportInvalidInput();
-    save.mutate(parsed.data, {
-      onSuccess: () => {
-        playSuccessHaptic();
-        releaseGuard();
-        goBack(routes.marineLife);
-      },
-    });
-  }
+  const submitForm = form.handleSubmit(
+    (input) =>
+      save.mutate(input, {
+        onSuccess: () => {
+          playSuccessHaptic();
+          releaseGuard();
+          goBack(routes.marineLife);
+        },
+      }),
+    reportInvalidInput,
+  );
 
   return (
     <PhotoFormContent isPhotoPending={isPhotoPending} isSaving={save.isPending} onSave={submitForm}>
@@ -79,8 +83,9 @@ export function ObservationForm({
         <PhotoField
           onPendingChange={setIsPhotoPending}
           label={t('form.photo')}
-          value={draft.photo}
-          onChange={(photo) => updateDraft({ photo })}
+          value={photo}
+          onChange={(newPhoto) => updateDraft({ photoKey: newPhoto?.key ?? '' })}
+          onPickerToggle={updateStoredInput}
           error={errors.photoKey && t('form.photoRequired')}
         />
       </Card>
@@ -122,12 +127,12 @@ export function ObservationForm({
             }
             className="flex-[2]"
           />
-          <TextField
+          <FormTextField
+            control={control}
+            name="count"
             label={t('form.count')}
             inputMode="numeric"
-            value={draft.countText}
             error={errors.count && t('form.countRange', { max: MAX_OBSERVATION_COUNT })}
-            onChangeText={(countText) => updateDraft({ countText })}
             className="flex-1"
           />
         </View>
@@ -147,7 +152,7 @@ export function ObservationForm({
       <SpeciesPickerSheet
         visible={openPicker === 'species'}
         region={site?.region ?? null}
-        photo={draft.photo}
+        photo={photo}
         onClose={closePicker}
         onSelect={applyChoice}
       />

@@ -2,7 +2,6 @@ import { marineLifeEndpoints, MAX_SPECIES_PAGE_SIZE } from '@sumbi/core/marineLi
 import type { Observation } from '@sumbi/core/marineLife/observation';
 import { buildSpeciesIndex, rankSpecies } from '@sumbi/core/marineLife/ranking';
 import { getSpeciesName } from '@sumbi/core/marineLife/species';
-import type { MediaRef } from '@sumbi/core/media/mediaRef';
 import type { MarineRegion } from '@sumbi/core/places/regions';
 import { HOUR_MS } from '@sumbi/core/time/calendar';
 import { useQuery } from '@tanstack/react-query';
@@ -13,7 +12,7 @@ import { Badge } from '../../components/Badge';
 import { SearchField } from '../../components/fields/SearchField';
 import { ItemList } from '../../components/layout/ItemList';
 import { ListRow } from '../../components/ListRow';
-import { MediaImage } from '../../components/media/MediaImage';
+import { MediaImage, type ImageRef } from '../../components/media/MediaImage';
 import { Sheet } from '../../components/Sheet';
 import { QueryFallback } from '../../components/states/QueryContent';
 import { Text } from '../../components/Text';
@@ -30,7 +29,7 @@ export type Identification = Pick<Observation, 'species' | 'candidateLabel'>;
 interface CandidateListProps {
   region: MarineRegion | null;
   /** The observation's photo, which the sheet would otherwise cover. */
-  photo: MediaRef | null;
+  photo: ImageRef | null;
   onSelect(identification: Identification): void;
 }
 

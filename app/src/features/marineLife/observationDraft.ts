@@ -1,20 +1,17 @@
 import type { LocalDive } from '@sumbi/core/dives/localDive';
-import {
-  observationInputSchema,
-  type Observation,
-  type ObservationInput,
-} from '@sumbi/core/marineLife/observation';
-import type { MediaRef } from '@sumbi/core/media/mediaRef';
+import { observationInputSchema, type Observation } from '@sumbi/core/marineLife/observation';
 import { parseDecimal } from '@sumbi/core/text/decimal';
 import moment from 'moment';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface ObservationDraft extends Pick<
   Observation,
   'species' | 'candidateLabel' | 'observedAt' | 'diveLogId' | 'siteId' | 'lat' | 'lng'
 > {
-  photo: MediaRef | null;
-  countText: string;
+  /** Empty until a photo is uploaded. */
+  photoKey: string;
+  /** The typed text. */
+  count: string;
 }
 
 /** Returns the draft fields that a linked dive decides. A dive without a location keeps the site. */
@@ -28,10 +25,10 @@ export function getDiveContext({ id, fields }: LocalDive): Partial<ObservationDr
 
 export function createEmptyDraft(dive: LocalDive | undefined): ObservationDraft {
   return {
-    photo: null,
+    photoKey: '',
     species: null,
     candidateLabel: '',
-    countText: '1',
+    count: '1',
     observedAt: moment().format(),
     diveLogId: null,
     siteId: null,
@@ -42,14 +39,13 @@ export function createEmptyDraft(dive: LocalDive | undefined): ObservationDraft 
 }
 
 export function convertToDraft(observation: Observation): ObservationDraft {
-  return { ...observation, countText: String(observation.count) };
+  return { ...observation, count: String(observation.count) };
 }
 
-export function parseDraft(draft: ObservationDraft): z.ZodSafeParseResult<ObservationInput> {
-  return observationInputSchema.safeParse({
+export const observationDraftSchema = z
+  .transform((draft: ObservationDraft): z.input<typeof observationInputSchema> => ({
     ...draft,
-    photoKey: draft.photo?.key,
     speciesId: draft.species?.id,
-    count: parseDecimal(draft.countText),
-  });
-}
+    count: parseDecimal(draft.count) ?? NaN,
+  }))
+  .pipe(observationInputSchema);

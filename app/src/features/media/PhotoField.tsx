@@ -24,13 +24,22 @@ interface PhotoFieldProps extends FieldProps {
   onChange(value: MediaRef | null): void;
   /** Lets the form disable Save while a chosen photo is uploading or has failed. */
   onPendingChange?(isPending: boolean): void;
+  /** Called when the picker opens or closes. */
+  onPickerToggle?(isOpen: boolean): void;
   /** True by default, because a photo is private until the form attaches it. */
   isPrivate?: boolean;
 }
 
 /** A form field for one photo, which is uploaded as soon as it is chosen. */
 export function PhotoField(props: PhotoFieldProps): ReactElement {
-  const { value, onChange, onPendingChange, isPrivate = true, ...fieldProps } = props;
+  const {
+    value,
+    onChange,
+    onPendingChange,
+    onPickerToggle,
+    isPrivate = true,
+    ...fieldProps
+  } = props;
   const { t } = useTranslation(['media', 'common']);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { pending, startUpload, cancelUpload } = usePhotoUpload(onChange);
@@ -38,6 +47,11 @@ export function PhotoField(props: PhotoFieldProps): ReactElement {
   useEffect(() => {
     onPendingChange?.(isPending);
   }, [onPendingChange, isPending]);
+
+  function togglePicker(isOpen: boolean): void {
+    setIsPickerOpen(isOpen);
+    onPickerToggle?.(isOpen);
+  }
 
   return (
     <Field {...fieldProps} error={pending?.error ? describeError(pending.error) : props.error}>
@@ -75,7 +89,7 @@ export function PhotoField(props: PhotoFieldProps): ReactElement {
           <Button
             variant="secondary"
             label={t('field.replace')}
-            onPress={() => setIsPickerOpen(true)}
+            onPress={() => togglePicker(true)}
             className="flex-1"
           />
           <IconButton
@@ -86,7 +100,7 @@ export function PhotoField(props: PhotoFieldProps): ReactElement {
         </View>
       )}
       {!pending && !value && (
-        <Touchable onPress={() => setIsPickerOpen(true)} className={ROW_CLASSES}>
+        <Touchable onPress={() => togglePicker(true)} className={ROW_CLASSES}>
           <IconTile icon="camera-plus-outline" size={56} />
           <Text variant="strong" color="accent" className="flex-1">
             {t('field.add')}
@@ -97,7 +111,7 @@ export function PhotoField(props: PhotoFieldProps): ReactElement {
         visible={isPickerOpen}
         kinds={['image']}
         maxCount={1}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => togglePicker(false)}
         onPicked={([photo]) => photo && startUpload(photo)}
       />
     </Field>

@@ -20,6 +20,7 @@ import { queryClient } from '../../services/queryClient';
 import { showToast } from '../../services/toast';
 import { saveCurrentUser } from '../../stores/sessionStore';
 import { PhotoField } from '../media/PhotoField';
+import { useFormRecovery } from '../media/useFormRecovery';
 import { IdentityFields } from './IdentityFields';
 
 export function ProfileForm({ user }: { user: User }): ReactElement {
@@ -29,6 +30,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
   const [isPhotoPending, setIsPhotoPending] = useState(false);
   const form = useSchemaForm(profileSchema, { handle, displayName, certLevel, bio, avatarKey });
   const { field: avatar } = useController({ control: form.control, name: 'avatarKey' });
+  const updateStoredInput = useFormRecovery('profile', form);
   const releaseDiscardGuard = useDiscardGuard(form.formState.isDirty || isPhotoPending);
   const { submitForm, isPending, error } = useFormSubmit(form, async (body) => {
     await saveCurrentUser(await callApi(accountEndpoints.updateMe, { body }));
@@ -57,6 +59,7 @@ export function ProfileForm({ user }: { user: User }): ReactElement {
           value={avatar.value ? { key: avatar.value } : null}
           onChange={(photo) => avatar.onChange(photo?.key ?? null)}
           onPendingChange={setIsPhotoPending}
+          onPickerToggle={updateStoredInput}
         />
         <FormProvider {...form}>
           <IdentityFields />

@@ -23,6 +23,7 @@ import { goBack } from '../../lib/navigation';
 import { toggleItem } from '../../lib/toggleItem';
 import { showToast } from '../../services/toast';
 import { PhotoFormContent } from '../media/PhotoFormContent';
+import { useFormRecovery } from '../media/useFormRecovery';
 import { PositionField } from './PositionField';
 import { ResortPhotosCard } from './ResortPhotosCard';
 import { useUpdateResort } from './resortQueries';
@@ -92,6 +93,7 @@ export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactEle
   const [isPhotoPending, setIsPhotoPending] = useState(false);
   const form = useSchemaForm(pageFormSchema, toPageValues(resort));
   const { control } = form;
+  const updateStoredInput = useFormRecovery(`resort:${resort.id}`, form);
   const releaseGuard = useDiscardGuard(form.formState.isDirty || isPhotoPending);
   const update = useUpdateResort(resort.id);
   const submitForm = form.handleSubmit(
@@ -123,7 +125,7 @@ export function ResortPageForm({ resort }: { resort: ResortSettings }): ReactEle
             numberOfLines={7}
           />
         </Card>
-        <ResortPhotosCard onPendingChange={setIsPhotoPending} />
+        <ResortPhotosCard onPendingChange={setIsPhotoPending} onPickerToggle={updateStoredInput} />
         <ChoicesCard
           name="services"
           options={RESORT_SERVICES.map((value) => ({

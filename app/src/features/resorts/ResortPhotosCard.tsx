@@ -12,10 +12,14 @@ const TILE_SIZE = 104;
 
 interface ResortPhotosCardProps {
   onPendingChange(isUploading: boolean): void;
+  onPickerToggle(isOpen: boolean): void;
 }
 
 /** The `photoKeys` of the surrounding FormProvider. The first photo is the cover. */
-export function ResortPhotosCard({ onPendingChange }: ResortPhotosCardProps): ReactElement {
+export function ResortPhotosCard({
+  onPendingChange,
+  onPickerToggle,
+}: ResortPhotosCardProps): ReactElement {
   const { t } = useTranslation('resorts');
   const { control, getValues } = useFormContext<{ photoKeys: string[] }>();
   const { value: photoKeys, onChange: setPhotoKeys } = useController({
@@ -66,6 +70,7 @@ export function ResortPhotosCard({ onPendingChange }: ResortPhotosCardProps): Re
           // The list may have changed during the upload.
           onChange={(photo) => photo && setPhotoKeys([...getValues('photoKeys'), photo.key])}
           onPendingChange={onPendingChange}
+          onPickerToggle={onPickerToggle}
         />
       )}
     </Card>

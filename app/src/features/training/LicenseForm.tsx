@@ -21,6 +21,7 @@ import { goBack } from '../../lib/navigation';
 import { playSuccessHaptic } from '../../services/haptics';
 import { PhotoField } from '../media/PhotoField';
 import { PhotoFormContent } from '../media/PhotoFormContent';
+import { useFormRecovery } from '../media/useFormRecovery';
 import { useSaveLicense } from './licenseQueries';
 
 const COMMON_AGENCIES = ['PADI', 'SSI', 'NAUI', 'SDI', 'CMAS'];
@@ -30,12 +31,13 @@ export function LicenseForm({ license }: { license: Partial<License> }): ReactEl
   const { t } = useTranslation(['training', 'common']);
   const [isPhotoPending, setIsPhotoPending] = useState(false);
   const [id] = useState(() => license.id ?? randomUUID());
-  const [photo, setPhoto] = useState(license.photo ?? null);
   const { agency = '', level = '', number = '', issuedOn = '', photoKey = null } = license;
   const form = useSchemaForm(licenseInputSchema, { agency, level, number, issuedOn, photoKey });
   const { control } = form;
   const selectedAgency = useWatch({ control, name: 'agency' });
   const issueDate = useController({ control, name: 'issuedOn' });
+  const { field: photo } = useController({ control, name: 'photoKey' });
+  const updateStoredInput = useFormRecovery(`license:${license.id ?? 'new'}`, form);
   const releaseGuard = useDiscardGuard(form.formState.isDirty || isPhotoPending);
   const save = useSaveLicense(id);
 
@@ -105,11 +107,9 @@ export function LicenseForm({ license }: { license: Partial<License> }): ReactEl
         <PhotoField
           onPendingChange={setIsPhotoPending}
           label={t('licenses.photo')}
-          value={photo}
-          onChange={(newPhoto) => {
-            setPhoto(newPhoto);
-            form.setValue('photoKey', newPhoto?.key ?? null, { shouldDirty: true });
-          }}
+          value={photo.value ? { key: photo.value } : null}
+          onChange={(newPhoto) => photo.onChange(newPhoto?.key ?? null)}
+          onPickerToggle={updateStoredInput}
         />
         <Notice tone="neutral" icon="lock-outline" message={t('licenses.privacy')} />
       </Card>

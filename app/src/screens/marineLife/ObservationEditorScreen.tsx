@@ -13,13 +13,17 @@ import { useObservation } from '../../features/marineLife/observationQueries';
 function NewObservation({ diveId = '' }: { diveId?: string }): ReactElement {
   const [id] = useState(randomUUID);
   const dive = useLogbookState().divesById.get(diveId);
-  return <ObservationForm id={id} initialDraft={createEmptyDraft(dive)} />;
+  return (
+    <ObservationForm id={id} formKey={`new:${diveId}`} initialDraft={createEmptyDraft(dive)} />
+  );
 }
 
 function StoredObservation({ id }: { id: string }): ReactElement {
   return (
     <QueryContent query={useObservation(id)}>
-      {(observation) => <ObservationForm id={id} initialDraft={convertToDraft(observation)} />}
+      {(observation) => (
+        <ObservationForm id={id} formKey={id} initialDraft={convertToDraft(observation)} />
+      )}
     </QueryContent>
   );
 }

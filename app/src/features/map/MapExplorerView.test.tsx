@@ -253,6 +253,12 @@ describe('a private site saved offline before the session expired', () => {
   });
 });
 
+test('My dives turns on while the log has no located dives', async () => {
+  await renderMap({ user: buildUser() });
+  fireEvent.press(screen.getByRole('switch', { name: 'My dives' }));
+  expect(screen.getByRole('switch', { name: 'My dives' })).toBeChecked();
+});
+
 test('Locate me animates to the position', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   await renderMap();

@@ -1,7 +1,9 @@
+import { postEndpoints } from '@sumbi/core/posts/endpoints';
 import type { SampleContext } from '@sumbi/dev/sample/loadSampleContent';
 import { createSamplePicture } from '@sumbi/dev/sample/pictures';
 import type { Page } from 'playwright-core';
 import { addComposePhotos } from '../../support/composeActions';
+import { reloadWithEmptyLists } from '../reloadWithEmptyLists';
 import type { Scene, Translate } from '../scene';
 
 async function findPostId({ context }: SampleContext, tag: string): Promise<string> {
@@ -43,12 +45,9 @@ export default [
   {
     name: 'empty',
     viewer: 'guest',
-    path: '/no-such-page',
+    path: '/feed',
     async prepare(page, t) {
-      await page.route('**/api/posts*', (route) =>
-        route.fulfill({ json: { items: [], nextCursor: null } }),
-      );
-      await page.goto('/');
+      await reloadWithEmptyLists(page, [postEndpoints.listPosts]);
       await page.getByText(t('feed:empty.allTitle')).waitFor();
     },
   },

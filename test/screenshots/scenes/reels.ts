@@ -4,6 +4,7 @@ import { getSampleClipPath } from '@sumbi/dev/sample/reels';
 import type { Page } from 'playwright-core';
 import { getTestClipPath } from '../../support/mediaFixtures';
 import { chooseLibraryFiles } from '../../support/mediaGestures';
+import { reloadWithEmptyLists } from '../reloadWithEmptyLists';
 import type { Scene, Translate } from '../scene';
 
 async function findReelId({ members }: SampleContext, author: 'freya' | 'xiaoyu'): Promise<string> {
@@ -21,12 +22,9 @@ export default [
   {
     name: 'reels-empty',
     viewer: 'guest',
-    path: '/no-such-page',
+    path: '/reels',
     async prepare(page, t) {
-      await page.route('**/api/posts?*', (route) =>
-        route.fulfill({ json: { items: [], nextCursor: null } }),
-      );
-      await page.goto('/reels');
+      await reloadWithEmptyLists(page, [postEndpoints.listPosts]);
       await page.getByText(t('reels:empty.title')).waitFor();
     },
   },

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
-import { confirmAction } from '../../components/ConfirmHost';
+import { confirmDeletion } from '../../components/confirmDeletion';
 import { routes } from '../../config/routes';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { showErrorToast, showToast } from '../../services/toast';
@@ -34,13 +34,8 @@ export function PostMenuSheet({
   const blockMember = useBlockMember();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('menu.deleteTitle'),
-      message: t('menu.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion(t('menu.deleteTitle'), t('menu.deleteMessage'));
     if (!isConfirmed) return;
     await deletePost(post.id);
     showToast(t('menu.deleted'));
@@ -65,7 +60,7 @@ export function PostMenuSheet({
       icon: 'trash-can-outline',
       destructive: true,
       disabled: !isOnline,
-      onPress: () => void confirmDeletion().catch(showErrorToast),
+      onPress: () => void requestDeletion().catch(showErrorToast),
     },
   ];
   const readerActions: SheetAction[] = [

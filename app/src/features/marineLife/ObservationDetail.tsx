@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { confirmAction } from '../../components/ConfirmHost';
+import { confirmDeletion } from '../../components/confirmDeletion';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/ListRow';
 import { PrivatePhoto } from '../../components/media/PrivatePhoto';
@@ -81,13 +81,8 @@ export function ObservationDetail({ id, onDeleted }: ObservationDetailProps): Re
   const isOnline = useIsOnline();
   const deletion = useDeleteObservation(id);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion(t('deleteTitle'), t('deleteMessage'));
     if (isConfirmed) deletion.mutate(undefined, { onSuccess: () => onDeleted() });
   }
 
@@ -103,7 +98,7 @@ export function ObservationDetail({ id, onDeleted }: ObservationDetailProps): Re
               label={t('common:actions.delete')}
               disabled={!isOnline}
               loading={deletion.isPending}
-              onPress={confirmDeletion}
+              onPress={requestDeletion}
               className="flex-1"
             />
             <Button

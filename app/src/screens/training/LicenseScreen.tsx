@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../components/ConfirmHost';
+import { confirmDeletion } from '../../components/confirmDeletion';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -21,13 +21,11 @@ export default function LicenseScreen(): ReactElement {
   const isOwnLicense = useLicenses().data?.some((license) => license.id === id);
   const deletion = useDeleteLicense(id);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('licenses.deleteTitle'),
-      message: t('licenses.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('licenses.deleteTitle'),
+      t('licenses.deleteMessage'),
+    );
     if (isConfirmed) deletion.mutate(undefined, { onSuccess: () => goBack(routes.training) });
   }
 
@@ -43,7 +41,7 @@ export default function LicenseScreen(): ReactElement {
         icon="trash-can-outline"
         label={t('common:actions.delete')}
         disabled={!isOnline}
-        onPress={confirmDeletion}
+        onPress={requestDeletion}
       />
     </>
   );

@@ -3,7 +3,7 @@ import type { PostComment } from '@sumbi/core/posts/comment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { confirmAction } from '../../../components/ConfirmHost';
+import { confirmDeletion } from '../../../components/confirmDeletion';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { showErrorToast } from '../../../services/toast';
 import { useCurrentUser } from '../../../stores/sessionStore';
@@ -28,13 +28,11 @@ export function CommentMenuSheet({
   const disabled = !useIsOnline();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
-  async function confirmDeletion(target: PostComment): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('comments.deleteTitle'),
-      message: t(target.parentId ? 'comments.deleteReplyMessage' : 'comments.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
+  async function requestDeletion(target: PostComment): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('comments.deleteTitle'),
+      t(target.parentId ? 'comments.deleteReplyMessage' : 'comments.deleteMessage'),
+    );
     if (isConfirmed) await deleteComment(target);
   }
 
@@ -53,7 +51,7 @@ export function CommentMenuSheet({
       icon: 'trash-can-outline',
       destructive: true,
       disabled,
-      onPress: () => void confirmDeletion(comment).catch(showErrorToast),
+      onPress: () => void requestDeletion(comment).catch(showErrorToast),
     });
   }
   return (

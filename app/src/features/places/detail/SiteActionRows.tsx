@@ -2,6 +2,7 @@ import type { Site } from '@sumbi/core/places/site';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirmDeletion } from '../../../components/confirmDeletion';
 import { confirmAction } from '../../../components/ConfirmHost';
 import { ListRow } from '../../../components/ListRow';
 import { routes } from '../../../config/routes';
@@ -60,12 +61,7 @@ export function PrivateSiteRows({ site, hasOpenProposal }: SiteRowsProps): React
   }
 
   async function deleteSite(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('site.delete'),
-      message: t('site.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
+    const isConfirmed = await confirmDeletion(t('site.delete'), t('site.deleteMessage'));
     if (!isConfirmed) return;
     await editPersonalPlaces({ type: 'deleteSite', siteId: site.id }).then(
       () => goBack(routes.map),

@@ -1,10 +1,16 @@
 import { FormSheet, useSheetDiscardGuard } from '@sumbi/app/src/components/FormSheet';
+import { PagedList } from '@sumbi/app/src/components/layout/PagedList';
 import { SplitView } from '@sumbi/app/src/components/layout/SplitView';
+import { MenuSheet } from '@sumbi/app/src/features/shell/MenuSheet';
+import { usePagedQuery } from '@sumbi/app/src/hooks/usePagedQuery';
 import { useSplitSelection } from '@sumbi/app/src/hooks/useSplitSelection';
+import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { BackHandler, Platform, Text, TextInput } from 'react-native';
+import { stubEndpoint } from './apiStubs';
+import { buildUser, renderApp } from './renderApp';
 import { preloadRoutes, renderRoutes, startStandIn } from './renderRoutes';
 
 const mockLogScreen = jest.fn();
@@ -43,6 +49,20 @@ function SplitScreen() {
       list={<Text>Dive list</Text>}
       renderDetail={(id) => <Text>Dive {id}</Text>}
       placeholder={null}
+    />
+  );
+}
+
+function NameList({ fetchPage }) {
+  const query = usePagedQuery({ queryKey: ['names'], fetchPage });
+  return (
+    <PagedList
+      testID="name-list"
+      query={query}
+      header={query.isRefetching && <Text>Refetching</Text>}
+      getKey={String}
+      renderItem={(name) => <Text>{name}</Text>}
+      emptyState={{ icon: 'fish', title: 'No names' }}
     />
   );
 }
@@ -96,6 +116,30 @@ test('a sheet keeps its text while another screen is open', async () => {
   await screen.findByText('Guide list');
   act(() => router.back());
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Octopus');
+});
+
+test('the menu reads the unread message count to screen readers', async () => {
+  stubEndpoint(notificationEndpoints.getUnreadCounts, () => ({ notifications: 0, messages: 2 }));
+  await renderApp(<MenuSheet visible onClose={jest.fn()} />, { user: buildUser() });
+  expect(await screen.findByRole('button', { name: 'Messages, 2 unread' })).toBeOnTheScreen();
+});
+
+test('reaching the end of a list keeps the result of a refetch in flight', async () => {
+  const names = Array.from({ length: 100 }, (_, index) => `Name ${index}`);
+  let resolveRefetch;
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce({ items: names, nextCursor: 'second' })
+    .mockReturnValueOnce(new Promise((resolve) => (resolveRefetch = resolve)))
+    .mockResolvedValue({ items: ['Last name'], nextCursor: null });
+  await renderApp(<NameList fetchPage={fetchPage} />);
+  await screen.findByText('Name 0');
+  fireEvent(screen.getByTestId('name-list'), 'refresh');
+  await screen.findByText('Refetching');
+  fireEvent(screen.getByTestId('name-list'), 'endReached');
+  await act(async () => resolveRefetch({ items: ['New name', ...names], nextCursor: 'second' }));
+  expect(await screen.findByText('New name')).toBeOnTheScreen();
+  expect(fetchPage).toHaveBeenLastCalledWith('second');
 });
 
 if (Platform.OS === 'android') {

@@ -33,7 +33,7 @@ export function FloatingButton({
         right: layout.gutter,
         bottom: layout.gutter,
         borderRadius: SIZE / 2,
-        backgroundColor: colors.accent,
+        backgroundColor: disabled ? colors.border : colors.accent,
       }}
     />
   );

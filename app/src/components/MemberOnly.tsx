@@ -1,7 +1,6 @@
 import type { User } from '@sumbi/core/accounts/user';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useCurrentUser } from '../stores/sessionStore';
 import { runAsMember } from '../stores/signInIntentStore';
 import type { IconName } from './Icon';
@@ -25,13 +24,11 @@ export function MemberOnly({
   // The key keeps one account's component state from reaching the next.
   if (user) return <Fragment key={user.id}>{children(user)}</Fragment>;
   return (
-    <ScrollView contentContainerClassName="grow">
-      <EmptyState
-        icon={icon}
-        title={t('states.signInTitle')}
-        hint={hint}
-        action={{ label: t('actions.signIn'), onPress: () => runAsMember(() => undefined) }}
-      />
-    </ScrollView>
+    <EmptyState
+      icon={icon}
+      title={t('states.signInTitle')}
+      hint={hint}
+      action={{ label: t('actions.signIn'), onPress: () => runAsMember(() => undefined) }}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { CountBadge } from './CountBadge';
@@ -9,20 +10,21 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ShortcutGridProps {
-  shortcuts: { icon: IconName; label: string; badgeCount?: number; onPress(): void }[];
+  shortcuts: { icon: IconName; label: string; unreadCount?: number; onPress(): void }[];
   tileSize?: number;
   className?: string;
 }
 
 /** Labelled icon tiles, four to a row, or two with large text. */
 export function ShortcutGrid({ shortcuts, tileSize, className }: ShortcutGridProps): ReactElement {
+  const { t } = useTranslation();
   const isTextLarge = useIsTextLarge();
   return (
     <View className={clsx('flex-row flex-wrap', className)}>
-      {shortcuts.map(({ icon, label, badgeCount = 0, onPress }) => (
+      {shortcuts.map(({ icon, label, unreadCount = 0, onPress }) => (
         <Touchable
           key={label}
-          aria-label={label}
+          aria-label={unreadCount > 0 ? t('menu.withUnread', { label, count: unreadCount }) : label}
           onPress={() => onPress()}
           className={clsx(
             'items-center gap-1.5 rounded-control py-2.5',
@@ -31,7 +33,7 @@ export function ShortcutGrid({ shortcuts, tileSize, className }: ShortcutGridPro
         >
           <View>
             <IconTile icon={icon} size={tileSize} />
-            <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
+            <CountBadge count={unreadCount} className="absolute -right-1 -top-1" />
           </View>
           <Text variant="micro" color="body" className="max-w-full text-center">
             {label}

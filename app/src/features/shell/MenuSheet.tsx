@@ -39,7 +39,7 @@ function DestinationGrid({ title, destinations, onSelect }: DestinationGridProps
         shortcuts={destinations.map((destination) => ({
           icon: DESTINATION_ICONS[destination],
           label: t(`menu.${destination}`),
-          badgeCount: destination === 'messages' ? unreadCounts.messages : 0,
+          unreadCount: destination === 'messages' ? unreadCounts.messages : 0,
           onPress: () => onSelect(routes[destination]),
         }))}
         className="-mx-2"

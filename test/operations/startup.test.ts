@@ -17,6 +17,11 @@ test('invalid settings are all named', () => {
   expect(() => parseSettings(settingsSchema, environment)).toThrow(/AUTH_SECRET: .*\n.*SMTP_URL: /);
 });
 
+test('a blank setting takes its default', () => {
+  const settings = parseSettings(settingsSchema, { ...server.environment, HOST: '', PORT: '' });
+  expect(settings).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+});
+
 test('an unreachable database says what to do', async () => {
   const databaseUrl = `postgres://sumbi:secret@127.0.0.1:${await getPort()}/sumbi`;
   await expect(withConnection(databaseUrl, async () => {})).rejects.toThrow(

@@ -16,7 +16,7 @@ export const settingsSchema = z.object({
   AUTH_SECRET: z.string('must be set').min(32, 'must have at least 32 random characters'),
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@mail.example:465'),
   MAIL_FROM: z.string('must be set').includes('@', 'must contain an e-mail address'),
-  MEDIA_DIR: z.string('must be set').min(1, 'must name a directory'),
+  MEDIA_DIR: z.string('must name a directory'),
   MEDIA_S3_URL: createUrlSchema(/^https?$/, 'https://key:secret@store.example/bucket').optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
@@ -30,11 +30,13 @@ export type Settings = z.output<typeof settingsSchema>;
 /** A problem that the operator must fix. It is printed without a stack trace. */
 export class SetupError extends Error {}
 
+/** A blank variable counts as unset. Otherwise `PORT=` would be 0, and `HOST=` every interface. */
 export function parseSettings<Schema extends z.ZodType>(
   schema: Schema,
   environment: Record<string, string | undefined>,
 ): z.output<Schema> {
-  const result = schema.safeParse(environment);
+  const entries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(entries));
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new SetupError(`Invalid settings:\n${lines.join('\n')}`);

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
 import { layout } from '../../config/tokens';
+import { ContentColumn } from './ContentColumn';
 import { ListCell } from './ListCell';
 
 const ROWS_CONTAINER_STYLE = { paddingBottom: layout.floatingButtonClearance };
@@ -20,17 +20,6 @@ export interface ItemListProps<Item> extends Omit<
   flush?: boolean;
 }
 
-function ListColumn({ flush, children }: { flush?: boolean; children: ReactNode }): ReactElement {
-  return (
-    <View
-      className={flush ? 'w-full self-center' : 'w-full self-center px-4 pt-3'}
-      style={{ maxWidth: layout.contentMaxWidth }}
-    >
-      {children}
-    </View>
-  );
-}
-
 /** A virtualized list in the centred column. Rows are recycled, so they must hold no state. */
 export function ItemList<Item>({
   getKey,
@@ -39,11 +28,12 @@ export function ItemList<Item>({
   flush,
   ...listProps
 }: ItemListProps<Item>): ReactElement {
+  const rowClassName = flush ? undefined : 'px-4 pt-3';
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
-      <ListColumn flush={flush}>{renderItem(item, index)}</ListColumn>
+      <ContentColumn className={rowClassName}>{renderItem(item, index)}</ContentColumn>
     ),
-    [flush, renderItem],
+    [rowClassName, renderItem],
   );
   return (
     <FlashList
@@ -51,7 +41,9 @@ export function ItemList<Item>({
       keyExtractor={getKey}
       renderItem={renderRow}
       CellRendererComponent={ListCell}
-      ListHeaderComponent={header ? <ListColumn flush={flush}>{header}</ListColumn> : null}
+      ListHeaderComponent={
+        header ? <ContentColumn className={rowClassName}>{header}</ContentColumn> : null
+      }
       keyboardShouldPersistTaps="handled"
       // Otherwise a row that is added at the top stays above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

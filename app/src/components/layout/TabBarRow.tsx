@@ -1,15 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { layout } from '../../config/tokens';
+import { ContentColumn } from './ContentColumn';
 
 /** Holds controls that stay fixed above a list, aligned with the list's column. */
 export function TabBarRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View
-      className="w-full self-center px-4 pb-1 pt-3"
-      style={{ maxWidth: layout.contentMaxWidth }}
-    >
-      {children}
-    </View>
-  );
+  return <ContentColumn className="px-4 pb-1 pt-3">{children}</ContentColumn>;
 }

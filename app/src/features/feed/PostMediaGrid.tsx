@@ -2,9 +2,9 @@ import type { PostFilter } from '@sumbi/core/posts/endpoints';
 import type { Post } from '@sumbi/core/posts/post';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { ContentColumn } from '../../components/layout/ContentColumn';
 import { PagedList } from '../../components/layout/PagedList';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
-import { layout } from '../../config/tokens';
 import { PostMediaTile } from './PostMediaTile';
 import { usePosts } from './postQueries';
 
@@ -28,7 +28,7 @@ function renderTile(post: Post): ReactElement {
 export function PostMediaGrid({ filter, ...listProps }: PostMediaGridProps): ReactElement {
   const query = usePosts({ ...filter, hasMedia: true });
   return (
-    <View className="w-full flex-1 self-center" style={{ maxWidth: layout.contentMaxWidth }}>
+    <ContentColumn className="flex-1">
       <PagedList
         flush
         numColumns={COLUMN_COUNT}
@@ -37,6 +37,6 @@ export function PostMediaGrid({ filter, ...listProps }: PostMediaGridProps): Rea
         renderItem={renderTile}
         {...listProps}
       />
-    </View>
+    </ContentColumn>
   );
 }

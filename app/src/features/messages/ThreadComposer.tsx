@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { ContentColumn } from '../../components/layout/ContentColumn';
 import { MessageInput } from '../../components/MessageInput';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { describeIssue } from '../../lib/errorMessages';
@@ -48,13 +49,15 @@ export function ThreadComposer(owner: DraftOwner): ReactElement {
   return (
     <>
       {photo && (
-        <View className="flex-row items-center gap-1 border-t border-border bg-bar px-4 py-2">
-          <LocalMediaThumbnail media={photo} size={THUMBNAIL_SIZE} />
-          <IconButton
-            icon="close"
-            label={t('composer.removePhoto')}
-            onPress={() => replacePhoto(null)}
-          />
+        <View className="border-t border-border bg-bar">
+          <ContentColumn className="flex-row items-center gap-1 px-4 py-2">
+            <LocalMediaThumbnail media={photo} size={THUMBNAIL_SIZE} />
+            <IconButton
+              icon="close"
+              label={t('composer.removePhoto')}
+              onPress={() => replacePhoto(null)}
+            />
+          </ContentColumn>
         </View>
       )}
       <MessageInput

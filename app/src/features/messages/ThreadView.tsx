@@ -1,12 +1,11 @@
 import type { ReportTarget } from '@sumbi/core/moderation/report';
 import { lazy, Suspense, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ContentColumn } from '../../components/layout/ContentColumn';
 import { Notice } from '../../components/Notice';
 import { LoadingState } from '../../components/states/LoadingState';
 import { QueryContent } from '../../components/states/QueryContent';
-import { layout } from '../../config/tokens';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { setReportingThread, useIsReportingThread } from './reportingThreadStore';
 import { ThreadComposer } from './ThreadComposer';
@@ -15,13 +14,6 @@ import { useMarkThreadRead } from './useMarkThreadRead';
 
 // Keeps the chat library out of the first-load bundle.
 const MessageList = lazy(async () => ({ default: (await import('./MessageList')).MessageList }));
-
-const COLUMN_STYLE = {
-  flex: 1,
-  width: '100%',
-  maxWidth: layout.contentMaxWidth,
-  alignSelf: 'center',
-} as const;
 
 interface ThreadViewProps {
   viewerId: string;
@@ -44,28 +36,30 @@ export function ThreadView({ viewerId, threadId }: ThreadViewProps): ReactElemen
   }
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={COLUMN_STYLE}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
       {isReporting && (
-        <View className="p-3">
+        <ContentColumn className="p-3">
           <Notice
             icon="flag-outline"
             message={t('thread.chooseMessage')}
             action={{ label: t('common:actions.cancel'), onPress: () => setReportingThread(null) }}
           />
-        </View>
+        </ContentColumn>
       )}
       <QueryContent query={historyQuery}>
         {(history) => (
           <>
-            <Suspense fallback={<LoadingState />}>
-              <MessageList
-                viewerId={viewerId}
-                threadId={threadId}
-                thread={thread}
-                history={history}
-                onReportMessage={isReporting ? reportMessage : undefined}
-              />
-            </Suspense>
+            <ContentColumn className="flex-1">
+              <Suspense fallback={<LoadingState />}>
+                <MessageList
+                  viewerId={viewerId}
+                  threadId={threadId}
+                  thread={thread}
+                  history={history}
+                  onReportMessage={isReporting ? reportMessage : undefined}
+                />
+              </Suspense>
+            </ContentColumn>
             <ThreadComposer senderId={viewerId} threadId={threadId} />
           </>
         )}

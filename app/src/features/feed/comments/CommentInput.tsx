@@ -4,6 +4,7 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
+import { ContentColumn } from '../../../components/layout/ContentColumn';
 import { MessageInput } from '../../../components/MessageInput';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -57,20 +58,22 @@ export function CommentInput({ userId, postId, onSent, ref }: CommentInputProps)
     : undefined;
   return (
     <View className="bg-bar">
-      <View className="px-4">
+      <ContentColumn className="px-4">
         <MentionSuggestions text={draft.text} onComplete={(text) => continueTyping({ text })} />
-      </View>
+      </ContentColumn>
       {draft.parent && (
-        <View className="flex-row items-center border-t border-border bg-inset pl-4 pr-2">
-          <Text variant="caption" numberOfLines={1} className="flex-1">
-            {t('comments.replyingTo', { name: draft.parent.author.displayName })}
-          </Text>
-          <IconButton
-            icon="close"
-            color="muted"
-            label={t('comments.cancelReply')}
-            onPress={() => changeDraft({ parent: null })}
-          />
+        <View className="border-t border-border bg-inset">
+          <ContentColumn className="flex-row items-center pl-4 pr-2">
+            <Text variant="caption" numberOfLines={1} className="flex-1">
+              {t('comments.replyingTo', { name: draft.parent.author.displayName })}
+            </Text>
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('comments.cancelReply')}
+              onPress={() => changeDraft({ parent: null })}
+            />
+          </ContentColumn>
         </View>
       )}
       <MessageInput

@@ -13,6 +13,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ContentColumn } from '../../../components/layout/ContentColumn';
 import { PagedList } from '../../../components/layout/PagedList';
 import { layout } from '../../../config/tokens';
 import { useCurrentUser } from '../../../stores/sessionStore';
@@ -87,25 +88,26 @@ export function PostComments({
         }}
         contentContainerStyle={{ paddingBottom: layout.gutter }}
       />
-      <View className="w-full self-center" style={{ maxWidth: layout.contentMaxWidth }}>
-        {user && post.status === 'active' && (
-          <CommentInput
-            key={`${user.id}:${post.id}`}
-            ref={input}
-            userId={user.id}
-            postId={post.id}
-            onSent={setSentCommentId}
-          />
-        )}
-        {!user && (
-          <Button
-            variant="secondary"
-            label={t('comments.signIn')}
-            onPress={() => runAfterSignIn(() => input.current?.focusInput())}
-            className="border-t border-border bg-bar px-4 py-2"
-          />
-        )}
-      </View>
+      {user && post.status === 'active' && (
+        <CommentInput
+          key={`${user.id}:${post.id}`}
+          ref={input}
+          userId={user.id}
+          postId={post.id}
+          onSent={setSentCommentId}
+        />
+      )}
+      {!user && (
+        <View className="border-t border-border bg-bar">
+          <ContentColumn className="px-4 py-2">
+            <Button
+              variant="secondary"
+              label={t('comments.signIn')}
+              onPress={() => runAfterSignIn(() => input.current?.focusInput())}
+            />
+          </ContentColumn>
+        </View>
+      )}
       <CommentMenuSheet
         comment={menuComment}
         postAuthorId={post.authorId}

@@ -1,11 +1,13 @@
 import { FormSheet, useSheetDiscardGuard } from '@sumbi/app/src/components/FormSheet';
 import { PagedList } from '@sumbi/app/src/components/layout/PagedList';
 import { SplitView } from '@sumbi/app/src/components/layout/SplitView';
+import { LogbookGate } from '@sumbi/app/src/features/logbook/LogbookGate';
+import { TripSheet } from '@sumbi/app/src/features/logbook/trips/TripSheet';
 import { MenuSheet } from '@sumbi/app/src/features/shell/MenuSheet';
 import { usePagedQuery } from '@sumbi/app/src/hooks/usePagedQuery';
 import { useSplitSelection } from '@sumbi/app/src/hooks/useSplitSelection';
 import { notificationEndpoints } from '@sumbi/core/notifications/endpoints';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { BackHandler, Platform, Text, TextInput } from 'react-native';
@@ -116,6 +118,30 @@ test('a sheet keeps its text while another screen is open', async () => {
   await screen.findByText('Guide list');
   act(() => router.back());
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Octopus');
+});
+
+describe('closing a new trip with a typed name', () => {
+  async function closeTripSheet(answer) {
+    const onClose = jest.fn();
+    mockLogScreen.mockImplementation(() => (
+      <LogbookGate>
+        {({ logbook }) => <TripSheet logbook={logbook} onClose={onClose} />}
+      </LogbookGate>
+    ));
+    await renderRoutes('/log', { member: startStandIn().createMember() });
+    fireEvent.changeText(await screen.findByLabelText('Trip name'), 'Izu');
+    fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+    await fireEventAsync.press(await screen.findByRole('button', { name: answer }));
+    return onClose;
+  }
+
+  test('leaves the sheet open after Keep editing', async () => {
+    expect(await closeTripSheet('Keep editing')).not.toHaveBeenCalled();
+  });
+
+  test('closes the sheet after Discard', async () => {
+    expect(await closeTripSheet('Discard')).toHaveBeenCalled();
+  });
 });
 
 test('the menu reads the unread message count to screen readers', async () => {

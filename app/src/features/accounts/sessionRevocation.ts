@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@sumbi/core/accounts/endpoints';
+import { jwtDecode } from 'jwt-decode';
 import { createSerialQueue } from '../../lib/serialQueue';
 import { callApi } from '../../services/api/api';
 import { readCredentials } from '../../services/storage/credentialStorage';
@@ -16,14 +17,10 @@ function updatePendingIds(update: (sessionIds: string[]) => string[]): Promise<v
   );
 }
 
-function decodeSessionId(accessToken: string): string {
-  const [, payload = ''] = accessToken.split('.');
-  return JSON.parse(atob(payload.replace(/-/g, '+').replace(/_/g, '/'))).sid;
-}
-
 /** Records that the session of `accessToken` must be ended on the server. */
 export async function queueSessionRevocation(accessToken: string): Promise<void> {
-  await updatePendingIds((sessionIds) => [...sessionIds, decodeSessionId(accessToken)]);
+  const { sid: sessionId } = jwtDecode<{ sid: string }>(accessToken);
+  await updatePendingIds((sessionIds) => [...sessionIds, sessionId]);
 }
 
 /** Ends the queued sessions on the server. It never rejects. */

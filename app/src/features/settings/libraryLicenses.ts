@@ -17,6 +17,7 @@ export const LIBRARIES_BY_LICENSE: Record<string, string[]> = {
     'expo',
     'fit-file-parser',
     'i18next',
+    'jwt-decode',
     'moment',
     'nativewind',
     'papaparse',

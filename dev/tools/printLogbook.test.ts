@@ -7,6 +7,10 @@ function runLogbook(fixtureName, ...options) {
   return spawnSync('npm', npmArguments, { encoding: 'utf8' });
 }
 
+test('names a detected encoding on stderr', () => {
+  expect(runLogbook('korean-excel.csv').stderr).toContain('decoded as euc-kr');
+});
+
 test('lists an ambiguous encoding as a problem, with an example of each choice', () => {
   const { problems } = JSON.parse(runLogbook('korean-names-only.csv').stdout);
   expect(problems[0]).toMatchObject({

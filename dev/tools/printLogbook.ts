@@ -82,6 +82,9 @@ async function printLogbook(): Promise<void> {
     encoding,
   });
   if (logFile.question) throw new Error(describeQuestion(logFile.question, logFile));
+  if (logFile.encoding && logFile.encoding !== 'utf-8') {
+    console.error(`The file was decoded as ${logFile.encoding}.`);
+  }
   console.log(formatLogFile(logFile));
 }
 
